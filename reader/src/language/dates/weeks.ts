@@ -1,0 +1,72 @@
+import { CARDINAL_WORD, numberOf } from '../numbers.ts';
+import { byPosition, findAll, pattern, textBefore, type Recogniser } from '../spans.ts';
+import { WEEKDAY, WEEKDAY_NAMES, weekdayOf } from './names.ts';
+import type { DateMention } from './types.ts';
+
+const WEEK_LEAD =
+  /(?:\bthe\s)?\b(?:w\/?[cb]\.?|w\.[cb]\.?|(?:week|wk)\s(?:commencing|beginning|starting|of|comm\.?|beg\.?|(ending)))[\s:]*$/i;
+const PLURAL_WEEKDAY = String.raw`(?:${WEEKDAY_NAMES.join('|')})s\b`;
+const LENGTH = new RegExp(
+  String.raw`\b(\d\d?|${CARDINAL_WORD})[-\s](?:consecutive\s|weekly\s)?(?:weeks?|sessions|lessons|${PLURAL_WEEKDAY})`,
+  'i',
+);
+const OPENS = /\b(?:from|start(?:s|ing)?|begin(?:s|ning)?|commenc(?:es?|ing))(?:\son)?\W*$/i;
+const CLOSES = /\b(?:until|till|through|thru|to|end(?:s|ing)?|finish(?:es|ing)?)(?:\son)?\W*$/i;
+
+/** "every Tuesday", "Mondays and Wednesdays", "every other Friday". */
+const repeat: Recogniser<Pick<DateMention, 'form' | 'points' | 'weekdays' | 'interval'>> = {
+  pattern: pattern`
+    \b(?<all>(?:(?:every|each)\s(?:other\s|second\s)?${WEEKDAY}|(?:alternate\s)?${PLURAL_WEEKDAY})
+    (?:(?:,\s|,?\s(?:and|&)\s|\s?/\s?)(?:${PLURAL_WEEKDAY}|${WEEKDAY}(?!,?\s\d)))*|weekly(?=\s(?:from|until|starting|for)))`,
+  read: ({ all = '' }) => ({
+    form: 'weekly',
+    points: [],
+    weekdays: (all.match(new RegExp(`${PLURAL_WEEKDAY}|${WEEKDAY}`, 'gi')) ?? []).map(weekdayOf),
+    interval: /other|second|alternate/i.test(all) ? 2 : 1,
+  }),
+};
+
+export const findRepeats = (text: string): DateMention[] => findAll(text, [repeat]);
+
+/** "w/c 12th October", "the week of March 5" and "next week" mean five days. */
+export function widenToWeek(mention: DateMention, text: string): DateMention {
+  const [point] = mention.points;
+  const lead = WEEK_LEAD.exec(textBefore(text, mention));
+  const start = mention.start - (lead?.[0].length ?? 0);
+  const isWeek =
+    point?.day === undefined ? point?.relative?.unit === 'week' && point.weekday === undefined : lead;
+  return isWeek ? { ...mention, start, form: mention.form === 'days' ? 'week' : mention.form } : mention;
+}
+
+/** Gives each weekly repeat the dates that bound it: "every Tuesday from 9 February to 2 March". */
+export function boundRepeats(repeats: DateMention[], dates: DateMention[], text: string): DateMention[] {
+  let left = dates;
+  const bounded = repeats.flatMap((weekly) => {
+    const dated = left.filter(({ points }) => points[0]?.day !== undefined);
+    const range = dated.find(({ form }) => form === 'range');
+    const first = dated.find((date) => OPENS.test(textBefore(text, date)));
+    const last = dated.find((date) => CLOSES.test(textBefore(text, date)));
+    const length = LENGTH.exec(text)?.[1];
+    const bounds = range
+      ? [range]
+      : first && last
+        ? [first, last]
+        : first && length
+          ? [first]
+          : last
+            ? [last]
+            : [];
+    // Beside a list or a lone first date, the weekday only describes them.
+    if (bounds.length === 0) return dated.length > 0 ? [] : [weekly];
+    left = left.filter((date) => !bounds.includes(date));
+    const points = bounds.flatMap((bound) => bound.points);
+    const fromNow =
+      bounds[0] === last && points.length === 1 ? [{ relative: { unit: 'day', count: 0 } as const }] : [];
+    const spent = bounds.map((bound) => ({ ...bound, form: 'days' as const, points: [] }));
+    return [
+      { ...weekly, points: [...fromNow, ...points], weeks: length ? numberOf(length) : undefined },
+      ...spent,
+    ];
+  });
+  return [...left, ...bounded].sort(byPosition);
+}

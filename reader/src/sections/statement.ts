@@ -1,0 +1,23 @@
+import type { Passage } from '../layout/types.ts';
+
+/**
+ * What a piece of text is for. `when` may hold any part of a date or time (a weekday, a bare day number,
+ * a month, a week); `what` may also hold dates, times, audiences and things to bring, as prose does.
+ */
+export type Role = 'when' | 'what' | 'who' | 'bring' | 'note';
+
+export interface Part {
+  role: Role;
+  text: string;
+  /** Where the text was printed; its words carry the OCR scores. */
+  passage: Passage;
+  /** The header or label that gave it its role, such as "Please wear" or "Due by". */
+  label?: string;
+}
+
+/** All that a table row, a cell or a stretch of prose says about one thing. */
+export interface Statement {
+  parts: Part[];
+  /** The headers, captions and headings above it, nearest first, which fill in what its own parts leave open. */
+  inherited: Passage[];
+}
