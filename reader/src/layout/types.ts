@@ -27,11 +27,20 @@ export interface List {
   items: Passage[];
 }
 
+/** A page number, or a running header or footer that is also printed elsewhere. */
+export interface Margin {
+  kind: 'margin';
+  passage: Passage;
+}
+
 export interface Cell {
   row: number;
   column: number;
   rowSpan: number;
   columnSpan: number;
+  /** The room that the cell has; its passage's box is the room that its text takes. */
+  frame: Box;
+  /** Without lines when the cell is empty. */
   passage: Passage;
 }
 
@@ -39,8 +48,9 @@ export interface Table {
   kind: 'table';
   rowCount: number;
   columnCount: number;
+  /** Row by row; each place in the grid lies in exactly one cell. */
   cells: Cell[];
 }
 
 /** A notice is its blocks in reading order, joined across columns and pages. */
-export type Block = Heading | Paragraph | List | Table;
+export type Block = Heading | Paragraph | List | Table | Margin;

@@ -1,0 +1,40 @@
+/** "The same as above". A photo reads the mark in several ways. */
+export const isDitto = (text: string): boolean =>
+  /^[-–—\s]*(?:["“”„〃″]|['’‘`,]{2}|ditto|do\.|same|(?:same )?as (?:above|before))[-–—.\s]*$/i.test(text);
+
+/** Says only that there is nothing here. */
+export const isBlank = (text: string): boolean =>
+  !isTick(text) &&
+  /^[^\p{L}\p{N}]*(?:n\/?a|nil|none|nothing(?: (?:needed|required|planned))?)?[^\p{L}\p{N}]*$/iu.test(text);
+
+/** Says that its row applies to its column. */
+export const isTick = (text: string): boolean => /^(?:[✓✔☑√●○◯◎xXvVoO]|yes)$/iu.test(text);
+
+/** A day like any other, which needs no entry. */
+export const isRoutine = (text: string): boolean =>
+  /^(?:(?:normal|regular|usual|ordinary) (?:\w+ ){0,2}?(?:lessons|classes|day|timetable|schedule|routine|program(?:me)?)|(?:\w+ ){1,2}as (?:normal|usual)|no (?!school|class|kinder|pre|nursery|student|pupil|care|uniform|bus)\w+ this week|no (?:test(?:ing|s)?|events?|activit(?:y|ies)|exams?|papers?))\W*$/i.test(
+    text.replace(/\s+/g, ' '),
+  );
+
+/** Adds to the event above it, and does not name another. */
+export const addsToEvent = (text: string): boolean =>
+  /^(?:\(|(?:please|bring|wear|send|pack|dress|come|remember|don'?t|do not|needs?|we|you|your|all|parents (?:are )?welcome|families|materials?|cost|in|at|from|with|meet at|byo|no (?!school))\b)/i.test(
+    text,
+  );
+
+/** Reads as a thing, as in "A baby picture", where an event would have a name. */
+export const namesAThing = (text: string): boolean =>
+  /^(?:an?|some|something|any|anything|your|one|two|three)\s/i.test(text);
+
+export const namesAMenu = (text: string): boolean =>
+  /\bmenus?\b|\b(?:lunch|meal|dinner)s? (?:plan|calendar|choices)\b/i.test(text);
+
+/** The one kind of entry on a menu that is not food. */
+export const namesAClosure = (text: string): boolean =>
+  /\b(?:no school|closed|holiday|break|inset|half.term|early (?:release|dismissal))\b/i.test(text);
+
+/** The short forms that head a calendar's columns, from Sunday. */
+const WEEKDAY_INITIALS = [/^su?/i, /^m/i, /^tu?/i, /^w/i, /^(?:th?|r)/i, /^f/i, /^sa?/i];
+
+export const isInitialOf = (text: string, weekday: number): boolean =>
+  text.length <= 2 && WEEKDAY_INITIALS[weekday]!.test(text);

@@ -1,0 +1,91 @@
+/** What a header or a label says that its cells hold. */
+export type Topic =
+  | 'date'
+  | 'start'
+  | 'end'
+  | 'former-date'
+  | 'time'
+  | 'week'
+  | 'part-of-day'
+  | 'what'
+  | 'who'
+  | 'bring'
+  | 'meal'
+  | 'note';
+
+const LONGEST_LABEL = 6;
+
+/** The label is one of the phrases and no more. */
+const only = (phrases: string): RegExp => new RegExp(`^(?:${phrases.trim().split(/,\s+/).join('|')})s?$`);
+/** The label ends with one of the phrases, which is then its subject. */
+const endsIn = (phrases: string): RegExp => new RegExp(`\\b(?:${phrases.trim().split(/,\s+/).join('|')})s?$`);
+const mentions = (phrases: string): RegExp =>
+  new RegExp(`\\b(?:${phrases.trim().split(/,\s+/).join('|')})s?\\b`);
+
+/** In order: the first match wins. */
+const TOPICS: [Topic, RegExp][] = [
+  ['former-date', only('(?:original|old|previous|former)(?:ly)?(?: planned| date| day)?, was, moved from')],
+  ['start', only('from, start(?:s|ing)?(?: date| on)?, begin(?: date)?, first day, open')],
+  ['end', only('to, until, (?:end|finish|finishe)(?: date| on| time)?, last day, close')],
+  ['week', only('(?:term |school )?(?:week|wk)(?: no| number)?, no, term')],
+  ['note', mentions('not, dont, leave at home, provided, we (?:will )?(?:provide|supply)')],
+  ['date', only('(?:needed|due|bring|send|hand in|return)(?: in)? (?:on|by), due, deadline, now, moved to')],
+  [
+    'bring',
+    mentions(`bring, wear, send, pack, need, needed, required, prepare, preparation, remember, kit, equipment,
+      supplies, material, belonging, dress code, attire, clothing, clothes, item, byo, from home, hand in`),
+  ],
+  ['bring', only('dress, uniform, costume, outfit, gear, thing, homework, (?:dont|do not) forget')],
+  ['time', endsIn('time, timing, hour, arrive by, arrive at')],
+  [
+    'time',
+    only('arriv(?:e|al), depart(?:ure)?, leave, drop ?off, pick ?up, kick ?off, doors(?: open)?, period'),
+  ],
+  ['date', endsIn('date, when')],
+  [
+    'date',
+    only('day, weekday, month, wc, wb, week (?:of|commencing|beginning|starting), day of(?: the)? week'),
+  ],
+  ['part-of-day', only('(?:morning|afternoon|evening|am|pm|(?:before|after) school|lunchtime)(?: \\w+)?')],
+  [
+    'who',
+    only(`who(?: \\w+){0,3}, for(?: whom)?, class(?:es|room)?, year(?: group| level)?, yr, grade(?: level)?,
+      age(?: group)?, group, level, (?:key )?stage, phase, room, cohort, division, section, team, audience,
+      participant, involve(?:d|ment), pupil, student, children, target(?: \\w+)?, applies to, open to`),
+  ],
+  [
+    'meal',
+    only(
+      'menu, main(?: meal| course| dish)?, entree, vegetarian(?: option)?, dessert, pudding, side, (?:morning |afternoon |am |pm )?snack, breakfast, lunch, option \\w',
+    ),
+  ],
+  [
+    'what',
+    only(
+      'what(?:s| is| we| are)?(?: \\w+){0,3}, title, name of \\w+, trip, club, lesson, session, visit, excursion, workshop, test, exam, assessment, project, sport, match, game, holiday, special, task, action, plan, performance',
+    ),
+  ],
+  [
+    'what',
+    endsIn(
+      'event, activity, activities, occasion, fixture, programme, program, happening, subject, topic, theme, focus, content, schedule, agenda',
+    ),
+  ],
+  [
+    'note',
+    endsIn(`note, remark, comment, detail, info, information, description, reminder, where, place, venue,
+      location, destination, cost, price, fee, charge, amount, payment, contact, teacher, staff, leader,
+      led by, transport, travel, role, other, notice, why, how, status`),
+  ],
+];
+
+export function topicOf(label: string): Topic | undefined {
+  const words = label
+    .toLowerCase()
+    .replace(/\(.*?\)|['’.]|(?<=\bw)\/(?=[bc]\b)/g, '')
+    .match(/[\p{L}\d]+|[/&]/gu);
+  if (!words || words.length > LONGEST_LABEL) return undefined;
+  // "Date / time" and "Event and details" are about their first half.
+  const [first = ''] = words.join(' ').split(/ (?:[/&]|and) /);
+  return TOPICS.find(([, phrases]) => phrases.test(first))?.[0];
+}

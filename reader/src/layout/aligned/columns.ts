@@ -1,0 +1,44 @@
+import type { TextRun } from '../../text/types.ts';
+import { best, neighbours, splitBefore } from '../collections.ts';
+import { runOf, runsByLine } from '../lines.ts';
+
+/** The fewest places that part the runs of each line, where more lines have a gap than have print. */
+export function columnEdges(lines: readonly TextRun[][]): number[] {
+  const runs = lines.flat();
+  let gaps = lines.flatMap((line) =>
+    neighbours(line).map(([a, b]) => ({ from: a.box.right, to: b.box.left })),
+  );
+  const places = [...new Set(runs.map(({ box }) => Math.floor(box.left) - 1))].map((x) => ({
+    x,
+    crossings: runs.filter(({ box }) => box.left < x && box.right > x).length,
+  }));
+  const gain = ({ x, crossings }: (typeof places)[number]): number =>
+    gaps.filter(({ from, to }) => from <= x && x <= to).length - 1.5 * crossings;
+
+  const edges: number[] = [];
+  for (let place = best(places, gain); place && gain(place) > 0; place = best(places, gain)) {
+    const { x } = place;
+    edges.push(x);
+    gaps = gaps.filter(({ from, to }) => x < from || x > to);
+  }
+  return edges.sort((a, b) => a - b);
+}
+
+/** Parts a run at a word that starts a column in the lines around it: a long entry can fill its gap. */
+export function splitAtTabStops(runs: readonly TextRun[], em: number): TextRun[] {
+  const lines = runsByLine(runs);
+  const stops = lines.map((line) => line.slice(1).map(({ box }) => box.left));
+  const stopsAt = (x: number, nearby: number[][]): number =>
+    nearby.filter((lefts) => lefts.some((left) => Math.abs(left - x) < 0.4 * em)).length;
+
+  return lines.flatMap((line, index) =>
+    line.flatMap((run) =>
+      splitBefore(run.words, ({ box }, previous) => {
+        const above = stopsAt(box.left, stops.slice(Math.max(0, index - 3), index));
+        const below = stopsAt(box.left, stops.slice(index + 1, index + 4));
+        const isWide = box.left - previous.box.right > 0.45 * em;
+        return isWide ? above + below > 0 : above > 0 && below > 0 && above + below > 2;
+      }).map(runOf),
+    ),
+  );
+}

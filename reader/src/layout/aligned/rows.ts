@@ -1,0 +1,58 @@
+import type { TextRun } from '../../text/types.ts';
+import { best, neighbours, splitBefore, unique } from '../collections.ts';
+import { boxAround, endsEarly, gapBetween, startsInLowerCase, type Strip, stripsOf } from '../lines.ts';
+import { isRuledBetween, type Sheet } from '../sheet.ts';
+
+type Line = Strip<TextRun>;
+
+/** More full lines than a wrapped row is likely to have. */
+const CROWDED = 4;
+
+export const columnAt = (edges: readonly number[], x: number): number =>
+  edges.filter((edge) => edge < x).length;
+
+/** The gap above which lines are in different rows, when the table spaces its rows wider than its lines. */
+function rowGap(lines: Line[], em: number): number {
+  const gaps = neighbours(lines).map(([upper, lower]) => gapBetween(upper, lower));
+  const steps = neighbours(gaps.sort((a, b) => a - b)).filter(([narrow]) => narrow < 0.75 * em);
+  const [narrow, wide] = best(steps, ([narrow, wide]) => Math.min(wide, 1.2 * em) - narrow) ?? [0, 0];
+  return wide - narrow > 0.22 * em ? Math.min((narrow + wide) / 2, 0.9 * em) : -Infinity;
+}
+
+/** Groups a table's lines into rows: by rulings, failing that by spacing, failing that line by line. */
+export function linesToRows(runs: TextRun[], edges: number[], sheet: Sheet): TextRun[][] {
+  const { em } = sheet;
+  const lines = stripsOf(runs, em);
+  const columnOf = ({ box }: TextRun): number => columnAt(edges, box.left);
+  const isFull = ({ items }: Line): boolean =>
+    columnOf(items[0]!) === 0 && unique(items.map(columnOf)).length > 1;
+  const isCrowded = (group: Line[]): boolean => group.filter(isFull).length >= CROWDED;
+  const columnBoxes = [0, ...edges].map((_, column) =>
+    boxAround(runs.filter((run) => columnOf(run) === column)),
+  );
+
+  const wraps = (line: Line, above: Line): boolean =>
+    !isFull(line) &&
+    gapBetween(above, line) < 0.75 * em &&
+    line.items.every((run) => {
+      const start = above.items.findLast((other) => columnOf(other) === columnOf(run));
+      const { left, right } = columnBoxes[columnOf(run)]!;
+      return start && (startsInLowerCase(run) || !endsEarly(start, run, right - left));
+    });
+  const byLine = (group: Line[]): Line[][] => splitBefore(group, (line, above) => !wraps(line, above));
+  const bySpacing = (group: Line[]): Line[][] => {
+    const gap = rowGap(group, em);
+    const rows = splitBefore(group, (line, above) => gapBetween(above, line) > gap);
+    return gap === -Infinity || rows.some(isCrowded) ? byLine(group) : rows;
+  };
+
+  const ruled = splitBefore(lines, (line, above) => isRuledBetween(above.box, line.box, sheet));
+  const holdsRows = (group: Line[]): boolean =>
+    isCrowded(group) ||
+    neighbours(group).some(
+      ([above, line], index) =>
+        isFull(line) && gapBetween(above, line) > 0.7 * em && group.slice(0, index + 1).some(isFull),
+    );
+  const rows = ruled.flatMap((group) => (ruled.length < 3 || holdsRows(group) ? bySpacing(group) : [group]));
+  return rows.map((row) => row.flatMap(({ items }) => items));
+}

@@ -1,0 +1,103 @@
+import { heightOf, widthOf } from '../geometry.ts';
+import type { TextRun } from '../text/types.ts';
+import { median, neighbours, splitBefore } from './collections.ts';
+import {
+  boxAround,
+  emOf,
+  endsEarly,
+  gapBetween,
+  isBold,
+  lineText,
+  runOf,
+  startsInLowerCase,
+} from './lines.ts';
+import { passageOf } from './passage.ts';
+import { isRuledBetween, type Sheet } from './sheet.ts';
+import type { Block } from './types.ts';
+
+const BULLET = /^[•·●○◦▪■□‣⁃▸►▶➢➤→✓✔★☆◆◇♦❖*※\-–—\uE000-\uF8FF]$/u;
+const NUMBERING = /^(\(?(\d{1,2}|[a-z])[.)]|[①-⑳])$/u;
+
+export const isBulleted = ({ words }: TextRun): boolean => words.length > 1 && BULLET.test(words[0]!.text);
+const isNumbered = ({ words }: TextRun): boolean => words.length > 1 && NUMBERING.test(words[0]!.text);
+export const endsSentence = (text: string): boolean => /[.!?]["'’”)]?$/.test(text);
+
+/** Joins each bullet or item number to its text, so that a list is not taken for a table. */
+export function withMarkersAttached(line: TextRun[], em: number): TextRun[] {
+  return splitBefore(line, ({ box }, previous) => {
+    const marker = lineText(previous.words);
+    const isMarker =
+      (BULLET.test(marker) && !/[-–—]/.test(marker)) ||
+      NUMBERING.test(marker) ||
+      (previous === line[0] && BULLET.test(marker));
+    return !isMarker || box.left - previous.box.right > 2.5 * em;
+  }).map((runs) => runOf(runs.flatMap(({ words }) => words)));
+}
+
+function differInStyle(line: TextRun, next: TextRun): boolean {
+  const sizes = [emOf([line]), emOf([next])];
+  if (Math.max(...sizes) > (startsInLowerCase(next) ? 1.4 : 1.18) * Math.min(...sizes)) return true;
+  return (
+    isBold(line.words) !== isBold(next.words) &&
+    line.words.at(-1)!.bold !== next.words[0]!.bold &&
+    !startsInLowerCase(next)
+  );
+}
+
+/** Lines with nothing but leading between them. */
+function stanzasOf(lines: TextRun[], sheet: Sheet): TextRun[][] {
+  const gapOf = (line: TextRun, next: TextRun): number => gapBetween(line, next) / emOf([line, next]);
+  const wrapped = neighbours(lines).filter(([, next]) => startsInLowerCase(next));
+  const leading = wrapped.length > 0 ? Math.min(1.2, median(wrapped.map((pair) => gapOf(...pair)))) : 0.4;
+  return splitBefore(lines, (next, line) => {
+    const allowed = startsInLowerCase(next) && !endsSentence(lineText(line.words)) ? 0.7 : 0.25;
+    return gapOf(line, next) > leading + allowed || isRuledBetween(line.box, next.box, sheet);
+  });
+}
+
+function paragraphsOf(stanza: TextRun[], columnWidth: number, em: number): TextRun[][] {
+  const widest = Math.max(...stanza.map(({ box }) => widthOf(box)));
+  const wraps = stanza.slice(1).some(startsInLowerCase);
+  const measure = wraps || widest > 0.8 * columnWidth ? widest : columnWidth;
+  return splitBefore(stanza, (next, line, [first]) => {
+    if (isBulleted(next) || differInStyle(line, next)) return true;
+    if (isNumbered(next) && (isNumbered(first!) || endsEarly(line, next, measure))) return true;
+    if (startsInLowerCase(next) && widthOf(line.box) > 0.6 * measure) return false;
+    return endsEarly(line, next, measure - (isBulleted(first!) ? 2 * em : 0));
+  });
+}
+
+/** One column's lines as paragraphs and lists. Which paragraphs are headings is settled for the whole notice. */
+export function linesToProse(lines: TextRun[], sheet: Sheet): Block[] {
+  const { page, em } = sheet;
+  const column = boxAround(lines);
+  const paragraphs = stanzasOf(lines, sheet).flatMap((stanza) => paragraphsOf(stanza, widthOf(column), em));
+
+  // A photo often loses its bullets, and then only their shared indent is left.
+  const isIndented = (index: number): boolean => {
+    const { left } = paragraphs[index]![0]!.box;
+    const sharesIndent = (other?: TextRun[]): boolean =>
+      !!other && Math.abs(other[0]!.box.left - left) < 0.4 * em;
+    const indent = left - column.left;
+    return (
+      indent > em &&
+      indent < 4 * em &&
+      (sharesIndent(paragraphs[index - 1]) || sharesIndent(paragraphs[index + 1])) &&
+      paragraphs[index]!.length <= 2
+    );
+  };
+  const marked = paragraphs.map((lines, index) => {
+    const first = lines[0]!;
+    const isProminent = isBold(first.words.slice(1)) || emOf([first]) > 1.15 * em;
+    return { lines, isItem: !isProminent && (isBulleted(first) || isNumbered(first) || isIndented(index)) };
+  });
+
+  return splitBefore(marked, ({ isItem }, previous) => !isItem || !previous.isItem).map((group): Block => {
+    const passages = group.map(({ lines: [first, ...rest] }) =>
+      passageOf([isBulleted(first!) ? runOf(first!.words.slice(1)) : first!, ...rest], page),
+    );
+    return group[0]!.isItem
+      ? { kind: 'list', items: passages }
+      : { kind: 'paragraph', passage: passages[0]! };
+  });
+}

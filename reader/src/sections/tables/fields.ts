@@ -1,0 +1,93 @@
+import { type Box, widthOf } from '../../geometry.ts';
+import { type DatePoint, isUnconfirmed, recognise, recogniseWhen } from '../../language/index.ts';
+import { isBlank, isDitto, isTick, type Topic, topicOf } from '../../language/tables/index.ts';
+import { range, splitBefore, unique } from '../../layout/collections.ts';
+import { endsEarly, startsInLowerCase } from '../../layout/lines.ts';
+import { passageOf, runsOf, textOf } from '../../layout/passage.ts';
+import type { Passage, Table } from '../../layout/types.ts';
+import type { TextRun } from '../../text/types.ts';
+
+/** What a cell holds, judged by its own text. */
+export type Content = 'nothing' | 'ditto' | 'tick' | 'date' | 'time' | 'who' | 'text';
+
+/** A cell, read. */
+export interface Field {
+  /** With a line break wherever the writer made one. */
+  text: string;
+  passage: Passage;
+  frame: Box;
+  content: Content;
+  /** What it would say of other cells, if it is a header. */
+  topic?: Topic;
+  /** Its first date, or part of one. */
+  point?: DatePoint;
+  /** It was not printed in this place, and the evidence for it is thin. */
+  guessed?: boolean;
+}
+
+/** Rows of fields; a merged cell is the same field in each place that it covers. */
+export type Matrix = Field[][];
+
+export const wordCount = (text: string): number => text.split(/\s+/).filter(Boolean).length;
+export const isFilled = ({ content }: Field): boolean => content !== 'nothing';
+export const isDate = ({ content }: Field): boolean => content === 'date';
+export const isBareNumber = ({ text }: Field): boolean => /^\d{1,2}$/.test(text);
+export const filledIn = (fields: readonly Field[]): Field[] => unique(fields).filter(isFilled);
+export const transpose = (matrix: Matrix): Matrix =>
+  (matrix[0] ?? []).map((_, column) => matrix.map((row) => row[column]!));
+
+function contentOf(text: string): Pick<Field, 'content' | 'point'> {
+  if (isDitto(text)) return { content: 'ditto' };
+  if (isTick(text)) return { content: 'tick' };
+  if (isBlank(text)) return { content: 'nothing' };
+  const { dates, times, audiences, rest } = recogniseWhen(text);
+  const aside = wordCount(/\(.*\)/s.exec(text)?.[0] ?? '');
+  const spare = Math.max(0, wordCount(rest) - aside);
+  const point = dates[0]?.points[0];
+  const isWhole = point?.day !== undefined && (point.month !== undefined || point.weekday !== undefined);
+  if (dates.length > 0 && spare <= (isWhole ? 2 : 0) && audiences.length === 0)
+    return { content: 'date', point };
+  if (
+    isUnconfirmed(text.split(/\s/).slice(0, 4).join(' ')) &&
+    (spare <= 1 || /^(?:date )?to be \w+$/i.test(text))
+  )
+    return { content: 'date', point };
+  if (times.length > 0 && spare === 0 && audiences.length === 0) return { content: 'time' };
+  const plain = recognise(text);
+  return {
+    content:
+      plain.audiences.length > 0 && plain.times.length === 0 && wordCount(plain.rest) <= 2 ? 'who' : 'text',
+  };
+}
+
+/** Whether the writer broke the line here; otherwise it ran out of room. */
+export function breaksBetween(line: TextRun, next: TextRun, frame: Box): boolean {
+  const changesWeight = line.words.at(-1)!.bold !== next.words[0]!.bold && line.words[0]!.bold;
+  const padding = (startsInLowerCase(next) ? 1.5 : 0.5) * (line.box.bottom - line.box.top);
+  return changesWeight || endsEarly(line, next, widthOf(frame) - padding);
+}
+
+export function fieldOf(passage: Passage, frame: Box, text = writtenText(passage, frame)): Field {
+  return { text, passage, frame, topic: topicOf(text), ...contentOf(text) };
+}
+
+function writtenText(passage: Passage, frame: Box): string {
+  return splitBefore(runsOf(passage), (next, line) => breaksBetween(line, next, frame))
+    .map((lines) => textOf(passageOf(lines, passage.page)))
+    .join('\n');
+}
+
+/** A field made of some of another's lines. */
+export const partOf = ({ passage, frame }: Field, lines: TextRun[]): Field =>
+  fieldOf(lines.length > 0 ? passageOf(lines, passage.page) : { ...passage, lines: [] }, frame);
+
+export function tableToMatrix({ rowCount, cells }: Table): Matrix {
+  const matrix: Matrix = range(0, rowCount).map(() => []);
+  for (const { row, column, rowSpan, columnSpan, passage, frame } of cells) {
+    const field = fieldOf(passage, frame);
+    for (const y of range(row, row + rowSpan)) {
+      for (const x of range(column, column + columnSpan)) matrix[y]![x] = field;
+    }
+  }
+  return matrix;
+}

@@ -1,0 +1,2 @@
+export { tableStatements } from './statements.ts';
+export { untangleTables } from './untangle.ts';
