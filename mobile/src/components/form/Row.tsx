@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '../Icon';
+import { Tappable, type TappableProps } from '../Tappable';
+import { Text, type Tone } from '../Text';
+import { ROW_HEIGHT, ROW_PADDING } from './Group';
+
+export interface RowProps extends Pick<
+  TappableProps,
+  'onPress' | 'role' | 'aria-checked' | 'aria-label' | 'disabled'
+> {
+  label: string;
+  /** A second, quieter line. */
+  detail?: string;
+  /** At the right, or beneath the label when large text leaves no room. */
+  value?: ReactNode;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** A row that can be tapped ends in a chevron, unless this says otherwise. */
+  trailing?: ReactNode;
+  tone?: Tone;
+}
+
+export function Row({
+  label,
+  detail,
+  value,
+  icon,
+  leading,
+  trailing,
+  tone,
+  ...press
+}: RowProps): ReactElement {
+  const content = (
+    <>
+      {icon ? <Icon name={icon} tone={tone ?? 'accent'} /> : leading}
+      <View style={styles.middle}>
+        <View style={[styles.words, value === undefined && styles.alone]}>
+          <Text tone={tone}>{label}</Text>
+          {detail && <Text variant="secondary">{detail}</Text>}
+        </View>
+        {typeof value === 'string' ? (
+          <Text tone="muted" style={styles.value}>
+            {value}
+          </Text>
+        ) : (
+          value
+        )}
+      </View>
+      {trailing === undefined ? press.onPress && <Icon name="chevron-forward" size={18} /> : trailing}
+    </>
+  );
+  return press.onPress ? (
+    <Tappable style={styles.row} {...press}>
+      {content}
+    </Tappable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: ROW_PADDING,
+  },
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  words: { maxWidth: '100%', paddingVertical: 10 },
+  alone: { flex: 1 },
+  value: { maxWidth: '100%', paddingVertical: 10 },
+});
