@@ -1,0 +1,2 @@
+export { storage } from './backend';
+export type { DeviceStorage } from './types';
