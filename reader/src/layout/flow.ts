@@ -1,9 +1,9 @@
-import { centreX, centreY, heightOf, widthOf } from '../geometry.ts';
+import { centreX, centreY } from '../geometry.ts';
 import type { TextRun } from '../text/types.ts';
 import { columnEdges } from './aligned/columns.ts';
 import { alignedTable } from './aligned/index.ts';
 import { columnAt } from './aligned/rows.ts';
-import { best, groupBy, neighbours, range, shareOf, splitBefore } from './collections.ts';
+import { best, neighbours, range, shareOf, splitBefore } from './collections.ts';
 import { flanks, type Gutter, mainGutter } from './gutters.ts';
 import {
   boxAround,
@@ -21,9 +21,6 @@ import type { Block } from './types.ts';
 
 export type Item = TextRun | RuledTable;
 
-/** A table, or lines that follow one another down one column. */
-type Piece = { table: RuledTable['table'] } | { runs: TextRun[]; isAside: boolean };
-
 const isRun = (item: Item): item is TextRun => 'words' in item;
 const itemsOf = (strips: Strip<Item>[]): Item[] => strips.flatMap(({ items }) => items);
 
@@ -31,8 +28,8 @@ const itemsOf = (strips: Strip<Item>[]): Item[] => strips.flatMap(({ items }) =>
 function isRunningText(runs: TextRun[], em: number): boolean {
   const lines = linesOf(runs);
   const carriesOn = ([line, next]: [TextRun, TextRun]): boolean =>
-    line.words.length >= 3 && gapBetween(line, next) < 0.9 * em && startsInLowerCase(next);
-  return shareOf(neighbours(lines), carriesOn) >= 0.3;
+    gapBetween(line, next) < 0.9 * em && line.words.length >= (startsInLowerCase(next) ? 3 : 8);
+  return neighbours(lines).filter(carriesOn).length >= Math.max(1.5, 0.3 * (lines.length - 1));
 }
 
 /** Whether the chunks of text on one side each start, or are centred, level with a chunk on the other. */
@@ -43,10 +40,7 @@ function formRows(left: TextRun[], right: TextRun[], em: number): boolean {
   ];
   const chunks = (lines: TextRun[]): TextRun[][] =>
     splitBefore(lines, (line, above) => gapBetween(above, line) > 0.7 * em);
-  const anchors = [
-    ...more.filter((line) => !startsInLowerCase(line) || true).map(({ box }) => box),
-    ...chunks(more).map(boxAround),
-  ];
+  const anchors = [...more.map(({ box }) => box), ...chunks(more).map(boxAround)];
   const isLevel = (y: number): boolean => anchors.some((box) => Math.abs(centreY(box) - y) < 0.3 * em);
   const level = chunks(fewer).flatMap((chunk) =>
     chunk.map(({ box }) => isLevel(centreY(box)) || isLevel(centreY(boxAround(chunk)))),
@@ -79,11 +73,21 @@ function extentOf(gutter: Gutter, strips: Strip<Item>[], isTable: boolean, em: n
     const cut = (places: number[]): number => best(places, (index) => Math.min(gapAbove(index), 3 * em))!;
     return [cut(range(gutter.first, start + 1).reverse()), cut(range(end, gutter.last + 2))];
   }
-  const margin = boxAround(strips.slice(start, end)).left;
-  const hangs = (index: number, gap: number): boolean =>
-    strips[index]!.box.left > gutter.left ? gap < 1.5 * em : gap < 0.5 * em && index >= end;
-  while (start > gutter.first && hangs(start - 1, gapAbove(start) * 3)) start--;
-  while (end <= gutter.last && hangs(end, gapAbove(end))) end++;
+  const body = itemsOf(strips.slice(start, end));
+  const linesUp = ({ box }: Item): boolean =>
+    body.some(({ box: other }) =>
+      [other.left - box.left, centreX(other) - centreX(box), other.right - box.right].some(
+        (offset) => Math.abs(offset) < em / 2,
+      ),
+    );
+  const belongs = (index: number, gap: number, reach: number): boolean => {
+    const { items, box } = strips[index]!;
+    if (!items.every(linesUp)) return false;
+    const isIndented = box.left > boxAround(body).left + 2 * em;
+    return items.length > 1 || gap < (isIndented ? reach : index >= end ? 0.5 : 0) * em;
+  };
+  while (start > gutter.first && belongs(start - 1, gapAbove(start), 0.5)) start--;
+  while (end <= gutter.last && belongs(end, gapAbove(end), 1.5)) end++;
   return [start, end];
 }
 

@@ -1,5 +1,5 @@
 import type { PageText, TextRun } from '../text/types.ts';
-import { splitAtTabStops } from './aligned/columns.ts';
+import { splitAtTabStops, withSpacesClosed } from './aligned/columns.ts';
 import { flow } from './flow.ts';
 import { withHeadings } from './headings.ts';
 import { joinContinuations } from './joins.ts';
@@ -17,7 +17,7 @@ function layOutPage(page: PageText, margin: TextRun[]): Block[] {
     page.runs.filter((run) => !margin.includes(run)),
     sheet,
   );
-  const runs = runsByLine(splitAtTabStops(rest, sheet.em)).flatMap((line) =>
+  const runs = runsByLine(splitAtTabStops(withSpacesClosed(rest, sheet.em), sheet.em)).flatMap((line) =>
     withMarkersAttached(line, sheet.em),
   );
   const margins = linesOf(margin).map((line): Block => ({

@@ -1,10 +1,9 @@
 import { enclose, widthOf } from '../geometry.ts';
 import { gapBetween, runOf, startsInLowerCase } from './lines.ts';
-import { textOf, wordsOf } from './passage.ts';
+import { passagesOf, textOf, wordsOf } from './passage.ts';
 import { endsSentence } from './prose.ts';
 import type { Block, Cell, Paragraph, Passage, Table } from './types.ts';
 
-const frameOf = ({ cells }: Table) => enclose(cells.map(({ frame }) => frame));
 const pageOf = (cell: Cell | undefined): number => cell!.passage.page;
 
 /** Where each column starts, as a share of the table's width: each photo has a scale of its own. */
@@ -48,8 +47,22 @@ const fillsLastLine = ({ lines, box }: Passage): boolean =>
 
 /** A margin, or a note such as "continued overleaf". */
 const isSlight = (block: Block): boolean =>
-  block.kind === 'margin' ||
-  (block.kind !== 'table' && block.kind !== 'list' && block.passage.lines.length === 1);
+  block.kind === 'margin' || passagesOf(block).flatMap(({ lines }) => lines).length === 1;
+
+const topRowOf = ({ cells }: Table): string =>
+  cells
+    .filter(({ row }) => row === 0)
+    .map(({ passage }) => textOf(passage))
+    .join();
+
+function continuesOverleaf(upper: Table, lower: Table, between: Block[]): boolean {
+  const page = pageOf(lower.cells[0]);
+  const opensPage = between.every((block) => block.kind === 'margin' || passagesOf(block)[0]!.page < page);
+  const isUninterrupted = between.every(isSlight) || topRowOf(upper) === topRowOf(lower);
+  return (
+    page === pageOf(upper.cells.at(-1)) + 1 && opensPage && isUninterrupted && haveSameColumns(upper, lower)
+  );
+}
 
 function joined(earlier: Block, block: Block, between: Block[]): Block | undefined {
   if (earlier.kind === 'paragraph' && block.kind === 'paragraph') {
@@ -60,14 +73,7 @@ function joined(earlier: Block, block: Block, between: Block[]): Block | undefin
     };
   }
   if (earlier.kind !== 'table' || block.kind !== 'table') return;
-  const page = pageOf(block.cells[0]);
-  const hasCaption = between.some(
-    (other) => 'passage' in other && other.kind !== 'margin' && other.passage.page === page,
-  );
-  const turnsPage = page === pageOf(earlier.cells.at(-1)) + 1;
-  return turnsPage && !hasCaption && between.every(isSlight) && haveSameColumns(earlier, block)
-    ? stack(earlier, block)
-    : undefined;
+  return continuesOverleaf(earlier, block, between) ? stack(earlier, block) : undefined;
 }
 
 /** Joins paragraphs and tables to their continuations. A repeated header stays, as a row like any other. */

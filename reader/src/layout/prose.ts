@@ -1,4 +1,4 @@
-import { heightOf, widthOf } from '../geometry.ts';
+import { widthOf } from '../geometry.ts';
 import type { TextRun } from '../text/types.ts';
 import { median, neighbours, splitBefore } from './collections.ts';
 import {
@@ -18,6 +18,9 @@ import type { Block } from './types.ts';
 const BULLET = /^[•·●○◦▪■□‣⁃▸►▶➢➤→✓✔★☆◆◇♦❖*※\-–—\uE000-\uF8FF]$/u;
 const NUMBERING = /^(\(?(\d{1,2}|[a-z])[.)]|[①-⑳])$/u;
 
+/** Dots or a rule that fill a line out. */
+const LEADER = /(?:[._…] ?){6}/;
+
 export const isBulleted = ({ words }: TextRun): boolean => words.length > 1 && BULLET.test(words[0]!.text);
 const isNumbered = ({ words }: TextRun): boolean => words.length > 1 && NUMBERING.test(words[0]!.text);
 export const endsSentence = (text: string): boolean => /[.!?]["'’”)]?$/.test(text);
@@ -33,6 +36,13 @@ export function withMarkersAttached(line: TextRun[], em: number): TextRun[] {
     return !isMarker || box.left - previous.box.right > 2.5 * em;
   }).map((runs) => runOf(runs.flatMap(({ words }) => words)));
 }
+
+/** Both open with a short label and then a colon or a dash, as the lines of a list do. */
+const areParallel = (...lines: TextRun[]): boolean =>
+  lines.every(
+    (line) =>
+      !startsInLowerCase(line) && /^(?:\S+ ){0,3}\S*(?::|\d\S* ?[-–—]) \D/u.test(lineText(line.words)),
+  );
 
 function differInStyle(line: TextRun, next: TextRun): boolean {
   const sizes = [emOf([line]), emOf([next])];
@@ -60,7 +70,8 @@ function paragraphsOf(stanza: TextRun[], columnWidth: number, em: number): TextR
   const wraps = stanza.slice(1).some(startsInLowerCase);
   const measure = wraps || widest > 0.8 * columnWidth ? widest : columnWidth;
   return splitBefore(stanza, (next, line, [first]) => {
-    if (isBulleted(next) || differInStyle(line, next)) return true;
+    if (isBulleted(next) || differInStyle(line, next) || LEADER.test(lineText(line.words))) return true;
+    if (areParallel(first!, next)) return true;
     if (isNumbered(next) && (isNumbered(first!) || endsEarly(line, next, measure))) return true;
     if (startsInLowerCase(next) && widthOf(line.box) > 0.6 * measure) return false;
     return endsEarly(line, next, measure - (isBulleted(first!) ? 2 * em : 0));
@@ -73,23 +84,22 @@ export function linesToProse(lines: TextRun[], sheet: Sheet): Block[] {
   const column = boxAround(lines);
   const paragraphs = stanzasOf(lines, sheet).flatMap((stanza) => paragraphsOf(stanza, widthOf(column), em));
 
-  // A photo often loses its bullets, and then only their shared indent is left.
-  const isIndented = (index: number): boolean => {
-    const { left } = paragraphs[index]![0]!.box;
-    const sharesIndent = (other?: TextRun[]): boolean =>
-      !!other && Math.abs(other[0]!.box.left - left) < 0.4 * em;
-    const indent = left - column.left;
-    return (
-      indent > em &&
-      indent < 4 * em &&
-      (sharesIndent(paragraphs[index - 1]) || sharesIndent(paragraphs[index + 1])) &&
-      paragraphs[index]!.length <= 2
-    );
-  };
-  const marked = paragraphs.map((lines, index) => {
+  // A photo often loses its bullets, and then only the items' shared indent is left.
+  const leftOf = ([first]: TextRun[]): number => first!.box.left;
+  const indents = splitBefore(paragraphs, (next, above) => Math.abs(leftOf(next) - leftOf(above)) > 0.4 * em);
+  const indented = neighbours(indents).flatMap(([above, group]) => {
+    const indent = (leftOf(group[0]!) - leftOf(above.at(-1)!)) / em;
+    return indent > 1 && indent < 4 && group.length > 1 && group.every(({ length }) => length <= 2)
+      ? group
+      : [];
+  });
+  const marked = paragraphs.map((lines) => {
     const first = lines[0]!;
-    const isProminent = isBold(first.words.slice(1)) || emOf([first]) > 1.15 * em;
-    return { lines, isItem: !isProminent && (isBulleted(first) || isNumbered(first) || isIndented(index)) };
+    const isProminent = isBold(first.words.slice(-2)) || emOf([first]) > 1.15 * em;
+    return {
+      lines,
+      isItem: !isProminent && (isBulleted(first) || isNumbered(first) || indented.includes(lines)),
+    };
   });
 
   return splitBefore(marked, ({ isItem }, previous) => !isItem || !previous.isItem).map((group): Block => {

@@ -11,6 +11,7 @@ export type Topic =
   | 'who'
   | 'bring'
   | 'meal'
+  | 'remark'
   | 'note';
 
 const LONGEST_LABEL = 6;
@@ -26,7 +27,7 @@ const mentions = (phrases: string): RegExp =>
 const TOPICS: [Topic, RegExp][] = [
   ['former-date', only('(?:original|old|previous|former)(?:ly)?(?: planned| date| day)?, was, moved from')],
   ['start', only('from, start(?:s|ing)?(?: date| on)?, begin(?: date)?, first day, open')],
-  ['end', only('to, until, (?:end|finish|finishe)(?: date| on| time)?, last day, close')],
+  ['end', only('to, until, return, back at, (?:end|finish|finishe)(?: date| on| time)?, last day, close')],
   ['week', only('(?:term |school )?(?:week|wk)(?: no| number)?, no, term')],
   ['note', mentions('not, dont, leave at home, provided, we (?:will )?(?:provide|supply)')],
   ['date', only('(?:needed|due|bring|send|hand in|return)(?: in)? (?:on|by), due, deadline, now, moved to')],
@@ -41,7 +42,7 @@ const TOPICS: [Topic, RegExp][] = [
     'time',
     only('arriv(?:e|al), depart(?:ure)?, leave, drop ?off, pick ?up, kick ?off, doors(?: open)?, period'),
   ],
-  ['date', endsIn('date, when')],
+  ['date', endsIn('date, when, date of \\w+, due, due (?:by|on|back), deadline')],
   [
     'date',
     only('day, weekday, month, wc, wb, week (?:of|commencing|beginning|starting), day of(?: the)? week'),
@@ -71,11 +72,11 @@ const TOPICS: [Topic, RegExp][] = [
       'event, activity, activities, occasion, fixture, programme, program, happening, subject, topic, theme, focus, content, schedule, agenda',
     ),
   ],
+  ['remark', endsIn('note, remark, comment, detail, info, information, description, reminder, notice')],
   [
     'note',
-    endsIn(`note, remark, comment, detail, info, information, description, reminder, where, place, venue,
-      location, destination, cost, price, fee, charge, amount, payment, contact, teacher, staff, leader,
-      led by, transport, travel, role, other, notice, why, how, status`),
+    endsIn(`where, place, venue, location, destination, cost, price, fee, charge, amount, payment, contact,
+      teacher, staff, leader, led by, transport, travel, role, other, why, how, status`),
   ],
 ];
 
@@ -89,3 +90,13 @@ export function topicOf(label: string): Topic | undefined {
   const [first = ''] = words.join(' ').split(/ (?:[/&]|and) /);
   return TOPICS.find(([, phrases]) => phrases.test(first))?.[0];
 }
+
+/** The header of a column of dates says what happens on them, as "Costume due" does and "Date" does not. */
+export const namesAnOccasion = (label: string): boolean =>
+  /\p{L}{3}/u.test(
+    label.replace(/\b(?:date of \w+|(?:date|day|time|when|week|month|and|the|new|event|needed)s?)\b/gi, ''),
+  );
+
+/** A label from the head of a memo, whose date is the memo's own. */
+export const headsAMemo = (label: string): boolean =>
+  /^(?:re|cc|(?:our|your) ref|ref|memo to)\W*$|^(?:to|subject):$/i.test(label);

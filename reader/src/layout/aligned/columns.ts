@@ -42,3 +42,9 @@ export function splitAtTabStops(runs: readonly TextRun[], em: number): TextRun[]
     ),
   );
 }
+
+/** Rejoins runs that only a space parts, as where the edge of a highlight was taken for a ruling. */
+export const withSpacesClosed = (runs: readonly TextRun[], em: number): TextRun[] =>
+  runsByLine(runs)
+    .flatMap((line) => splitBefore(line, ({ box }, previous) => box.left - previous.box.right > 0.45 * em))
+    .map((parts) => runOf(parts.flatMap(({ words }) => words)));

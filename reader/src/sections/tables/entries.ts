@@ -41,6 +41,7 @@ function rowToEntries(row: Field[], columns: Column[], captions: Field[]): Entry
   const cells = columns.map((column, index) => ({ column, field: row[index]! }));
   const valuesOf = (some: typeof cells): Value[] =>
     some
+      .filter(({ field }, index) => field !== some[index - 1]?.field)
       .filter(({ field, column }) => isFilled(field) && field.content !== 'tick' && column.use !== 'unused')
       .map(({ field, column }) => {
         // A cell merged across columns is the event, whichever columns it covers.
@@ -61,13 +62,16 @@ function rowToEntries(row: Field[], columns: Column[], captions: Field[]): Entry
   if (lanes.length === 0) return [{ values: valuesOf(shared), context: captions }];
 
   // Lanes that say the same thing, in one merged cell or side by side, are one entry for them all.
-  const used = lanes.filter((lane) => lane.some(({ field }) => isFilled(field)));
+  const used = lanes.filter((lane) => lane.some(({ field }) => isFilled(field) && !isRoutine(field.text)));
   const isOneEvent = (lane: typeof cells): unknown =>
     lane[0]!.column.qualifiers.every((header) => headerValue(header)[0]?.use === 'who')
       ? lane.map(({ field }) => field.text).join('\n')
       : lane[0]!.field;
   return groupBy(used, isOneEvent).map((alike) => {
-    const headers = unique(alike.flat().flatMap(({ column }) => column.qualifiers)).filter(isFilled);
+    const isForAll = alike.length > 2 && alike.length === lanes.length;
+    const headers = unique(alike.flat().flatMap(({ column }) => column.qualifiers)).filter(
+      (header) => !isForAll || headerValue(header)[0]?.use !== 'who',
+    );
     const names =
       alike[0]![0]!.column.use === 'date' ? headers.filter((header) => headerValue(header).length === 0) : [];
     return {

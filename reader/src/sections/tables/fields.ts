@@ -33,6 +33,14 @@ export const isFilled = ({ content }: Field): boolean => content !== 'nothing';
 export const isDate = ({ content }: Field): boolean => content === 'date';
 export const isBareNumber = ({ text }: Field): boolean => /^\d{1,2}$/.test(text);
 export const filledIn = (fields: readonly Field[]): Field[] => unique(fields).filter(isFilled);
+/** Leaves out blanks and ditto marks, which say nothing of their own. */
+export const valuesIn = (fields: readonly Field[]): Field[] =>
+  filledIn(fields).filter(({ content }) => content !== 'ditto');
+
+/** The finest part of a date that a field gives. */
+export const grainOf = ({ point }: Field): 'day' | 'weekday' | 'month' | undefined =>
+  (['day', 'weekday', 'month'] as const).find((part) => point?.[part] !== undefined);
+
 export const transpose = (matrix: Matrix): Matrix =>
   (matrix[0] ?? []).map((_, column) => matrix.map((row) => row[column]!));
 

@@ -3,6 +3,7 @@ import { range, shareOf, splitBefore, unique } from '../../layout/collections.ts
 import {
   type Field,
   filledIn,
+  grainOf,
   isBareNumber,
   isDate,
   isFilled,
@@ -21,21 +22,12 @@ export function isLabelRow(row: Field[]): boolean {
   return fields.filter(isLabel).length >= 2 && shareOf(fields, isLabel) > 0.5 && !fields.some(isDate);
 }
 
+/** A row that gives each column its date. */
 function isDateRow(row: Field[]): boolean {
   const fields = filledIn(row);
-  const sameForm = (field: Field): string =>
-    Object.entries(field.point ?? {})
-      .filter(([, value]) => value !== undefined)
-      .map(([key]) => key)
-      .sort()
-      .join();
   const dates = fields.filter((field) => isDate(field) && !isBareNumber(field));
-  return (
-    dates.length >= 2 &&
-    dates.length >= fields.length - 1 &&
-    unique(dates.map(sameForm)).length < dates.length &&
-    (dates.length >= 3 || dates.length === fields.length)
-  );
+  const areAlike = unique(dates.map(grainOf)).length < dates.length;
+  return areAlike && dates.length >= Math.max(fields.length - 1, Math.min(3, fields.length));
 }
 
 /** Notes and announcements that are set in a row of the table, but are not part of it. */
@@ -51,29 +43,31 @@ export function isProseRow(row: Field[]): boolean {
   );
 }
 
-/** Cuts where the columns get new headers. A caption just above a header goes with it. */
+/** Cuts where the columns get new headers. A title just above a header goes with it. */
 function splitAtHeaders(matrix: Matrix): Matrix[] {
-  const isCaption = (row: Field[] | undefined): boolean =>
-    !!row && filledIn(row).length === 1 && unique(row).length < row.length;
-  const starts = range(1, matrix.length).filter((index) => {
-    const [row, above] = [matrix[index]!, matrix[index - 1]!];
-    const earlier = matrix.slice(0, index);
-    if (isDateRow(row))
-      return !isDateRow(above) && earlier.some(isDateRow) && earlier.filter(isDateRow).length < 0.6 * index;
-    return (
-      isLabelRow(row) &&
-      earlier.some((other) => other.some(isDate) && filledIn(other).length > 1) &&
-      !earlier.some(isDateRow)
-    );
-  });
-  const cuts = starts.map((index) =>
-    isCaption(matrix[index - 1]) || matrix[index - 1]!.some(isMonthTitle) ? index - 1 : index,
-  );
-  return splitBefore(matrix, (row) => cuts.includes(matrix.indexOf(row)));
+  const dateRows = matrix.map(isDateRow);
+  const hasDatesAcross = dateRows.includes(true) && shareOf(dateRows, Boolean) <= 0.5;
+  const firstEntry = matrix.findIndex((row) => row.some(isDate) && filledIn(row).length > 1);
+  const isHeader = (index: number): boolean =>
+    hasDatesAcross
+      ? dateRows[index]! && dateRows.slice(0, index - 1).includes(true) && !dateRows[index - 1]
+      : isLabelRow(matrix[index]!) && firstEntry >= 0 && firstEntry < index;
+  const isTitle = (row: Field[]): boolean =>
+    unique(row).length < row.length &&
+    (filledIn(row).length === 1 || (hasDatesAcross && row.some((field) => grainOf(field) === 'month')));
+  const cuts = range(1, matrix.length)
+    .filter(isHeader)
+    .map((index) => matrix[isTitle(matrix[index - 1]!) ? index - 1 : index]);
+  return splitBefore(matrix, (row) => cuts.includes(row));
 }
 
-export const isMonthTitle = ({ content, point }: Field): boolean =>
-  content === 'date' && point?.month !== undefined && point.day === undefined;
+/** Drops a column that is only the other half of its neighbour's merged cells. */
+const withoutSplitColumns = (matrix: Matrix): Matrix =>
+  transpose(
+    splitBefore(transpose(matrix), (column, left) => column.some((field, row) => field !== left[row])).map(
+      ([column]) => column!,
+    ),
+  );
 
 /** Cuts two lists that share a frame: dates and their events, then dates and their events again. */
 function splitSideBySide(matrix: Matrix): Matrix[] {
@@ -98,6 +92,14 @@ function splitSideBySide(matrix: Matrix): Matrix[] {
   return splitBefore(used, (_, __, part) => part.length === period).map((part) =>
     transpose(part.map((index) => columns[index]!)),
   );
+}
+
+/** Rewrites a form that sets two labels and their values on each row, with one to a row. */
+function withPairsStacked(matrix: Matrix): Matrix {
+  const labelled = transpose(matrix).map((column) => shareOf(filledIn(column), isLabel) > 0.5);
+  if (labelled.length !== 4 || labelled.some((isLabels, index) => isLabels !== (index % 2 === 0)))
+    return matrix;
+  return matrix.flatMap((row) => (row[2] === row[1] ? [row.slice(0, 2)] : [row.slice(0, 2), row.slice(2)]));
 }
 
 /** How well a matrix reads as labels across the top, with one kind of thing down each column. */
@@ -132,7 +134,11 @@ export interface Panel {
   isTurned: boolean;
 }
 
-export const matrixToPanels = (matrix: Matrix): Matrix[] => splitAtHeaders(matrix).flatMap(splitSideBySide);
+export const matrixToPanels = (matrix: Matrix): Matrix[] =>
+  splitSideBySide(withPairsStacked(matrix))
+    .flatMap(splitAtHeaders)
+    .map(withoutSplitColumns)
+    .flatMap(splitSideBySide);
 
 /** Turns a panel so that its dates run down and its labels across. */
 export function upright(matrix: Matrix): Panel {

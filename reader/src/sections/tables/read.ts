@@ -1,11 +1,12 @@
-import { recognise } from '../../language/index.ts';
-import { topicOf } from '../../language/tables/index.ts';
+import { type DatePoint, recognise } from '../../language/index.ts';
+import { headsAMemo, topicOf } from '../../language/tables/index.ts';
 import { shareOf, unique } from '../../layout/collections.ts';
 import { textOf } from '../../layout/passage.ts';
 import type { Passage, Table } from '../../layout/types.ts';
-import { type Column, headerDepth, readColumns } from './columns.ts';
+import { type Column, readColumns, type Use } from './columns.ts';
+import { headerDepth } from './headers.ts';
 import { type Entry, rowsToEntries } from './entries.ts';
-import { type Field, filledIn, isDate, type Matrix, tableToMatrix } from './fields.ts';
+import { type Field, filledIn, isDate, isFilled, type Matrix, tableToMatrix } from './fields.ts';
 import { monthGridToList } from './monthGrid.ts';
 import { isProseRow, matrixToPanels, upright } from './panels.ts';
 
@@ -17,36 +18,53 @@ export interface TableReading {
   isSchedule: boolean;
 }
 
-function monthNamedIn(texts: string[]): { month: number; year?: number } | undefined {
-  const points = texts.flatMap((text) => recognise(text).dates.flatMap((date) => date.points));
-  const point = points.find(({ month, day }) => month !== undefined && day === undefined);
-  return point && { month: point.month!, year: point.year };
-}
+const monthNamedIn = (texts: string[]): DatePoint | undefined =>
+  texts
+    .flatMap((text) => recognise(text).dates.flatMap(({ points }) => points))
+    .find(({ month, day }) => month !== undefined && day === undefined);
 
-/** Whether the columns are those of a schedule: dates and what falls on them, or classes and what each needs. */
+/** Whether the columns are a schedule's: dates and what falls on them, or classes and what each needs. */
 function describeEvents(columns: Column[], body: Matrix): boolean {
-  const uses = new Set(columns.map(({ use }) => use));
-  const isLabelled = columns.some(({ headers }) => headers.length > 0);
-  const headsDates = columns.some(({ qualifiers }) => qualifiers.some(isDate));
-  if (uses.has('date') || headsDates)
-    return uses.size > 1 || isLabelled ? body.length > 1 || isLabelled || columns[0]!.use === 'date' : false;
-  const hasLanes = columns.some(({ qualifiers }) => qualifiers.some(({ content }) => content === 'who'));
+  const has = (wanted: Use): boolean => columns.some(({ use }) => use === wanted);
+  const labels = columns.flatMap(({ headers }) => headers);
+  const qualifiers = columns.flatMap((column) => column.qualifiers);
+  if (labels.some(({ text }) => headsAMemo(text))) return false;
+  if (qualifiers.some(isDate)) return true;
+  if (has('date')) {
+    // Unlabelled, a date beside some text may be a letterhead's.
+    const dates = filledIn(
+      body.flatMap((row) => row.filter((_, index) => columns[index]!.use === 'date')),
+    ).filter(isDate);
+    const isList = dates.length > 1 || (body.length === 1 && isDate(body[0]![0]!) && !dates[0]?.point?.year);
+    return (
+      labels.some(({ topic }) => topic) ||
+      (isList && columns.some(({ use }) => use !== 'date' && use !== 'unused')) ||
+      qualifiers.length > 0
+    );
+  }
   const hasDatedRows = shareOf(body, (row) => row.some(({ text }) => recognise(text).dates.length > 0)) > 0.5;
   return (
-    (uses.has('who') && (uses.has('time') || uses.has('bring'))) ||
-    (uses.has('time') && body.length > 1 && (uses.has('what') || hasLanes)) ||
-    (isLabelled && uses.has('what') && (uses.has('bring') || (uses.has('who') && hasDatedRows)))
+    (has('who') && (has('time') || has('bring'))) ||
+    (has('time') && has('what') && body.length > 1) ||
+    (labels.length > 0 && has('what') && (has('bring') || (has('who') && hasDatedRows)))
   );
 }
 
-function readPanel(matrix: Matrix, above: string[]): Entry[] | undefined {
-  const list = monthGridToList(matrix, (captions) =>
-    monthNamedIn([...captions.map(({ text }) => text), ...above]),
-  );
-  if (list) {
-    const columns = (['date', 'what'] as const).map((use) => ({ use, headers: [], qualifiers: [] }));
-    return rowsToEntries(list, columns, []);
-  }
+const DATE_AND_EVENT: Column[] = [
+  { use: 'date', headers: [], qualifiers: [] },
+  { use: 'what', headers: [], qualifiers: [] },
+];
+
+function readMonthGrid(matrix: Matrix, above: string[]): TableReading | undefined {
+  const titles = filledIn(matrix[0]!).map(({ text }) => text);
+  const list = monthGridToList(matrix, monthNamedIn([...titles, ...above]));
+  if (!list) return undefined;
+  const dated = list.filter(([date]) => isFilled(date!));
+  const prose = filledIn(list.filter((row) => !dated.includes(row)).flat());
+  return { entries: rowsToEntries(dated, DATE_AND_EVENT, []), prose, isSchedule: true };
+}
+
+function readList(matrix: Matrix, above: string[]): TableReading {
   const titleRows = Math.max(
     0,
     matrix.findIndex((row) => unique(row).length > 1),
@@ -55,15 +73,16 @@ function readPanel(matrix: Matrix, above: string[]): Entry[] | undefined {
   const depth = headerDepth(panel.rows);
   const columns = readColumns(panel, depth, topicOf(above[0] ?? ''));
   const body = panel.rows.slice(depth);
-  const corner = panel.rows
+  if (!describeEvents(columns, body))
+    return { entries: [], prose: filledIn(matrix.flat()), isSchedule: false };
+
+  const isCorner = (field: Field, index: number): boolean =>
+    columns[index]!.use === 'date' && isDate(field) && columns[index]!.qualifiers.length === 0;
+  const corners = panel.rows
     .slice(0, depth)
-    .flatMap((row) =>
-      filledIn(row).length === 1
-        ? row
-        : row.filter((field, index) => columns[index]!.use === 'date' && isDate(field)),
-    );
-  const titles = filledIn([...corner, ...matrix.slice(0, titleRows).flat()]);
-  return describeEvents(columns, body) ? rowsToEntries(body, columns, titles) : undefined;
+    .flatMap((row) => (filledIn(row).length === 1 ? row : row.filter(isCorner)));
+  const titles = filledIn([...corners, ...matrix.slice(0, titleRows).flat()]);
+  return { entries: rowsToEntries(body, columns, titles), prose: [], isSchedule: true };
 }
 
 /**
@@ -74,12 +93,11 @@ export function readTable(table: Table, above: Passage[]): TableReading {
   const matrix = tableToMatrix(table);
   const rows = matrix.filter((row) => !isProseRow(row));
   const panels = rows.length > 0 ? matrixToPanels(rows) : [];
-  const read = panels.map((panel) => readPanel(panel, above.map(textOf)));
+  const headings = above.map(textOf);
+  const readings = panels.map((panel) => readMonthGrid(panel, headings) ?? readList(panel, headings));
   return {
-    entries: read.flatMap((entries) => entries ?? []),
-    prose: filledIn(
-      [...matrix.filter(isProseRow), ...panels.filter((_, index) => !read[index]).flat()].flat(),
-    ),
-    isSchedule: read.some(Boolean),
+    entries: readings.flatMap(({ entries }) => entries),
+    prose: [...readings.flatMap(({ prose }) => prose), ...filledIn(matrix.filter(isProseRow).flat())],
+    isSchedule: readings.some(({ isSchedule }) => isSchedule),
   };
 }

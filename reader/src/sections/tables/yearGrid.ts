@@ -48,7 +48,11 @@ function notesToTable(notes: TextRun[][], titles: TextRun[], page: number): Tabl
     const passage = passageOf(lines, page);
     return { row, column, rowSpan: 1, columnSpan: 1, frame: passage.box, passage };
   };
+  const monthOf = (title: TextRun): number => recognise(textOfRun(title)).dates[0]!.points[0]!.month!;
+  const first = best(titles, ({ box }) => -box.left - box.top)!;
+  const placeInYear = (title: TextRun): number => (monthOf(title) - monthOf(first) + 12) % 12;
   const cells = titles
+    .toSorted((a, b) => placeInYear(a) - placeInYear(b))
     .flatMap((title) =>
       notes.filter(([first]) => titleOf(first!, titles) === title).map((note) => [[title], note]),
     )
