@@ -34,6 +34,7 @@ export const useNotice = (id: string): Notice | undefined => useRecords((view) =
 export const useSyncStatus = (): SyncStatus => useStatus();
 export const currentSyncStatus = (): SyncStatus => useStatus.getState();
 export const dismissRefusal = (id: string): void => void activeEngine()?.dismissRefusal(id);
+export const dismissStorageFailure = (): void => activeEngine()?.dismissStorageFailure();
 
 /** Sends what is queued and catches up. Never rejects; resolves to whether it succeeded. */
 export const refresh = async (): Promise<boolean> => (await activeEngine()?.sync()) ?? false;

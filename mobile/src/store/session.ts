@@ -5,9 +5,9 @@ import { accountCalls } from '../api/account';
 import { sessionToken, setSessionToken } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { tellOtherTabs } from '../lib/device/tabs';
-import { connection } from '../lib/session/events';
 import { keepOnlyScopeOf, parkScopeOf, scopeOf, wipeScopeOf } from '../lib/session/scopes';
 import { tokenVault } from '../lib/session/tokenVault';
+import { createSignal } from '../lib/signal';
 import { storage } from '../lib/storage';
 import { activeEngine, closeCopy, openCopy } from './copy';
 import { loadPreferences } from './preferences';
@@ -18,6 +18,8 @@ export interface Session {
   user: User | null;
   /** Why the user is suddenly on Welcome or Family Setup, when they did not choose it. */
   explanation: string | null;
+  /** The stored session could not be read, as on a phone not yet unlocked since it started. It is still there. */
+  unreadable?: boolean;
 }
 
 const USER_KEY = 'session/user';
@@ -29,6 +31,10 @@ export const useSession = create<Session>(() => ({ ...SIGNED_OUT, status: 'loadi
 export const storageScope = (): string | null => scopeOf(useSession.getState().user);
 export const useStorageScope = (): string | null => useSession(({ user }) => scopeOf(user));
 
+/** Fires when the token or the family is no longer what it was. */
+export const sessionChanged = createSignal();
+
+let identity = '';
 let turn: Promise<unknown> = Promise.resolve();
 
 /** Opening one family's copy must not overlap wiping another's. */
@@ -39,12 +45,11 @@ function inTurn(step: () => Promise<void>): Promise<void> {
 }
 
 function show(session: Session): void {
-  const isAnother =
-    scopeOf(session.user) !== storageScope() || session.status !== useSession.getState().status;
-  useSession.setState(session);
-  if (!isAnother) return;
-  queryClient.clear();
-  if (session.user) void connection.emit();
+  const before = identity;
+  identity = `${sessionToken()} ${scopeOf(session.user)}`;
+  if (identity !== before) queryClient.clear();
+  useSession.setState(session, true);
+  if (identity !== before) void sessionChanged.emit();
 }
 
 /** Takes up the stored session, at launch or after another tab changed it. It needs no network. */
@@ -64,8 +69,8 @@ export function restoreSession(): Promise<void> {
       }
       close(null);
     } catch {
-      // Nothing is erased, so the next return to the foreground tries again.
       close('What is stored on this device could not be read. Close the app and open it again.');
+      useSession.setState({ unreadable: true });
     }
   });
 }
@@ -128,7 +133,7 @@ export async function refreshUser(): Promise<User | null> {
       isOut ? 'You are no longer in the family, so its calendar has left this device.' : explanation,
     );
   });
-  return user;
+  return useSession.getState().user?.id === user.id ? user : null;
 }
 
 export async function updateProfile({ displayName }: Pick<User, 'displayName'>): Promise<void> {
@@ -166,5 +171,3 @@ export async function deleteAccount(): Promise<void> {
   await accountCalls.erase();
   await forget(user);
 }
-
-export const dismissExplanation = (): void => useSession.setState({ explanation: null });

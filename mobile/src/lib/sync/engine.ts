@@ -41,6 +41,7 @@ export class SyncEngine {
   private online = true;
   private sendFailed = false;
   private saveFailed = false;
+  private storageFailed = false;
   private closed = false;
 
   private constructor(readonly parts: EngineParts) {
@@ -77,7 +78,7 @@ export class SyncEngine {
       loaded: this.copy.complete,
       unsent: unsent.length,
       delayed: unsent.length > 0 && (this.sendFailed || !this.online),
-      storageFailed: this.saveFailed || unsent.some((row) => !row.stored && !this.writes.has(row)),
+      storageFailed: this.storageFailed,
       refusals: this.refusals,
     };
   }
@@ -125,6 +126,11 @@ export class SyncEngine {
     await this.parts.storage.remove(this.refusalPrefix + id).catch(() => {});
   }
 
+  dismissStorageFailure(): void {
+    this.storageFailed = false;
+    this.announce(false);
+  }
+
   /** Replies still on their way are ignored, so nothing more is stored. */
   close(): void {
     this.closed = true;
@@ -146,11 +152,11 @@ export class SyncEngine {
     return changed;
   }
 
-  /** A row that the device will not take is still shown and sent; the status warns of it until then. */
+  /** A row that the device will not take is still shown and sent, with a warning. */
   private store(row: QueueRow): Promise<void> {
     const writing = this.queue
       .store(row)
-      .then(this.parts.onQueueStored, () => {})
+      .then(this.parts.onQueueStored, () => void (this.storageFailed = true))
       .finally(() => {
         this.writes.delete(row);
         this.announce(false);
@@ -229,6 +235,8 @@ export class SyncEngine {
       }
       this.saveFailed = false;
     } catch (error) {
+      // The retries that follow are no news.
+      this.storageFailed ||= !this.saveFailed;
       this.saveFailed = true;
       throw error;
     } finally {

@@ -46,7 +46,7 @@ export interface SyncStatus {
   unsent: number;
   /** Some of them have failed to go at least once, as opposed to being on their way. */
   delayed: boolean;
-  /** The device would not store something. */
+  /** The device would not store something, and the user has not yet seen that. */
   storageFailed: boolean;
   refusals: Refusal[];
 }

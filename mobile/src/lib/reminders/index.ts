@@ -1,0 +1,1 @@
+export { type NotificationPermission, useNotificationPermission } from './permission';
