@@ -8,3 +8,5 @@ export const writeDate = ({ weekday, day, month, year }: DatePoint): string =>
     .join(' ');
 
 export const isMonthName = (word: string): boolean => new RegExp(`^${MONTH}$`, 'i').test(word);
+
+export const writeWeek = (firstDay: string): string => `week of ${firstDay}`;

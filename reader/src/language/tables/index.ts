@@ -1,3 +1,3 @@
 export * from './cells.ts';
 export { headsAMemo, namesAnOccasion, type Topic, topicOf } from './topics.ts';
-export { isMonthName, writeDate } from './dates.ts';
+export { isMonthName, writeDate, writeWeek } from './dates.ts';

@@ -110,7 +110,11 @@ function withoutCounters(columns: Draft[]): Draft[] {
     const counts =
       column.body.length < 20 && column.body.every(({ text }, place) => Number(text) === place + 1);
     const trails = columns.slice(0, index).some(({ use }) => use === 'what');
-    const isCounter = hasDays || (column.topic !== 'date' && isAlone && (counts || trails));
+    const isCounter =
+      hasDays ||
+      (column.topic !== 'date' &&
+        isAlone &&
+        (counts || trails || column.headers.some((header) => !isDate(header))));
     return isCounter ? { ...column, use: 'unused' } : column;
   });
 }

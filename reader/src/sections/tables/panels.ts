@@ -50,7 +50,11 @@ function splitAtHeaders(matrix: Matrix): Matrix[] {
   const firstEntry = matrix.findIndex((row) => row.some(isDate) && filledIn(row).length > 1);
   const isHeader = (index: number): boolean =>
     hasDatesAcross
-      ? dateRows[index]! && dateRows.slice(0, index - 1).includes(true) && !dateRows[index - 1]
+      ? dateRows[index]! &&
+        dateRows.slice(0, index - 1).includes(true) &&
+        matrix[index - 1]!.filter(
+          (field) => isDate(field) && grainOf(field) === grainOf(matrix[index]!.findLast(isDate)!),
+        ).length < 2
       : isLabelRow(matrix[index]!) && firstEntry >= 0 && firstEntry < index;
   const isTitle = (row: Field[]): boolean =>
     unique(row).length < row.length &&

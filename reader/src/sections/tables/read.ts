@@ -5,8 +5,9 @@ import { textOf } from '../../layout/passage.ts';
 import type { Passage, Table } from '../../layout/types.ts';
 import { type Column, readColumns, type Use } from './columns.ts';
 import { headerDepth } from './headers.ts';
-import { type Entry, rowsToEntries } from './entries.ts';
-import { type Field, filledIn, isDate, isFilled, type Matrix, tableToMatrix } from './fields.ts';
+import { rowsToEntries } from './entries.ts';
+import type { Entry } from './entry.ts';
+import { type Field, filledIn, grainOf, isDate, isFilled, type Matrix, tableToMatrix } from './fields.ts';
 import { monthGridToList } from './monthGrid.ts';
 import { isProseRow, matrixToPanels, upright } from './panels.ts';
 
@@ -73,7 +74,8 @@ function readList(matrix: Matrix, above: string[]): TableReading {
   const depth = headerDepth(panel.rows);
   const columns = readColumns(panel, depth, topicOf(above[0] ?? ''));
   const body = panel.rows.slice(depth);
-  if (!describeEvents(columns, body))
+  const areMonthBoxes = panel.isTurned && depth === 0 && body.some(([first]) => grainOf(first!) === 'month');
+  if (areMonthBoxes || !describeEvents(columns, body))
     return { entries: [], prose: filledIn(matrix.flat()), isSchedule: false };
 
   const isCorner = (field: Field, index: number): boolean =>

@@ -52,6 +52,13 @@ export function splitStackedEntries(row: Field[], columns: Column[]): Field[][] 
 
 const isFromPhoto = ({ passage }: Field): boolean => wordsOf(passage).some(({ score }) => score < 1);
 
+/** The same words said again, which is not the same as one merged cell. */
+const repeated = (upper: Field, { frame }: Field): Field => ({
+  ...upper,
+  frame,
+  passage: { ...upper.passage },
+});
+
 /** Fills each ditto mark from the row above, and each blank that stands for "the same". */
 export function filledFromAbove(row: Field[], above: Field[] | undefined, columns: Column[]): Field[] {
   if (!above) return row;
@@ -62,7 +69,7 @@ export function filledFromAbove(row: Field[], above: Field[] | undefined, column
   );
   return row.map((field, index) => {
     const upper = above[index]!;
-    if (field.content === 'ditto') return { ...upper };
+    if (field.content === 'ditto') return repeated(upper, field);
     if (isFilled(field) || field.passage.lines.length > 0 || !isFilled(upper)) return field;
     const { use, qualifiers } = columns[index]!;
     const leads = row.slice(0, index).every((other) => !isFilled(other));
@@ -74,7 +81,7 @@ export function filledFromAbove(row: Field[], above: Field[] | undefined, column
       // A photo can lose a lone digit, and then the row only looks as if it shared the day above.
       return isBareNumber(upper) && isFromPhoto(upper) ? { ...upper, guessed: true } : upper;
     }
-    if (use === 'what' && has('time', 'who') && !has('what', 'note')) return { ...upper };
+    if (use === 'what' && has('time', 'who') && !has('what', 'note')) return repeated(upper, field);
     return leads && (use === 'who' || use === 'what') ? upper : field;
   });
 }

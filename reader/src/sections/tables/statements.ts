@@ -4,7 +4,8 @@ import { passagesOf, textOf } from '../../layout/passage.ts';
 import type { Passage, Table } from '../../layout/types.ts';
 import type { Part, Role, Statement } from '../statement.ts';
 import type { Use } from './columns.ts';
-import type { Entry, Value } from './entries.ts';
+import { type Entry, type Value, valuesFor } from './entry.ts';
+import { grainOf } from './fields.ts';
 import { readTable } from './read.ts';
 import { cellsToProse } from './untangle.ts';
 
@@ -20,52 +21,53 @@ const ROLES: Record<Use, Role> = {
   unused: 'note',
 };
 
-function partOf({ field: { text, passage, guessed }, use, label }: Value): Part {
-  return {
-    role: ROLES[use],
-    text,
-    passage,
-    ...(label && { label: label.text.replaceAll('\n', ' ') }),
-    ...(guessed && { guessed }),
-  };
+const valueToPart = ({ field: { text, passage, guessed }, use, label }: Value): Part => ({
+  role: ROLES[use],
+  text,
+  passage,
+  ...(label && { label: label.text.replaceAll('\n', ' ') }),
+  ...(guessed && { guessed }),
+});
+
+/** Writes a first and a last day as one range. A month or a week that they share stays apart. */
+function withRangeWritten(entry: Entry): Value[] {
+  const ends = valuesFor(entry, 'end-date');
+  const starts = valuesFor(entry, 'date').filter(({ field }) =>
+    ends.some((end) => grainOf(end.field) === grainOf(field)),
+  );
+  const textIn = (values: Value[]): string => values.map(({ field }) => field.text).join(' ');
+  const [first] = starts;
+  if (!first) return entry.values;
+  const range = { ...first, field: { ...first.field, text: `${textIn(starts)} - ${textIn(ends)}` } };
+  return [range, ...entry.values.filter((value) => !starts.includes(value) && !ends.includes(value))];
 }
 
-function entryToStatement({ values, context }: Entry, above: Passage[]): Statement {
-  const own = values.filter(
-    (value, index) =>
-      values.findIndex(({ field, use }) => field === value.field && use === value.use) === index,
-  );
-  const [starts, ends] = [
-    own.filter(({ use }) => use === 'date'),
-    own.filter(({ use }) => use === 'end-date'),
-  ];
-  const textIn = (some: Value[]): string => some.map(({ field }) => field.text).join(' ');
-  const parts =
-    starts[0] && ends.length > 0
-      ? [
-          { ...partOf(starts[0]), text: `${textIn(starts)} - ${textIn(ends)}` },
-          ...own.filter((value) => !starts.includes(value) && !ends.includes(value)).map(partOf),
-        ]
-      : own.map(partOf);
-  return { parts, inherited: unique([...context.map(({ passage }) => passage), ...above]) };
+/** A date with nothing on it is no event, and neither is a meal. */
+function isEvent(entry: Entry, above: Passage[]): boolean {
+  const said = valuesFor(entry, 'what', 'bring', 'note', 'meal', 'who', 'time');
+  const titles = [...entry.context.map(({ text }) => text), ...above.slice(0, 2).map(textOf)];
+  const isMeal = valuesFor(entry, 'meal').length > 0 && valuesFor(entry, 'what', 'bring').length === 0;
+  return isMeal || titles.some(namesAMenu)
+    ? said.some(({ field }) => namesAClosure(field.text))
+    : said.length > 0;
 }
+
+const entryToStatement = (entry: Entry, above: Passage[]): Statement => ({
+  parts: withRangeWritten(entry).map(valueToPart),
+  inherited: unique([...entry.context.map(({ passage }) => passage), ...above]),
+});
+
+const proseToStatement = (passage: Passage, above: Passage[]): Statement => ({
+  parts: [{ role: 'note', text: textOf(passage), passage }],
+  inherited: above,
+});
 
 /** What a table says, one statement to an event. `above` is the headings over it, nearest first. */
 export function tableStatements(table: Table, above: Passage[]): Statement[] {
   const { entries, prose } = readTable(table, above);
-  const isEvent = ({ values, context }: Entry): boolean => {
-    const said = values.filter(({ use }) => use !== 'date' && use !== 'end-date');
-    const onMenu =
-      [...context.map(({ text }) => text), ...above.slice(0, 2).map(textOf)].some(namesAMenu) ||
-      (said.some(({ use }) => use === 'meal') && !said.some(({ use }) => use === 'what' || use === 'bring'));
-    return onMenu ? said.some(({ field }) => namesAClosure(field.text)) : said.length > 0;
-  };
-  const notes = prose.flatMap(({ passage }) => cellsToProse([passage])).flatMap(passagesOf);
+  const paragraphs = prose.flatMap(({ passage }) => cellsToProse([passage])).flatMap(passagesOf);
   return [
-    ...entries.filter(isEvent).map((entry) => entryToStatement(entry, above)),
-    ...notes.map((passage): Statement => ({
-      parts: [{ role: 'note', text: textOf(passage), passage }],
-      inherited: above,
-    })),
+    ...entries.filter((entry) => isEvent(entry, above)).map((entry) => entryToStatement(entry, above)),
+    ...paragraphs.map((passage) => proseToStatement(passage, above)),
   ];
 }

@@ -23,9 +23,11 @@ function readsAcross(rows: Cell[][]): boolean {
   const lengthOf = (column: number): number => median(pairs.map((row) => wordsOf(row[column]!).length));
   const isLabel = (passage: Passage): boolean =>
     textOf(passage).endsWith(':') || topicOf(textOf(passage)) !== undefined;
+  const startsWithFigure = (passage: Passage): boolean => /^\W?\d/.test(textOf(passage));
   const hasDate = (passage: Passage): boolean => recognise(textOf(passage)).dates.length > 0;
   return (
     shareOf(pairs, (row) => isLabel(row[0]!) && !isLabel(row[1]!)) > 0.5 ||
+    (pairs.length > 1 && shareOf(pairs, (row) => row.filter(startsWithFigure).length === 1) > 0.7) ||
     (pairs.length > 1 && lengthOf(0) <= 4 && lengthOf(1) > 2 * lengthOf(0)) ||
     (pairs.length > 1 && lengthOf(0) <= 8 && shareOf(pairs, (row) => row.filter(hasDate).length === 1) > 0.7)
   );

@@ -1,6 +1,6 @@
 import { centreX, centreY, heightOf, overlapX } from '../../geometry.ts';
 import { recognise } from '../../language/index.ts';
-import { best, groupBy, splitBefore } from '../../layout/collections.ts';
+import { best, splitBefore } from '../../layout/collections.ts';
 import { boxAround, emOf, gapBetween, lineText, runOf } from '../../layout/lines.ts';
 import { passageOf, passagesOf } from '../../layout/passage.ts';
 import type { Block, Cell, Table } from '../../layout/types.ts';

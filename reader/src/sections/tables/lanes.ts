@@ -1,0 +1,95 @@
+import { recognise, recogniseWhen } from '../../language/index.ts';
+import { isRoutine, writeWeek } from '../../language/tables/index.ts';
+import { groupBy, unique } from '../../layout/collections.ts';
+import type { Column, Use } from './columns.ts';
+import type { Entry, Value } from './entry.ts';
+import { type Field, grainOf, isFilled } from './fields.ts';
+
+interface Slot {
+  column: Column;
+  field: Field;
+}
+
+/** What a qualifying header says of the cells under it, if it says who or when. */
+function useOfHeader({ content, text }: Field): Use | undefined {
+  if (content === 'date' || content === 'time') return content;
+  return recognise(text).audiences.length > 0 ? 'who' : undefined;
+}
+
+/** "Year 3" and "Year 3 kit" are one lane. */
+const laneOf = ({ column }: Slot): string =>
+  column.qualifiers
+    .map(({ text, topic }) => {
+      const [audience] = recognise(text).audiences;
+      return topic && audience ? text.slice(audience.start, audience.end) : text;
+    })
+    .join('\n');
+
+function valuesOf(slots: Slot[]): Value[] {
+  const said = slots.filter(({ field }) => isFilled(field) && field.content !== 'tick');
+  return groupBy(said, ({ field }) => field).flatMap((covered): Value[] => {
+    const { field, column } = covered[0]!;
+    const uses = covered.map((slot) => slot.column.use);
+    // Text that is merged across columns is the event, wherever it starts.
+    const isEvent =
+      covered.length > 1 && field.content === 'text' && (uses.includes('what') || uses.includes('date'));
+    if (isEvent) return [{ field, use: 'what' }];
+    return column.use === 'unused' ? [] : [{ field, use: column.use, label: column.headers[0] }];
+  });
+}
+
+/** Where weekdays run one way and dates the other, each date stands for its week. */
+function withWeeksNamed(own: Value[], headers: Value[]): Value[] {
+  const hasWeekday = (values: Value[]): boolean =>
+    values.some(({ field, use }) => use === 'date' && grainOf(field) === 'weekday');
+  const named = (values: Value[]): Value[] =>
+    values.map((value) => {
+      const { field, use } = value;
+      const isDay = use === 'date' && field.point?.month !== undefined && grainOf(field) === 'day';
+      return isDay && recogniseWhen(field.text).dates[0]?.form === 'days'
+        ? { ...value, field: { ...field, text: writeWeek(field.text) } }
+        : value;
+    });
+  if (hasWeekday(own) === hasWeekday(headers)) return [...own, ...headers];
+  return hasWeekday(own) ? [...own, ...named(headers)] : [...named(own), ...headers];
+}
+
+/** A cell that is merged across several days runs from the first to the last. */
+function withDaysAsRange(headers: Value[]): Value[] {
+  const [first, ...later] = headers.filter(({ use }) => use === 'date');
+  const days = later.filter(({ field }) => grainOf(field) === grainOf(first!.field));
+  const others = headers.filter((value) => !days.includes(value));
+  return days.length > 0 ? [...others, { ...days.at(-1)!, use: 'end-date' }] : headers;
+}
+
+/** An entry for each lane of the row that has something in it, or for the row if it has no lanes. */
+export function rowToEntries(row: Field[], columns: Column[], captions: Field[]): Entry[] {
+  const slots = columns.map((column, index) => ({ column, field: row[index]! }));
+  const shared = valuesOf(slots.filter(({ column }) => column.qualifiers.length === 0));
+  const lanes = groupBy(
+    slots.filter(({ column }) => column.qualifiers.length > 0),
+    laneOf,
+  );
+  if (lanes.length === 0) return [{ values: shared, context: captions }];
+
+  // Lanes that share a merged cell, and classes that are told the same, make one entry.
+  const sayingOf = (lane: Slot[]): unknown =>
+    lane[0]!.column.qualifiers.every((header) => useOfHeader(header) === 'who')
+      ? lane.map(({ field }) => field.text).join('\n')
+      : lane[0]!.field;
+  const used = lanes.filter((lane) => lane.some(({ field }) => isFilled(field) && !isRoutine(field.text)));
+
+  return groupBy(used, sayingOf).map((alike) => {
+    const isForAll = alike.length > 2 && alike.length === lanes.length;
+    const headsDates = alike[0]![0]!.column.use === 'date';
+    const headers = unique(alike.flat().flatMap(({ column }) => column.qualifiers));
+    const told = headers.flatMap((field): Value[] => {
+      const use = useOfHeader(field) ?? (headsDates ? 'what' : undefined);
+      return use && !(use === 'who' && isForAll) ? [{ field, use }] : [];
+    });
+    return {
+      values: withWeeksNamed([...shared, ...valuesOf(alike[0]!)], withDaysAsRange(told)),
+      context: [...headers.filter((field) => !headsDates && !useOfHeader(field)), ...captions],
+    };
+  });
+}
