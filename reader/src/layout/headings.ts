@@ -7,38 +7,47 @@ const LONGEST = 14;
 /** Sizes closer than this are one size, as a photo measures them. */
 const SIZE_STEP = 1.12;
 
-/** How much larger than its page's body text the passage is, with a little added for bold. */
-type Prominence = number;
-
 const isShortText = (block: Block): block is Heading | Paragraph =>
   (block.kind === 'heading' || block.kind === 'paragraph') && wordsOf(block.passage).length <= LONGEST;
 
-function prominenceOf(passage: Passage, next: Block | undefined, em: number): Prominence | undefined {
-  const words = wordsOf(passage);
+/** A line in the body's type is a heading only if it sits closer to what it introduces than to what it follows. */
+function leadsIn(
+  passage: Passage,
+  previous: Block | undefined,
+  next: Block | undefined,
+  em: number,
+): boolean {
+  const text = textOf(passage);
+  const [above, below] = [previous && passagesOf(previous).at(-1), next && passagesOf(next)[0]];
+  if (!below || passage.lines.length > 1 || wordsOf(passage).length > 7 || /^\p{Ll}/u.test(text))
+    return false;
+  const gap = gapBetween(passage, below);
+  if (gap < -em / 2 || gap > 2 * em) return false;
+  if (next?.kind === 'table' || next?.kind === 'list' || !/\p{Ll}/u.test(text)) return true;
+  const gapAbove = above ? gapBetween(above, passage) : -Infinity;
+  return wordsOf(below).length > 7 && !/: /.test(text) && (gapAbove < -em || gapAbove > gap + 0.1 * em);
+}
+
+/** A heading's size, as a multiple of the body text's; undefined for a passage that is no heading. */
+function prominenceOf(blocks: Block[], index: number, ems: Map<number, number>): number | undefined {
+  const block = blocks[index]!;
+  if (!isShortText(block)) return undefined;
+  const { passage } = block;
+  const em = ems.get(passage.page)!;
   const text = textOf(passage);
   const size = emOf(runsOf(passage)) / em;
-  if (passage.lines.length > 3 || !/\p{L}{2}/u.test(text) || /[,;]$/.test(text)) return;
+  if (passage.lines.length > 3 || !/\p{L}{2}/u.test(text) || /[,;]$/.test(text)) return undefined;
   if (size > 1.45) return size;
-  if (/\p{Ll}{3}\.$/u.test(text) || size < 0.85) return;
-  if (size > 1.15 || isBold(words)) return Math.max(size, 1);
-
-  const [below] = next ? passagesOf(next) : [];
-  if (!below || passage.lines.length > 1 || words.length > 7 || /^\p{Ll}/u.test(text)) return;
-  const gap = gapBetween(passage, below) / em;
-  const leadsIn =
-    next!.kind !== 'paragraph' || (wordsOf(below).length > 7 && !/[:\d]/.test(text.slice(0, -1)));
-  return gap > -0.5 && gap < 2 && (leadsIn || !/\p{Ll}/u.test(text)) ? 1 : undefined;
+  if (/\p{Ll}{3}\.$/u.test(text) || size < 0.85) return undefined;
+  if (size > 1.15 || isBold(wordsOf(passage))) return Math.max(size, 1);
+  return leadsIn(passage, blocks[index - 1], blocks[index + 1], em) ? 1 : undefined;
 }
 
 /** Turns short paragraphs that stand out, or that lead into a table, list or paragraph, into ranked headings. */
 export function withHeadings(blocks: Block[]): Block[] {
   const pages = groupBy(blocks.flatMap(passagesOf), ({ page }) => page);
   const ems = new Map(pages.map((passages) => [passages[0]!.page, emOf(passages.flatMap(runsOf))]));
-  const prominences = blocks.map((block, index) =>
-    isShortText(block)
-      ? prominenceOf(block.passage, blocks[index + 1], ems.get(block.passage.page)!)
-      : undefined,
-  );
+  const prominences = blocks.map((_, index) => prominenceOf(blocks, index, ems));
   const sizes = prominences.filter((size) => size !== undefined).sort((a, b) => b - a);
   const ranks = splitBefore(
     sizes,

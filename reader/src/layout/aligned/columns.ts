@@ -1,6 +1,7 @@
+import { overlapY } from '../../geometry.ts';
 import type { TextRun } from '../../text/types.ts';
 import { best, neighbours, splitBefore } from '../collections.ts';
-import { runOf, runsByLine } from '../lines.ts';
+import { runOf, runsByLine, startsInLowerCase } from '../lines.ts';
 
 /** The fewest places that part the runs of each line, where more lines have a gap than have print. */
 export function columnEdges(lines: readonly TextRun[][]): number[] {
@@ -43,8 +44,20 @@ export function splitAtTabStops(runs: readonly TextRun[], em: number): TextRun[]
   );
 }
 
-/** Rejoins runs that only a space parts, as where the edge of a highlight was taken for a ruling. */
-export const withSpacesClosed = (runs: readonly TextRun[], em: number): TextRun[] =>
-  runsByLine(runs)
-    .flatMap((line) => splitBefore(line, ({ box }, previous) => box.left - previous.box.right > 0.45 * em))
+/** Rejoins runs that only a space parts: at the edge of a highlight, or stretched in justified text. */
+export function withSpacesClosed(runs: readonly TextRun[], em: number): TextRun[] {
+  const isSpace = (left: TextRun, right: TextRun): boolean => {
+    const gap = right.box.left - left.box.right;
+    if (gap < 0.45 * em || gap > 3 * em) return gap < 0.45 * em;
+    const bridges = runs.filter(
+      (run) =>
+        run.box.left < left.box.right - em &&
+        run.box.right > right.box.left + em &&
+        overlapY(run.box, right.box) > -0.9 * em,
+    );
+    return bridges.length >= (startsInLowerCase(right) ? 1 : 2);
+  };
+  return runsByLine(runs)
+    .flatMap((line) => splitBefore(line, (run, previous) => !isSpace(previous, run)))
     .map((parts) => runOf(parts.flatMap(({ words }) => words)));
+}

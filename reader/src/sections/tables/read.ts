@@ -30,18 +30,12 @@ function describeEvents(columns: Column[], body: Matrix): boolean {
   const labels = columns.flatMap(({ headers }) => headers);
   const qualifiers = columns.flatMap((column) => column.qualifiers);
   if (labels.some(({ text }) => headsAMemo(text))) return false;
-  if (qualifiers.some(isDate)) return true;
-  if (has('date')) {
-    // Unlabelled, a date beside some text may be a letterhead's.
-    const dates = filledIn(
-      body.flatMap((row) => row.filter((_, index) => columns[index]!.use === 'date')),
-    ).filter(isDate);
-    const isList = dates.length > 1 || (body.length === 1 && isDate(body[0]![0]!) && !dates[0]?.point?.year);
-    return (
-      labels.some(({ topic }) => topic) ||
-      (isList && columns.some(({ use }) => use !== 'date' && use !== 'unused')) ||
-      qualifiers.length > 0
-    );
+  if (has('date') || qualifiers.some(isDate)) {
+    const dates = filledIn([...qualifiers, ...body.flat()]).filter(isDate);
+    const hasMore = qualifiers.length > 0 || columns.some(({ use }) => use !== 'date' && use !== 'unused');
+    // One date beside some text may be a letterhead's.
+    const isOneLine = body.length === 1 && isDate(body[0]![0]!) && !dates[0]?.point?.year;
+    return labels.filter(({ topic }) => topic).length > 1 || (hasMore && (dates.length > 1 || isOneLine));
   }
   const hasDatedRows = shareOf(body, (row) => row.some(({ text }) => recognise(text).dates.length > 0)) > 0.5;
   return (
