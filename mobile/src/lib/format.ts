@@ -1,14 +1,9 @@
 /** Days (YYYY-MM-DD) and times (HH:mm) as the device's locale writes them. */
 import { shiftDay, yearOf } from '@newsletter/shared';
 import { parseISO } from 'date-fns/parseISO';
-import { getCalendars, getLocales } from 'expo-localization';
+import { deviceLocale, hourCycle } from './device/locale';
 
-export const deviceLocale = getLocales()[0].languageTag;
-
-const { firstWeekday, uses24hourClock } = getCalendars()[0];
-
-/** 0 is Sunday. Where the device does not say, Monday, as in ISO 8601. */
-export const weekStart = firstWeekday ? firstWeekday - 1 : 1;
+export { deviceLocale };
 
 const STYLES = {
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
@@ -23,11 +18,7 @@ const STYLES = {
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
   weekdayInitial: { weekday: 'narrow' },
-  time: {
-    hour: 'numeric',
-    minute: '2-digit',
-    ...(uses24hourClock !== null && { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
-  },
+  time: { hour: 'numeric', minute: '2-digit', hourCycle },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 type Style = keyof typeof STYLES;
 
@@ -79,3 +70,6 @@ export const formatWhen = (entry: Dated, today: string): string =>
 
 export const countOf = (count: number, one: string, many = `${one}s`): string =>
   `${count} ${count === 1 ? one : many}`;
+
+/** "01" to "12". */
+export const MONTHS = Array.from({ length: 12 }, (_, index) => `${index + 1}`.padStart(2, '0'));

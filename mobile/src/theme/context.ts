@@ -1,21 +1,19 @@
-import { DEFAULT_PREFERENCES, type Preferences } from '@newsletter/shared';
 import { createContext, use } from 'react';
 import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
-import { type Colors, colorsOf, type ThemeName } from './palettes';
+import { type Colors, colorsOf } from './palettes';
 import type { FontName } from './typography';
 
 export interface Theme {
-  name: ThemeName;
   dark: boolean;
   colors: Colors;
   font: FontName;
 }
 
-export function themeOf({ theme, accent, font }: Pick<Preferences, 'theme' | 'accent' | 'font'>): Theme {
-  return { name: theme, dark: theme !== 'light', colors: colorsOf(theme, accent), font };
-}
-
-export const ThemeContext = createContext(themeOf(DEFAULT_PREFERENCES));
+export const ThemeContext = createContext<Theme>({
+  dark: true,
+  colors: colorsOf('dark', 'blue'),
+  font: 'system',
+});
 
 export const useTheme = (): Theme => use(ThemeContext);
 

@@ -136,6 +136,26 @@ export function colorsOf(theme: ThemeName, accent: AccentName): Colors {
   };
 }
 
+/** Sign-in fills the screen with the accent; a chalkboard stays as it is. */
+export function signInColorsOf(theme: ThemeName, accent: AccentName): Colors {
+  const colors = colorsOf(theme, accent);
+  if (GROUNDS[theme].inks === CHALK) return colors;
+  const page = DEEP[accent];
+  return {
+    ...colors,
+    page,
+    card: '#0000002E',
+    raised: page,
+    border: '#FFFFFF66',
+    text: '#FFFFFF',
+    muted: '#E4E9F0',
+    accent: '#FFFFFF',
+    danger: '#FFF0C2',
+    accentFill: '#FFFFFF',
+    onFill: page,
+  };
+}
+
 /** A 13% tint of a #RRGGBB colour, to lay behind text of that colour. */
 export const wash = (color: string): string => `${color}21`;
 

@@ -1,0 +1,67 @@
+import { linesOf } from '@newsletter/shared';
+import { type ReactElement, useState } from 'react';
+import { IconButton, Screen, showToast } from '../../components';
+import { blankEntryDraft, type EntryDraft, entryDraftErrors, EntryEditor } from '../../components/entry';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useToday } from '../../hooks/useToday';
+import { newId } from '../../lib/ids';
+import { openTab } from '../../navigation/navigationRef';
+import type { StackProps } from '../../navigation/routes';
+import { currentRecords, saveEntry } from '../../store/records';
+import { EntryGone } from './EntryGone';
+
+function storedDraft(id: string): EntryDraft | undefined {
+  const records = currentRecords();
+  const entry = records.entry(id);
+  return entry && { ...entry, lines: linesOf(records.itemsOf(id)) };
+}
+
+/** Only the fields that the parent changed, so that what another member changed meanwhile stays. */
+const changesIn = (draft: EntryDraft, opened: EntryDraft): Partial<EntryDraft> =>
+  Object.fromEntries(
+    Object.entries(draft).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(opened[field as keyof EntryDraft]),
+    ),
+  );
+
+export function EntryFormScreen({ route }: StackProps<'EntryForm'>): ReactElement {
+  const { entryId, day, noticeId } = route.params ?? {};
+  const today = useToday();
+  const [id] = useState(() => entryId ?? newId());
+  const [opened] = useState(() => (entryId ? storedDraft(entryId) : blankEntryDraft(day ?? today, noticeId)));
+  return opened ? <EntryForm id={id} opened={opened} isNew={!entryId} /> : <EntryGone />;
+}
+
+function EntryForm({ id, opened, isNew }: { id: string; opened: EntryDraft; isNew: boolean }): ReactElement {
+  const [draft, setDraft] = useState(opened);
+  const [triedToSave, setTriedToSave] = useState(false);
+  const changes = changesIn(draft, opened);
+  const edited = Object.keys(changes).length > 0;
+  const leave = useDiscardGuard(edited);
+
+  const save = (): void => {
+    const [problem] = Object.values(entryDraftErrors(draft));
+    setTriedToSave(true);
+    // The field at fault may have scrolled out of sight.
+    if (problem) return showToast({ message: 'Not saved yet: see the field marked in red.' });
+    const merged = { ...(storedDraft(id) ?? opened), ...changes };
+    const { lines, ...fields } = Object.keys(entryDraftErrors(merged)).length === 0 ? merged : draft;
+    if (edited) void saveEntry(id, fields, lines);
+    leave(isNew && !draft.noticeId ? () => openTab('Calendar', { day: draft.date }) : undefined);
+  };
+
+  return (
+    <Screen
+      title={isNew ? 'Add entry' : 'Edit entry'}
+      leading="close"
+      actions={<IconButton filled icon="checkmark" label="Save" onPress={save} />}
+    >
+      <EntryEditor
+        value={draft}
+        onChange={setDraft}
+        errors={triedToSave ? entryDraftErrors(draft) : undefined}
+        autoFocus={isNew}
+      />
+    </Screen>
+  );
+}

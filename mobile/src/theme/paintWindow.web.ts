@@ -1,0 +1,10 @@
+import type { Theme } from './context';
+
+/** Carries the theme to what the browser draws: its bars, scroll bars, focus rings and pickers. */
+export function paintWindow({ colors, dark }: Theme): void {
+  const { style } = document.documentElement;
+  style.colorScheme = dark ? 'dark' : 'light';
+  style.setProperty('--page', colors.page);
+  style.setProperty('--accent', colors.accent);
+  document.querySelector('meta[name=theme-color]')?.setAttribute('content', colors.page);
+}
