@@ -69,7 +69,7 @@ export class ServerCopy {
     const put = (ref: Ref, record?: AnyRecord): void => {
       const shard = this.shards.get(shardOf(ref)) ?? {};
       if (record) shard[ref] = record;
-      else delete shard[ref];
+      else Reflect.deleteProperty(shard, ref);
       this.shards.set(shardOf(ref), shard);
       this.unsaved.add(shardOf(ref));
       refs.push(ref);
