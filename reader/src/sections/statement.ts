@@ -13,6 +13,8 @@ export interface Part {
   passage: Passage;
   /** The header or label that gave it its role, such as "Please wear" or "Due by". */
   label?: string;
+  /** It was not printed there, but supplied from the row above on thin evidence. */
+  guessed?: boolean;
 }
 
 /** All that a table row, a cell or a stretch of prose says about one thing. */
@@ -20,4 +22,9 @@ export interface Statement {
   parts: Part[];
   /** The headers, captions and headings above it, nearest first, which fill in what its own parts leave open. */
   inherited: Passage[];
+  /** Set for prose, where the `what` is a sentence to find a title in, and not a title already. */
+  prose?: {
+    /** The words that name the event if its own sentence does not: its heading, or the first half of its sentence. */
+    topic?: string;
+  };
 }

@@ -1,0 +1,91 @@
+import model from 'wink-eng-lite-web-model';
+import winkNLP, { type PartOfSpeech } from 'wink-nlp';
+import type { Recognised } from '../recognise.ts';
+import { byPosition, type Span } from '../spans.ts';
+import { correctTags } from './corrections.ts';
+
+/** A date, a time, an audience and a sum of money are one token each. */
+export type Tag = PartOfSpeech | 'DATE' | 'TIME' | 'WHO' | 'MONEY';
+
+export interface Token extends Span {
+  text: string;
+  /** In lower case. */
+  word: string;
+  tag: Tag;
+}
+
+const nlp = winkNLP(model, ['pos']);
+
+export const MONEY = String.raw`(?:[A-Z]{0,2}[$£€¥₩₹]\s?\d+(?:[.,]\d+)*|\d+(?:[.,]\d+)*(?:p|c|\s(?:won|yen|dollars?|euros?|pounds|cents|pence|yuan|baht|RMB|KRW))(?![\p{L}-]))`;
+const CONTRACTION = String.raw`n't\b|'(?:ll|re|ve|d|m)\b|(?<=\b(?:[Ii]t|[Tt]hat|[Tt]here|[Hh]ere|[Ww]hat|[Ll]et|[Ss]?[Hh]e))'s\b`;
+const WORD = String.raw`(?:Mrs?|Ms|Dr|St|Jr)\.|(?:\p{L}\.){2,}|(?:(?!${CONTRACTION})(?:[\p{L}\p{M}\d]|(?<=[\p{L}\d])[-'/](?=[\p{L}\d])|(?<=\d)[.,](?=\d)|(?<=s)'))+`;
+const TOKEN = new RegExp(`(${MONEY})|${CONTRACTION}|${WORD}|\\S`, 'gu');
+const STAND_INS: Partial<Record<Tag, string>> = {
+  DATE: 'Monday',
+  TIME: 'noon',
+  WHO: 'children',
+  MONEY: 'money',
+};
+const IN_FULL: Partial<Record<string, string>> = {
+  "n't": 'not',
+  "'ll": 'will',
+  "'re": 'are',
+  "'ve": 'have',
+  "'d": 'would',
+  "'m": 'am',
+  "'s": 'is',
+  wo: 'will',
+  ca: 'can',
+  cannot: 'can',
+  '&': 'and',
+  '+': 'and',
+  '@': 'at',
+};
+
+function split({ text, dates, times, audiences }: Recognised): Token[] {
+  const token = (start: number, end: number, tag: Tag): Token => {
+    const printed = text.slice(start, end);
+    return { start, end, tag, text: printed, word: printed.toLowerCase() };
+  };
+  const mentions = [
+    ...dates.map(({ start, end }) => token(start, end, 'DATE')),
+    ...times.map(({ start, end }) => token(start, end, 'TIME')),
+    ...audiences.filter(({ bands }) => bands.length > 0).map(({ start, end }) => token(start, end, 'WHO')),
+  ];
+  const letters = text.split('');
+  for (const { start, end } of mentions) letters.fill(' ', start, end);
+  const others = [...letters.join('').matchAll(TOKEN)].map((match) =>
+    token(match.index, match.index + match[0].length, match[1] ? 'MONEY' : 'X'),
+  );
+  return [...mentions, ...others].sort(byPosition);
+}
+
+/** One plain word for each token, so that the tagger's tokens line up with ours. Capitals would only mislead it. */
+function plainWord({ word, tag }: Token): string {
+  if (/^\d[\d.,/]*$/.test(word) && tag === 'X') return '2';
+  const letters = word
+    .replace(/'s?$/, '')
+    .split(/[-/]/)
+    .at(-1)
+    ?.replace(/[^a-z]/g, '');
+  const plain =
+    STAND_INS[tag] ?? IN_FULL[word] ?? (word === 'i' ? 'I' : word.includes('-') ? 'thing' : letters);
+  return plain || (/[\p{L}\d]/u.test(word) ? 'thing' : /[.!?]/.test(word) ? '.' : ',');
+}
+
+/** The words of a sentence, each with its part of speech. */
+export function tokensOf(sentence: Recognised): Token[] {
+  const tokens = split(sentence);
+  const plain = tokens.map(plainWord);
+  const tagged = nlp.readDoc(plain.join(' ')).tokens();
+  const [pieces, tags] = [tagged.out(), tagged.out(nlp.its.pos) as PartOfSpeech[]];
+  let piece = 0;
+  tokens.forEach((token, index) => {
+    if (token.tag === 'X') token.tag = tags[piece] ?? 'NOUN';
+    // The tagger cuts a few words in two, such as "gonna".
+    for (let length = 0; length < (plain[index]?.length ?? 0) && piece < pieces.length; piece++) {
+      length += pieces[piece]?.length ?? 0;
+    }
+  });
+  return correctTags(tokens);
+}

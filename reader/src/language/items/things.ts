@@ -1,0 +1,136 @@
+import { isCapitalised } from '../grammar/corrections.ts';
+import {
+  endOfNounPhrase,
+  is,
+  isFamily,
+  isVerb,
+  print,
+  says,
+  takeUntil,
+  trim,
+  wordsOf,
+} from '../grammar/phrases.ts';
+import type { Token } from '../grammar/tokens.ts';
+import { nouns, TIME_NOUNS } from '../grammar/vocabulary.ts';
+
+/** Heads of phrases that no one can put in a bag. */
+const INTANGIBLE =
+  nouns(`look part place care moment fun chance opportunity question idea turn break help support assistance
+  attention permission consent advantage interest advice information detail following list item thing belonging stuff way
+  effort smile enthusiasm energy spirit appetite imagination voice patience cooperation co-operation understanding reminder
+  rest go try say word chat problem concern difficulty allergy access experience school home work lot plenty everything anything
+  nothing name number space response answer apology thank transport lift sleep arrangement teacher staff self yourself other more
+  below above table page love wish best`);
+const PARTICLE =
+  /^(?:in|back|along|off|up|out|over|on|with|only|also|just|either|both|about|around|at|least)$/;
+const SEPARATOR = /^(?:[,;&+/•·]|and|plus)$/;
+const NEW_THING = /^(?:an?|some|their|your|his|her|something|\d+|one|two|three|four|five|six)$/;
+const MOST_WORDS = 6;
+
+const isNothing = (head: Token | undefined): boolean =>
+  head === undefined ||
+  isFamily(head) ||
+  INTANGIBLE.has(head.word) ||
+  TIME_NOUNS.has(head.word) ||
+  is(head, 'NUM');
+
+/** A checklist label: no article, and no capital that is only there because a line began. */
+export function labelOf(tokens: readonly Token[]): string {
+  const isPadding = (token: Token, index: number): boolean =>
+    is(token, 'DET', 'PUNCT') ||
+    says(token, /^(?:own|child's|children's)$/) ||
+    (token.word === 'signed' && index < 0);
+  const first = tokens.findIndex((token, index) => !isPadding(token, index));
+  const kept = trim(
+    tokens.slice(Math.max(0, first), first + MOST_WORDS + 1),
+    () => false,
+    (token) => is(token, 'DET', 'ADP', 'CCONJ', 'PART') || says(token, /^[,.;:!]$/),
+  );
+  const label = print(kept)
+    .replace(/^(?:few|couple of|handful of|pair of) /, '')
+    .replace(/^([^"]*)"([^"]*)$/, '$1$2');
+  const isName =
+    kept.slice(1).some(isCapitalised) ||
+    /^(?:Christmas|Easter|Halloween|\w+(?:ian|ish|ese)|Roman|Greek|Tudor|Viking)\b/.test(label);
+  return isName ? label : label.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase());
+}
+
+/** Where one thing ends: its noun phrase, with any "of", "or" and "with" that belong to it. */
+function endOfThing(tokens: readonly Token[], start: number): number {
+  if (says(tokens[start], /^something$/)) {
+    const rest = tokens.slice(start, start + MOST_WORDS);
+    return (
+      start +
+      takeUntil(
+        rest,
+        (token, index) =>
+          is(token, 'PUNCT', 'DATE') ||
+          says(token, /^(?:and|on|by)$/) ||
+          (index > 1 && says(token, /^(?:for|to)$/)),
+      ).length
+    );
+  }
+  // A list may open with a word that the tagger took for a verb, as in "swim cap".
+  const opensWithVerb =
+    is(tokens[start], 'VERB') &&
+    !is(tokens[start + 1], 'DET', 'PRON', 'ADP', 'ADV', 'PART') &&
+    !says(tokens[start], /^(?:bring|wear|send|see)$/);
+  let end = Math.max(endOfNounPhrase(tokens, start + Number(opensWithVerb)), start);
+  if (
+    end > start &&
+    is(tokens[end], 'VERB') &&
+    (!tokens[end + 1] || says(tokens[end + 1], SEPARATOR)) &&
+    !says(tokens[end], /ed$/)
+  )
+    end++;
+  while (end > start && says(tokens[end], /^(?:of|or)$/)) {
+    const further = endOfNounPhrase(tokens, end + 1);
+    if (further === end + 1) break;
+    end = further;
+  }
+  return end;
+}
+
+const isPairedBy = (tokens: readonly Token[], index: number): number =>
+  /^(?:as well as)/.test(wordsOf(tokens.slice(index, index + 3)))
+    ? 3
+    : /^(?:along|together) with/.test(wordsOf(tokens.slice(index, index + 2)))
+      ? 2
+      : 0;
+
+/** Reads "a hat, two pens for the quiz and some string" from its first word. */
+export function thingsFrom(tokens: readonly Token[]): string[] {
+  const things: string[] = [];
+  let index = 0;
+  let needsDeterminer = false;
+  while (index < tokens.length) {
+    while (says(tokens[index], PARTICLE) && index < 2) index++;
+    while (is(tokens[index], 'ADV') || says(tokens[index], /^(?::|of|course|them|us)$/)) index++;
+    if (says(tokens[index], /^(?:no|not|but|e\.g\.|such|including|if)$/)) break;
+    const end =
+      needsDeterminer && !says(tokens[index], NEW_THING) && !is(tokens[index], 'MONEY')
+        ? index
+        : endOfThing(tokens, index);
+    const phrase = tokens.slice(index, end);
+    const head = phrase[endOfNounPhrase(phrase, 0) - 1] ?? phrase[0];
+    const isQuantity =
+      phrase.some(({ word }) => word === 'of') &&
+      !isNothing(phrase.at(-1)) &&
+      says(head, /^(?:plenty|lots?|items?|one|\d+)$/);
+    const isRemark =
+      things.length > 0 && (says(phrase[0], /^any$/) || (phrase.length === 1 && says(head, /ed$/)));
+    if (phrase.length > 0 && !isRemark && (isQuantity || !isNothing(head))) things.push(labelOf(phrase));
+    else if (things.length === 0 && phrase.length === 0) break;
+    const skipped = takeUntil(
+      tokens.slice(end),
+      (token, at) => says(token, SEPARATOR) || isPairedBy(tokens, end + at) > 0,
+    );
+    index = end + skipped.length;
+    needsDeterminer =
+      (skipped.length > 0 || phrase.length === 0) &&
+      (!says(tokens[index], /^[,;]$/) || skipped.some(isVerb) || phrase.length === 0);
+    while (says(tokens[index], SEPARATOR) || isPairedBy(tokens, index) > 0)
+      index += isPairedBy(tokens, index) || 1;
+  }
+  return things.filter(Boolean);
+}

@@ -1,0 +1,117 @@
+/** The furniture of a letter or newsletter, as against its news. */
+import { topicOf } from './tables/index.ts';
+
+const SALUTATION =
+  /^(?:\S+ \S+ \/ )?(?:dear|hi|hello|hey|howdy|greetings|good (?:morning|afternoon)|kia ora|t[eē]n[aā] koutou|to(?: the| all)? (?:parents|families)|to:|attention|attn)\b/i;
+const SIGN_OFF =
+  /^(?:yours|sincerely|(?:kind|best|warm|warmest) (?:regards|wishes)|regards|warmly|cheers|many thanks|with (?:thanks|gratitude|best wishes)|thank you,|thanks,|ng[aā] mihi)\b[^.]{0,30}$/i;
+const FORM =
+  /_{3,}|\.{6,}|…{2,}|[☐□✂]|\( \)|^I (?:\/ ?we )?(?:do |do not |hereby )?(?:give|consent|enclose|agree|confirm|would like to (?:order|attend|book))\b|^my child\b.{0,40}\b(?:may|can|will|has)\b/i;
+const CONTACT = /\b(?:tel|phone|ph|fax)\b\W*\d|\w@\w|\bwww\.|\d{3,5}[- ]\d{3}[- ]?\d{3,4}\b/i;
+const SCHOOL_NAME =
+  /\b(?:school|academy|elementary|primary|nursery|kindergarten|kinder|pre-?school|cent(?:re|er)|college|daycare|montessori|scoil|ysgol|[eé]cole|district)\b/i;
+const ISSUED = /\b(?:date|dated|issued|printed|sent(?: home)?|published|updated|week ending)(?: on)?\W*$/i;
+const HEADING_FILLER = new Set(
+  `a an the of for your our from to and & in at on this next is are s what what's whats up coming upcoming important key date dates diary
+  calendar mark save event events news note notes notice notices reminder reminders remember information info detail details other general
+  announcement announcements update updates look looking ahead glance week month term year happening happenings schedule newsletter bulletin letter
+  please following few quick friendly things thing more also finally lastly principal principal's head headteacher headteacher's director
+  director's desk message office school class classroom home families parents all everyone autumn fall winter spring summer weekly monthly don't forget
+  heads new re subject guide attachment overview plan planner list sometime soon p.s ps nb n.b help wanted needed request big`.split(
+    /\s+/,
+  ),
+);
+const LEAVE_BEHIND =
+  /\b(?:not|don't|never|no|leave|avoid|prohibited|banned|cannot|provided?|supplied|supply)\b/i;
+const POINTS_TO_LIST =
+  /\b(?:bring|wear|pack|packing|send|need|needs|needed|kit list|checklist|supplies|equipment|prepare|required)\b/i;
+
+export const isSalutation = (text: string): boolean => SALUTATION.test(text) && text.length < 90;
+export const isSignOff = (text: string): boolean => SIGN_OFF.test(text);
+/** Part of a slip that the parent fills in. */
+export const isFormLine = (text: string): boolean => FORM.test(text);
+export const isContactLine = (text: string): boolean => CONTACT.test(text);
+export const namesSchool = (text: string): boolean => SCHOOL_NAME.test(text);
+/** The words before a date say that it is the notice's own. */
+export const introducesIssueDate = (before: string): boolean => ISSUED.test(before);
+/** The notice tells its reader that brackets hold things to bring. */
+export const putsItemsInBrackets = (text: string): boolean =>
+  /\b(?:bring|send|need)[^.]*\bin (?:brackets|parentheses)/i.test(text);
+
+/** A heading such as "Dates for your diary", which could stand over anything. */
+export const isGenericHeading = (text: string): boolean =>
+  (text.toLowerCase().match(/\p{L}[\p{L}'.]*/gu) ?? []).every((word) =>
+    HEADING_FILLER.has(word.replace(/\.$/, '')),
+  );
+
+/** "Guide to Sports Day" and "Re: Sports Day" are about Sports Day. */
+export const subjectOf = (heading: string): string =>
+  heading
+    .replace(
+      /^(?:(?:re|subject|important|reminder|notice|save the date)\s*[:!–-]\s*|(?:a )?(?:guide|notice|information|invitation|letter|announcement) (?:to|of|on|for|about|regarding) (?:the )?)/i,
+      '',
+    )
+    .replace(
+      /(?<=\w{3})(?:\s*[:–-]\s*(?:\w+ )?| )(?:schedule|rota|timetable|information|letter|notice|reminder|dates|details|list)$/i,
+      '',
+    );
+
+export type Label = 'when' | 'what' | 'who' | 'bring' | 'leave' | 'note';
+
+/** What a label such as "Date", "Dress code" or "Leave at home" introduces. */
+export function labelOf(text: string): Label | undefined {
+  if (
+    /^(?:please )?(?:what |things |items )?(?:not to|do not|don't|leave|we (?:cannot|can't|will provide|provide))\b(?! forget| miss)/i.test(
+      text,
+    )
+  )
+    return 'leave';
+  if (/^(?:re|subject)$/i.test(text)) return 'what';
+  const topic = topicOf(text);
+  const isEventName = /\w (?:day|week|night)$/i.test(text) && !/\bthe day$/i.test(text);
+  if (!topic || (topic === 'bring' && isEventName && !POINTS_TO_LIST.test(text))) return undefined;
+  if (topic === 'date' || topic === 'time')
+    return isGenericHeading(text) && /\w \w+s\b/.test(text)
+      ? undefined
+      : /^(?:\w+ ){0,2}\w+(?: (?:&|and|\/) \w+)?$/.test(text)
+        ? 'when'
+        : undefined;
+  if (topic === 'bring') return /\b(?:help|volunteers?|helpers?|to know)\b/i.test(text) ? undefined : 'bring';
+  return topic === 'who' || topic === 'what'
+    ? topic
+    : topic === 'note' || topic === 'meal'
+      ? 'note'
+      : undefined;
+}
+
+/** A sentence such as "Your child will need:" hands over to the list below it. */
+export function listIntroducedBy(text: string): 'bring' | 'leave' | undefined {
+  if (
+    !/:$|\b(?:the following|as follows|these (?:items|things)|(?:items|things) below)\b[^.]*\.?$/i.test(
+      text,
+    ) ||
+    !POINTS_TO_LIST.test(text)
+  )
+    return undefined;
+  return LEAVE_BEHIND.test(text.replace(/don't forget|do not forget/i, ''))
+    ? 'leave'
+    : /\bneed to know\b/i.test(text)
+      ? undefined
+      : 'bring';
+}
+
+/** Splits "Date: 5 May" and "Paperwork. The form ..." into the label and the rest. */
+export function splitLabel(line: string): { label: string; value: string } | undefined {
+  const match =
+    /^(?<label>\p{L}[\p{L}\d'&/ ()-]{0,45}?)\s*(?::(?!\d\d)|(?<=^(?:when|where|who|what))\?)\s*(?<value>.*)$/isu.exec(
+      line,
+    );
+  const { label = '', value = '' } = match?.groups ?? {};
+  return match && label.split(' ').length <= 7 ? { label, value } : undefined;
+}
+
+/** A line without the number, letter or symbol that lists it. */
+export const withoutMarker = (line: string): string =>
+  line
+    .replace(/^(?:(?:\(?(?:\d{1,2}|[a-h])[.)](?= (?!\d+\.))|[^\p{L}\d\s"'($£€@]+)\s*)+/u, '')
+    .replace(/\s[-–*★]+$/, '');

@@ -1,0 +1,76 @@
+import { is, print, says, trim } from '../grammar/phrases.ts';
+import type { Token } from '../grammar/tokens.ts';
+import { nouns } from '../grammar/vocabulary.ts';
+
+export interface Title {
+  text: string;
+  /** A `name` stands by itself, an `activity` gains from its heading, and a `vague` title is a last resort. */
+  kind: 'name' | 'activity' | 'vague';
+}
+
+const MOST_WORDS = 9;
+/** Words that refer to an event without saying which. */
+const STANDS_FOR_EVENT =
+  nouns(`event day date time session activity occasion celebration ceremony programme program fun week evening
+  night morning afternoon one lesson class visit trip outing excursion meeting show performance workshop deadline door gate coach bus
+  first next last final new big special main actual whole exact second third following detail thing`);
+
+const isLeadingFiller = (token: Token): boolean =>
+  (is(token, 'PUNCT', 'CCONJ') && token.text !== '"') ||
+  says(token, /^(?:the|an?|our|their|your|its|this|year's|term's|on|at|from|for|is|by)$/);
+const isTrailingFiller = (token: Token): boolean =>
+  (is(token, 'PUNCT', 'CCONJ', 'DET', 'AUX') && !says(token, /^[")']$/)) ||
+  says(
+    token,
+    /^(?:on|at|from|for|by|to|of|until|with|between|during|@|starting|beginning|this|next|every|promptly|in(?<!\b(?:hand|drop) in))$/,
+  );
+
+/** Capitals throughout are for posters; a calendar reads better without them. Short words may be initials. */
+function calm(text: string): string {
+  const shouts = /\b[A-Z]{2,}(?:[ -][A-Z']{2,})+\b|\b[A-Z]{6,}\b/g;
+  return text.replace(shouts, (run) =>
+    /[A-Z]{5}|\b(?:NO|DAY)\b/.test(run)
+      ? run.replace(/[A-Z']+/g, (word) =>
+          /[AEIOUY]/.test(word) && !/^P[TE][AO]?$/.test(word)
+            ? word.charAt(0) + word.slice(1).toLowerCase()
+            : word,
+        )
+      : run,
+  );
+}
+
+export const capitalise = (text: string): string =>
+  /^[a-z][A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Cuts a long title at the last joint that leaves it short enough. */
+function shorten(tokens: Token[]): Token[] {
+  let count = 0;
+  const overflow = tokens.findIndex(
+    (token) => (count += is(token, 'PUNCT') ? 0 : token.text.split(' ').length) > MOST_WORDS,
+  );
+  if (overflow < 0) return tokens;
+  const joint = tokens.findLastIndex(
+    (token, index) =>
+      index > 1 &&
+      index <= overflow &&
+      is(token, 'ADP', 'PUNCT', 'CCONJ', 'PART', 'SCONJ') &&
+      !says(token, /^(?:of|\)|")$/),
+  );
+  return tokens.slice(0, joint < 0 ? overflow : joint);
+}
+
+export function titleFrom(tokens: readonly Token[], kind: Title['kind']): Title | null {
+  const kept = trim(
+    shorten(trim(tokens, isLeadingFiller, isTrailingFiller)),
+    isLeadingFiller,
+    isTrailingFiller,
+  );
+  const text = print(kept)
+    .replace(/\s*\(\s*\)|\s*\([^)]*$/g, '')
+    .replace(/^([^"]*)"([^"]*)$/, '$1$2');
+  if (!/\p{L}{2}/u.test(text)) return null;
+  const isVague = kept.every(
+    (token) => STANDS_FOR_EVENT.has(token.word) || is(token, 'DET', 'PRON', 'ADP', 'NUM', 'PUNCT'),
+  );
+  return { text: capitalise(calm(text)), kind: isVague ? 'vague' : kind };
+}
