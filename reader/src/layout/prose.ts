@@ -1,6 +1,6 @@
 import { widthOf } from '../geometry.ts';
 import type { TextRun } from '../text/types.ts';
-import { median, neighbours, splitBefore } from './collections.ts';
+import { median, neighbours, shareOf, splitBefore } from './collections.ts';
 import {
   boxAround,
   emOf,
@@ -54,23 +54,32 @@ function differInStyle(line: TextRun, next: TextRun): boolean {
   );
 }
 
-/** Lines with nothing but leading between them. */
+/** Lines in one style, with nothing but leading between them. */
 function stanzasOf(lines: TextRun[], sheet: Sheet): TextRun[][] {
   const gapOf = (line: TextRun, next: TextRun): number => gapBetween(line, next) / emOf([line, next]);
   const wrapped = neighbours(lines).filter(([, next]) => startsInLowerCase(next));
   const leading = wrapped.length > 0 ? Math.min(1.2, median(wrapped.map((pair) => gapOf(...pair)))) : 0.4;
   return splitBefore(lines, (next, line) => {
     const allowed = startsInLowerCase(next) && !endsSentence(lineText(line.words)) ? 0.7 : 0.25;
-    return gapOf(line, next) > leading + allowed || isRuledBetween(line.box, next.box, sheet);
+    return (
+      gapOf(line, next) > leading + allowed ||
+      differInStyle(line, next) ||
+      isRuledBetween(line.box, next.box, sheet)
+    );
   });
 }
 
 function paragraphsOf(stanza: TextRun[], columnWidth: number, em: number): TextRun[][] {
   const widest = Math.max(...stanza.map(({ box }) => widthOf(box)));
   const wraps = stanza.slice(1).some(startsInLowerCase);
+  const isStack =
+    stanza.length >= 3 &&
+    shareOf(stanza, startsInLowerCase) < 0.3 &&
+    stanza.every(({ words }) => words.length <= 5);
+  if (isStack && emOf(stanza) < 1.3 * em) return splitBefore(stanza, (next) => !startsInLowerCase(next));
   const measure = wraps || widest > 0.8 * columnWidth ? widest : columnWidth;
   return splitBefore(stanza, (next, line, [first]) => {
-    if (isBulleted(next) || differInStyle(line, next) || LEADER.test(lineText(line.words))) return true;
+    if (isBulleted(next) || LEADER.test(lineText(line.words))) return true;
     if (areParallel(first!, next)) return true;
     if (isNumbered(next) && (isNumbered(first!) || endsEarly(line, next, measure))) return true;
     if (startsInLowerCase(next) && widthOf(line.box) > 0.6 * measure) return false;

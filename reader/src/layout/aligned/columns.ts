@@ -1,4 +1,4 @@
-import { overlapY } from '../../geometry.ts';
+import { heightOf, overlapY } from '../../geometry.ts';
 import type { TextRun } from '../../text/types.ts';
 import { best, neighbours, splitBefore } from '../collections.ts';
 import { runOf, runsByLine, startsInLowerCase } from '../lines.ts';
@@ -37,7 +37,7 @@ export function splitAtTabStops(runs: readonly TextRun[], em: number): TextRun[]
       splitBefore(run.words, ({ box }, previous) => {
         const above = stopsAt(box.left, stops.slice(Math.max(0, index - 3), index));
         const below = stopsAt(box.left, stops.slice(index + 1, index + 4));
-        const isWide = box.left - previous.box.right > 0.45 * em;
+        const isWide = box.left - previous.box.right > 0.45 * heightOf(box);
         return isWide ? above + below > 0 : above > 0 && below > 0 && above + below > 2;
       }).map(runOf),
     ),
@@ -51,8 +51,8 @@ export function withSpacesClosed(runs: readonly TextRun[], em: number): TextRun[
     if (gap < 0.45 * em || gap > 3 * em) return gap < 0.45 * em;
     const bridges = runs.filter(
       (run) =>
-        run.box.left < left.box.right - em &&
-        run.box.right > right.box.left + em &&
+        run.box.left < left.box.right &&
+        run.box.right > right.box.left &&
         overlapY(run.box, right.box) > -0.9 * em,
     );
     return bridges.length >= (startsInLowerCase(right) ? 1 : 2);

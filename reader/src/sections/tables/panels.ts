@@ -47,7 +47,9 @@ export function isProseRow(row: Field[]): boolean {
 function splitAtHeaders(matrix: Matrix): Matrix[] {
   const dateRows = matrix.map(isDateRow);
   const hasDatesAcross = dateRows.includes(true) && shareOf(dateRows, Boolean) <= 0.5;
-  const firstEntry = matrix.findIndex((row) => row.some(isDate) && filledIn(row).length > 1);
+  const entryRows = range(0, matrix.length).filter(
+    (row) => matrix[row]!.some(isDate) && filledIn(matrix[row]!).length > 1,
+  );
   const isHeader = (index: number): boolean =>
     hasDatesAcross
       ? dateRows[index]! &&
@@ -55,7 +57,9 @@ function splitAtHeaders(matrix: Matrix): Matrix[] {
         matrix[index - 1]!.filter(
           (field) => isDate(field) && grainOf(field) === grainOf(matrix[index]!.findLast(isDate)!),
         ).length < 2
-      : isLabelRow(matrix[index]!) && firstEntry >= 0 && firstEntry < index;
+      : isLabelRow(matrix[index]!) &&
+        entryRows.some((row) => row < index) &&
+        entryRows.some((row) => row > index);
   const isTitle = (row: Field[]): boolean =>
     unique(row).length < row.length &&
     (filledIn(row).length === 1 || (hasDatesAcross && row.some((field) => grainOf(field) === 'month')));

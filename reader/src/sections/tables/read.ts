@@ -68,8 +68,13 @@ function readList(matrix: Matrix, above: string[]): TableReading {
   const depth = headerDepth(panel.rows);
   const columns = readColumns(panel, depth, topicOf(above[0] ?? ''));
   const body = panel.rows.slice(depth);
-  const areMonthBoxes = panel.isTurned && depth === 0 && body.some(([first]) => grainOf(first!) === 'month');
-  if (areMonthBoxes || !describeEvents(columns, body))
+  // Unlabelled columns are cards only when a day heads each. Under months, or above their dates, they are prose.
+  const areProse =
+    panel.isTurned &&
+    depth === 0 &&
+    shareOf(body, (row) => row.slice(0, 2).some((field) => isDate(field) && grainOf(field) !== 'month')) <
+      0.5;
+  if (areProse || !describeEvents(columns, body))
     return { entries: [], prose: filledIn(matrix.flat()), isSchedule: false };
 
   const isCorner = (field: Field, index: number): boolean =>
