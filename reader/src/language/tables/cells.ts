@@ -29,9 +29,11 @@ export const namesAThing = (text: string): boolean =>
 export const namesAMenu = (text: string): boolean =>
   /\bmenus?\b|\b(?:lunch|meal|dinner)s? (?:plan|calendar|choices)\b/i.test(text);
 
+export const shutsSchool = (text: string): boolean => /\b(?:no school|closed)\b/i.test(text);
+
 /** The one kind of entry on a menu that is not food. */
-export const namesAClosure = (text: string): boolean =>
-  /\b(?:no school|closed|holiday|break|inset|half.term|early (?:release|dismissal))\b/i.test(text);
+export const changesTheDay = (text: string): boolean =>
+  shutsSchool(text) || /\b(?:holiday|break|inset|half.term|early (?:release|dismissal))\b/i.test(text);
 
 /** The short forms that head a calendar's columns, from Sunday. */
 const WEEKDAY_INITIALS = [/^su?/i, /^m/i, /^tu?/i, /^w/i, /^(?:th?|r)/i, /^f/i, /^sa?/i];

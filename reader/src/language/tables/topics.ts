@@ -100,3 +100,7 @@ export const namesAnOccasion = (label: string): boolean =>
 /** A label from the head of a memo, whose date is the memo's own. */
 export const headsAMemo = (label: string): boolean =>
   /^(?:re|cc|(?:our|your) ref|ref|memo to)\W*$|^(?:to|subject):$/i.test(label);
+
+/** A heading over a table whose cells are things to take to school. */
+export const introducesThings = (heading: string): boolean =>
+  /\b(?:what|things|items) to (?:bring|wear|send|pack)\b|\b(?:supply|kit|packing) list\b/i.test(heading);

@@ -1,10 +1,11 @@
-import { recognise } from '../../language/index.ts';
-import { namesAnOccasion, namesAThing, type Topic } from '../../language/tables/index.ts';
+import { namesDeadline, recognise } from '../../language/index.ts';
+import { introducesThings, namesAnOccasion, namesAThing, type Topic } from '../../language/tables/index.ts';
 import { shareOf, unique } from '../../layout/collections.ts';
 import { type Field, filledIn, grainOf, isBareNumber, isDate, transpose, valuesIn } from './fields.ts';
 import type { Panel } from './panels.ts';
 
-export type Use = 'date' | 'end-date' | 'time' | 'who' | 'what' | 'bring' | 'meal' | 'note' | 'unused';
+export type Use =
+  'date' | 'end-date' | 'deadline' | 'time' | 'who' | 'what' | 'bring' | 'meal' | 'note' | 'unused';
 
 export interface Column {
   use: Use;
@@ -63,7 +64,7 @@ function plainUse(column: Draft): Use | undefined {
 }
 
 /** Settles the columns of text that no header explains: the event, a lane each, or notes. */
-function withTextTold(columns: Draft[], { isTurned }: Panel, captionTopic?: Topic): Draft[] {
+function withTextTold(columns: Draft[], { isTurned }: Panel, caption: string): Draft[] {
   const unexplained = columns.filter(({ use }) => !use);
   const open = unexplained.filter(({ qualifiers }) => qualifiers.length === 0);
   const shared = columns.filter(({ qualifiers }) => qualifiers.length === 0);
@@ -80,7 +81,7 @@ function withTextTold(columns: Draft[], { isTurned }: Panel, captionTopic?: Topi
       ({ text }) => namesAThing(text),
     ) > 0.6;
   const hasBring = columns.some(({ use }) => use === 'bring');
-  const subject = !hasBring && (areThings || captionTopic === 'bring') ? 'bring' : 'what';
+  const subject = !hasBring && (areThings || introducesThings(caption)) ? 'bring' : 'what';
   const first = open.find((column) => mostly(column, ({ text }) => /\p{L}{3}/u.test(text)));
 
   return columns.map((column): Draft => {
@@ -129,12 +130,15 @@ function withDatesTold(columns: Draft[]): Draft[] {
   const main = days.find((column) => isMain(column) && column.qualifiers.length === 0);
   return columns.map((column) => {
     if (days.length < 2 || !days.includes(column) || column === main) return column;
-    return main ? { ...column, use: 'note' } : { ...column, qualifiers: column.headers };
+    const isDeadline = column.headers.some(({ text }) => namesDeadline(text));
+    return main
+      ? { ...column, use: isDeadline ? 'deadline' : 'note' }
+      : { ...column, qualifiers: column.headers };
   });
 }
 
 /** Gives each column its use, from its headers and its contents. */
-export function readColumns(panel: Panel, depth: number, captionTopic?: Topic): Column[] {
+export function readColumns(panel: Panel, depth: number, caption: string): Column[] {
   const headerRows = panel.rows.slice(0, depth).filter((row) => unique(row).length > 1);
   const entryRows = panel.rows.slice(depth).filter((row) => filledIn(row).length > 1);
   const drafts = transpose(panel.rows).map((_, index): Draft => {
@@ -145,6 +149,6 @@ export function readColumns(panel: Panel, depth: number, captionTopic?: Topic): 
     const draft = { headers, body, topic, qualifiers: isCorner ? [] : headers.filter(isQualifier) };
     return { ...draft, use: plainUse(draft) };
   });
-  const told = withDatesTold(withoutCounters(withRemarksAsEvents(withTextTold(drafts, panel, captionTopic))));
+  const told = withDatesTold(withoutCounters(withRemarksAsEvents(withTextTold(drafts, panel, caption))));
   return told.map(({ use = 'note', headers, qualifiers }) => ({ use, headers, qualifiers }));
 }

@@ -72,6 +72,20 @@ function perEvent(entry: Entry): Entry[] {
     });
 }
 
+/** A date under a header such as "Forms due" is an entry of its own, for the same classes. */
+function withDeadlines(entry: Entry): Entry[] {
+  const about = valuesFor(entry, 'what').map(({ field }): Value => ({ field, use: 'note' }));
+  const deadlines = valuesFor(entry, 'deadline').flatMap(({ field, label }): Entry[] => {
+    if (!label || !isDate(field)) return [];
+    const values: Value[] = [
+      { field, use: 'date' },
+      { field: label, use: 'what' },
+    ];
+    return [{ ...entry, values: [...values, ...valuesFor(entry, 'who'), ...about] }];
+  });
+  return [entry, ...deadlines];
+}
+
 /** The lone text of a row that goes on about the event above, as a value of that event. */
 function afterwordIn(row: Field[], columns: Column[]): Value | undefined {
   const [field, ...others] = filledIn(row);
@@ -102,5 +116,5 @@ export function rowsToEntries(rows: Matrix, columns: Column[], titles: Field[]):
       entries.push(...rowToEntries(above, columns, [...captions, ...titles]));
     }
   }
-  return mergeSpanning(entries).flatMap(perEvent);
+  return mergeSpanning(entries).flatMap(withDeadlines).flatMap(perEvent);
 }

@@ -1,5 +1,5 @@
 import { recognise } from '../../language/index.ts';
-import { addsToEvent } from '../../language/tables/index.ts';
+import { addsToEvent, shutsSchool } from '../../language/tables/index.ts';
 import { neighbours, splitBefore } from '../../layout/collections.ts';
 import { emOf, gapBetween, lineText, runOf, startsInLowerCase } from '../../layout/lines.ts';
 import { runsOf } from '../../layout/passage.ts';
@@ -38,6 +38,7 @@ export function splitEvents(field: Field, needsDay: boolean): Field[] {
     if (startsInLowerCase(line) || !hasName(event) || !hasName(rest.slice(0, 2))) return false;
     if (gapBetween(above, line) > Math.max(0, leading) + 0.35 * emOf(lines)) return true;
     if (event[0]!.words[0]!.bold && line.words[0]!.bold && !above.words[0]!.bold) return true;
+    if (shutsSchool(textOfLines(event)) && hasTime([line]) && hasName([line])) return true;
     const isNew =
       breaksBetween(above, line, field.frame) ||
       recognise(lineText(above.words)).times.length > 0 ||

@@ -1,5 +1,5 @@
 import { type DatePoint, recognise } from '../../language/index.ts';
-import { headsAMemo, topicOf } from '../../language/tables/index.ts';
+import { headsAMemo } from '../../language/tables/index.ts';
 import { shareOf, unique } from '../../layout/collections.ts';
 import { textOf } from '../../layout/passage.ts';
 import type { Passage, Table } from '../../layout/types.ts';
@@ -66,7 +66,7 @@ function readList(matrix: Matrix, above: string[]): TableReading {
   );
   const panel = upright(matrix.slice(titleRows));
   const depth = headerDepth(panel.rows);
-  const columns = readColumns(panel, depth, topicOf(above[0] ?? ''));
+  const columns = readColumns(panel, depth, above[0] ?? '');
   const body = panel.rows.slice(depth);
   // Unlabelled columns are cards only when a day heads each. Under months, or above their dates, they are prose.
   const areProse =

@@ -1,4 +1,4 @@
-import { namesAClosure, namesAMenu } from '../../language/tables/index.ts';
+import { changesTheDay, namesAMenu } from '../../language/tables/index.ts';
 import { unique } from '../../layout/collections.ts';
 import { passagesOf, textOf } from '../../layout/passage.ts';
 import type { Passage, Table } from '../../layout/types.ts';
@@ -12,6 +12,7 @@ import { cellsToProse } from './untangle.ts';
 const ROLES: Record<Use, Role> = {
   date: 'when',
   'end-date': 'when',
+  deadline: 'note',
   time: 'when',
   who: 'who',
   what: 'what',
@@ -48,7 +49,7 @@ function isEvent(entry: Entry, above: Passage[]): boolean {
   const titles = [...entry.context.map(({ text }) => text), ...above.slice(0, 2).map(textOf)];
   const isMeal = valuesFor(entry, 'meal').length > 0 && valuesFor(entry, 'what', 'bring').length === 0;
   return isMeal || titles.some(namesAMenu)
-    ? said.some(({ field }) => namesAClosure(field.text))
+    ? said.some(({ field }) => changesTheDay(field.text))
     : said.length > 0;
 }
 

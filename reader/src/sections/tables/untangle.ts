@@ -27,7 +27,8 @@ function readsAcross(rows: Cell[][]): boolean {
   const hasDate = (passage: Passage): boolean => recognise(textOf(passage)).dates.length > 0;
   return (
     shareOf(pairs, (row) => isLabel(row[0]!) && !isLabel(row[1]!)) > 0.5 ||
-    (pairs.length > 1 && shareOf(pairs, (row) => row.filter(startsWithFigure).length === 1) > 0.7) ||
+    (pairs.length > 1 &&
+      shareOf(pairs, (row) => row.some(startsWithFigure) && !row.every(startsWithFigure)) > 0.7) ||
     (pairs.length > 1 && lengthOf(0) <= 4 && lengthOf(1) > 2 * lengthOf(0)) ||
     (pairs.length > 1 && lengthOf(0) <= 8 && shareOf(pairs, (row) => row.filter(hasDate).length === 1) > 0.7)
   );
