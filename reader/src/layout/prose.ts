@@ -115,8 +115,11 @@ export function linesToProse(lines: TextRun[], sheet: Sheet): Block[] {
     const passages = group.map(({ lines: [first, ...rest] }) =>
       passageOf([isBulleted(first!) ? runOf(first!.words.slice(1)) : first!, ...rest], page),
     );
+    const bullets = group.map(({ lines: [first] }) =>
+      isBulleted(first!) ? first!.words[0]!.text : undefined,
+    );
     return group[0]!.isItem
-      ? { kind: 'list', items: passages }
+      ? { kind: 'list', items: passages, bullets }
       : { kind: 'paragraph', passage: passages[0]! };
   });
 }

@@ -25,6 +25,8 @@ export interface List {
   kind: 'list';
   /** Without their bullets. */
   items: Passage[];
+  /** Each item's bullet, where it has one. */
+  bullets: (string | undefined)[];
 }
 
 /** A page number, or a running header or footer that is also printed elsewhere. */
@@ -44,12 +46,19 @@ export interface Cell {
   passage: Passage;
 }
 
+/** A line below a table, for the cells that carry its mark. */
+export interface Footnote {
+  mark: string;
+  passage: Passage;
+}
+
 export interface Table {
   kind: 'table';
   rowCount: number;
   columnCount: number;
   /** Row by row; each place in the grid lies in exactly one cell. */
   cells: Cell[];
+  footnotes?: Footnote[];
 }
 
 /** A notice is its blocks in reading order, joined across columns and pages. */

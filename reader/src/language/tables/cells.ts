@@ -16,9 +16,15 @@ export const isRoutine = (text: string): boolean =>
     text.replace(/\s+/g, ' '),
   );
 
+export const givesAnOrder = (text: string): boolean =>
+  /^(?:please|bring|wear|send|pack(?!ed)|dress (?:up|as|in|for)|come|remember|don'?t|do not|byo)\b/i.test(
+    text,
+  );
+
 /** Adds to the event above it, and does not name another. */
 export const addsToEvent = (text: string): boolean =>
-  /^(?:\(|(?:please|bring|wear|send|pack|dress|come|remember|don'?t|do not|needs?|we|you|your|all|parents (?:are )?welcome|families|materials?|cost|in|at|from|with|meet at|byo|no (?!school))\b)/i.test(
+  givesAnOrder(text) ||
+  /^(?:\(|(?:needs?|we|you|your|all|(?:parents|families) (?:are )?welcome|materials?|cost|in|at|from|with|meet at|no (?!school))\b)/i.test(
     text,
   );
 

@@ -1,8 +1,8 @@
 import { type Box, heightOf, widthOf } from '../../geometry.ts';
 import { type DatePoint, isUnconfirmed, recognise, recogniseWhen } from '../../language/index.ts';
-import { addsToEvent, isBlank, isDitto, isTick, type Topic, topicOf } from '../../language/tables/index.ts';
+import { givesAnOrder, isBlank, isDitto, isTick, type Topic, topicOf } from '../../language/tables/index.ts';
 import { range, splitBefore, unique } from '../../layout/collections.ts';
-import { endsEarly, lineText, startsInLowerCase } from '../../layout/lines.ts';
+import { endsEarly, lineText, runOf, startsInLowerCase } from '../../layout/lines.ts';
 import { passageOf, runsOf, textOf } from '../../layout/passage.ts';
 import type { Passage, Table } from '../../layout/types.ts';
 import type { TextRun } from '../../text/types.ts';
@@ -72,7 +72,9 @@ function contentOf(text: string): Pick<Field, 'content' | 'point'> {
 export function breaksBetween(line: TextRun, next: TextRun, frame: Box): boolean {
   const changesWeight = line.words.at(-1)!.bold !== next.words[0]!.bold && line.words[0]!.bold;
   const padding = (startsInLowerCase(next) ? 2 : 0.5) * heightOf(line.box);
-  const startsSentence = !startsInLowerCase(next) && addsToEvent(lineText(next.words));
+  const isCapitalised = (run: TextRun): boolean => !startsInLowerCase(run);
+  const startsSentence =
+    (isCapitalised(next) || isCapitalised(runOf(line.words.slice(-1)))) && givesAnOrder(lineText(next.words));
   return changesWeight || startsSentence || endsEarly(line, next, widthOf(frame) - padding);
 }
 

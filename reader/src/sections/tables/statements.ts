@@ -6,6 +6,7 @@ import type { Part, Role, Statement } from '../statement.ts';
 import type { Use } from './columns.ts';
 import { type Entry, type Value, valuesFor } from './entry.ts';
 import { grainOf } from './fields.ts';
+import { marksIn } from './footnotes.ts';
 import { readTable } from './read.ts';
 import { cellsToProse } from './untangle.ts';
 
@@ -30,6 +31,8 @@ const valueToPart = ({ field: { text, passage, guessed }, use, label }: Value): 
   ...(guessed && { guessed }),
 });
 
+const noteOf = (passage: Passage): Part => ({ role: 'note', text: textOf(passage), passage });
+
 /** Writes a first and a last day as one range. A month or a week that they share stays apart. */
 function withRangeWritten(entry: Entry): Value[] {
   const ends = valuesFor(entry, 'end-date');
@@ -53,22 +56,21 @@ function isEvent(entry: Entry, above: Passage[]): boolean {
     : said.length > 0;
 }
 
-const entryToStatement = (entry: Entry, above: Passage[]): Statement => ({
-  parts: withRangeWritten(entry).map(valueToPart),
-  inherited: unique([...entry.context.map(({ passage }) => passage), ...above]),
-});
-
-const proseToStatement = (passage: Passage, above: Passage[]): Statement => ({
-  parts: [{ role: 'note', text: textOf(passage), passage }],
-  inherited: above,
-});
+function entryToStatement(entry: Entry, { footnotes = [] }: Table, above: Passage[]): Statement {
+  const marks = entry.values.flatMap(({ field }) => marksIn(field.text));
+  const notes = footnotes.filter(({ mark }) => marks.includes(mark)).map(({ passage }) => noteOf(passage));
+  return {
+    parts: [...withRangeWritten(entry).map(valueToPart), ...notes],
+    inherited: unique([...entry.context.map(({ passage }) => passage), ...above]),
+  };
+}
 
 /** What a table says, one statement to an event. `above` is the headings over it, nearest first. */
 export function tableStatements(table: Table, above: Passage[]): Statement[] {
   const { entries, prose } = readTable(table, above);
   const paragraphs = prose.flatMap(({ passage }) => cellsToProse([passage])).flatMap(passagesOf);
   return [
-    ...entries.filter((entry) => isEvent(entry, above)).map((entry) => entryToStatement(entry, above)),
-    ...paragraphs.map((passage) => proseToStatement(passage, above)),
+    ...entries.filter((entry) => isEvent(entry, above)).map((entry) => entryToStatement(entry, table, above)),
+    ...paragraphs.map((passage) => ({ parts: [noteOf(passage)], inherited: above })),
   ];
 }

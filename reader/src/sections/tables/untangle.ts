@@ -6,6 +6,7 @@ import { boxAround, emOf } from '../../layout/lines.ts';
 import { runsOf, textOf, wordsOf } from '../../layout/passage.ts';
 import { linesToProse } from '../../layout/prose.ts';
 import type { Block, Cell, Passage, Table } from '../../layout/types.ts';
+import { withFootnotes } from './footnotes.ts';
 import { readTable } from './read.ts';
 import { withMarginNotesListed } from './yearGrid.ts';
 
@@ -60,9 +61,9 @@ function tableToProse({ cells, columnCount }: Table): Block[] {
 
 /** Gives back as prose each table that only arranges the page, and lists the notes around a year's calendars. */
 export function untangleTables(blocks: Block[]): Block[] {
-  return withHeadings(
-    withMarginNotesListed(blocks).flatMap((block) =>
-      block.kind !== 'table' || readTable(block, []).isSchedule ? [block] : tableToProse(block),
-    ),
-  );
+  const untangled = withMarginNotesListed(blocks).flatMap((block, index, all) => {
+    if (block.kind !== 'table') return block;
+    return readTable(block, []).isSchedule ? withFootnotes(block, all.slice(index + 1)) : tableToProse(block);
+  });
+  return withHeadings(untangled);
 }
