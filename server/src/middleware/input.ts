@@ -1,0 +1,23 @@
+import { promisify } from 'node:util';
+import { idSchema } from '@newsletter/shared';
+import express, { type Request } from 'express';
+import type { z } from 'zod';
+import { notFound } from '../lib/errors.ts';
+import { SERVER_LIMITS } from '../limits.ts';
+
+/** Reads the JSON body and checks it. Routes call this once they know the caller, so strangers cost no memory. */
+export async function bodyOf<Schema extends z.ZodType>(
+  request: Request,
+  schema: Schema,
+  limit: number = SERVER_LIMITS.bodyBytes,
+): Promise<z.output<Schema>> {
+  if (request.res) await promisify(express.json({ limit }))(request, request.res);
+  return schema.parse(request.body ?? {});
+}
+
+/** The `:id` of the path. What is not an id names nothing. */
+export function idIn(request: Request, noun: string): string {
+  const { data } = idSchema.safeParse(request.params.id);
+  if (!data) throw notFound(noun);
+  return data;
+}

@@ -1,0 +1,78 @@
+import { promisify } from 'node:util';
+import { LIMITS } from '@newsletter/shared';
+import type { Request, Response } from 'express';
+import multer, { MulterError } from 'multer';
+import { busy, Refusal } from '../lib/errors.ts';
+import { SERVER_LIMITS } from '../limits.ts';
+import type { NamedBytes } from '../services/notices/readers.ts';
+
+const FILE_NAME_LENGTH = 120;
+const PAGE_MB = LIMITS.pageBytes / 1024 / 1024;
+
+const parseParts = promisify(
+  multer({
+    defParamCharset: 'utf8',
+    limits: {
+      fileSize: LIMITS.pageBytes,
+      files: LIMITS.pagesPerNotice,
+      fields: 10,
+      fieldSize: 1024,
+      parts: 30,
+    },
+  }).array('pages'),
+);
+
+const underWay = new Set<{ userId: string; bytes: number }>();
+
+function refusalFor(error: unknown): Refusal {
+  const { code, filename } =
+    error instanceof MulterError ? (error as MulterError & { filename?: string }) : {};
+  if (code === 'LIMIT_FILE_SIZE') {
+    const message = `${filename} is too large: each page must be under ${PAGE_MB} MB.`;
+    return new Refusal(413, 'too-large', message, { fileName: filename });
+  }
+  if (code === 'LIMIT_FILE_COUNT') {
+    return new Refusal(413, 'too-many-pages', `A notice can have at most ${LIMITS.pagesPerNotice} pages.`);
+  }
+  return new Refusal(
+    400,
+    'invalid',
+    'The upload could not be understood. Send the files as parts named "pages".',
+  );
+}
+
+/** Receives an upload's pages into memory for `use`, within a budget that all uploads share. */
+export async function withUploadedPages<T>(
+  request: Request,
+  response: Response,
+  userId: string,
+  use: (files: NamedBytes[]) => Promise<T>,
+): Promise<T> {
+  const upload = { userId, bytes: Number(request.get('Content-Length') ?? SERVER_LIMITS.uploadBytes) };
+  if (upload.bytes > SERVER_LIMITS.uploadBytes) {
+    const message = `A notice can have at most ${LIMITS.pagesPerNotice} pages, each under ${PAGE_MB} MB.`;
+    throw new Refusal(413, 'too-large', message);
+  }
+  const all = [...underWay, upload];
+  if (
+    all.reduce((sum, { bytes }) => sum + bytes, 0) > SERVER_LIMITS.uploadBytesInMemory ||
+    all.filter((other) => other.userId === userId).length > SERVER_LIMITS.uploadsAtOncePerUser
+  ) {
+    throw busy('The server is busy with other uploads. This one will be sent again shortly.', 3);
+  }
+
+  underWay.add(upload);
+  try {
+    await parseParts(request, response).catch((error: unknown) => Promise.reject(refusalFor(error)));
+    const parts = Array.isArray(request.files) ? request.files : [];
+    if (parts.length === 0) throw new Refusal(400, 'invalid', 'Add at least one page.');
+    return await use(
+      parts.map(({ originalname, buffer }) => ({
+        name: originalname.slice(0, FILE_NAME_LENGTH),
+        bytes: buffer,
+      })),
+    );
+  } finally {
+    underWay.delete(upload);
+  }
+}

@@ -1,0 +1,35 @@
+import path from 'node:path';
+import type { RequestHandler } from 'express';
+import expressStaticGzip from 'express-static-gzip';
+
+const HAS_CONTENT_HASH = /[.-][\da-f]{16,}(@\dx)?\./;
+
+/** Serves the browser build. A page visit to any other path gets the app, even where the API has the same path. */
+export function serveWebApp(webDir: string): RequestHandler {
+  const files = expressStaticGzip(webDir, {
+    index: false,
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: {
+      index: false,
+      redirect: false,
+      setHeaders(response, file) {
+        const isHashed = HAS_CONTENT_HASH.test(path.basename(file));
+        response.setHeader('Cache-Control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+      },
+    },
+  });
+
+  return (request, response, next) => {
+    if (request.method !== 'GET' && request.method !== 'HEAD') return next();
+    // No path of the API or the app has an extension, so their calls never touch the disk.
+    if (path.posix.extname(request.path)) return files(request, response, next);
+    if (request.path !== '/' && request.accepts('json', 'html') !== 'html') return next();
+    const { url } = request;
+    request.url = '/index.html';
+    return files(request, response, (error?: unknown) => {
+      request.url = url;
+      next(error);
+    });
+  };
+}

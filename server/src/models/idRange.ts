@@ -1,0 +1,5 @@
+/** Matches the ids of the form `owner/...` as one stretch of the id index ("0" is the character after "/"). */
+export const idsUnder = (ownerId: string): { $gte: string; $lt: string } => ({
+  $gte: `${ownerId}/`,
+  $lt: `${ownerId}0`,
+});

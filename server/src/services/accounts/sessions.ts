@@ -1,0 +1,64 @@
+import { addDays } from 'date-fns/addDays';
+import type { ClientSession } from 'mongoose';
+import { digestOf, randomSecret } from '../../lib/secrets.ts';
+import { SERVER_LIMITS } from '../../limits.ts';
+import { collectionOf } from '../../models/collectionOf.ts';
+import { Sessions } from '../../models/Session.ts';
+import { Users } from '../../models/User.ts';
+
+/** Who is making a call. */
+export interface Caller {
+  sessionId: string;
+  userId: string;
+  familyId: string | null;
+}
+
+const freshExpiry = (): Date => addDays(new Date(), SERVER_LIMITS.sessionIdleDays);
+
+/** Signs a device in, and the user's least recently used devices out if there are too many. */
+export async function openSession(userId: string, session: ClientSession): Promise<string> {
+  const surplus = await Sessions.find({ userId }, { _id: 1 }, { session })
+    .sort({ expiresAt: -1 })
+    .skip(SERVER_LIMITS.sessionsPerUser - 1)
+    .lean();
+  if (surplus.length > 0) await Sessions.deleteMany({ _id: surplus.map(({ _id }) => _id) }, { session });
+  const token = randomSecret();
+  await Sessions.insertOne(
+    { _id: digestOf(token), userId, pushToken: null, armed: [], expiresAt: freshExpiry() },
+    { session },
+  );
+  return token;
+}
+
+export async function callerOf(token: string): Promise<Caller | null> {
+  const sessionId = digestOf(token);
+  const [found] = await collectionOf(Sessions)
+    .aggregate<{ userId: string; expiresAt: Date; user: { familyId: string | null }[] }>([
+      { $match: { _id: sessionId } },
+      { $lookup: { from: Users.collection.name, localField: 'userId', foreignField: '_id', as: 'user' } },
+      { $project: { userId: 1, expiresAt: 1, 'user.familyId': 1 } },
+    ])
+    .toArray();
+  if (!found?.user[0] || found.expiresAt <= new Date()) return null;
+
+  const expiresAt = freshExpiry();
+  if (addDays(found.expiresAt, 1) < expiresAt) await Sessions.updateOne({ _id: sessionId }, { expiresAt });
+  return { sessionId, userId: found.userId, familyId: found.user[0].familyId };
+}
+
+export async function closeSession({ sessionId }: Caller): Promise<void> {
+  await Sessions.deleteOne({ _id: sessionId });
+}
+
+/** A token names one install, so an older session with the same token is that install's past, with nothing armed. */
+export async function setPushToken({ sessionId, userId }: Caller, pushToken: string | null): Promise<void> {
+  await Sessions.updateOne({ _id: sessionId }, { pushToken });
+  if (pushToken === null) return;
+  await Sessions.updateMany({ userId, pushToken, _id: { $ne: sessionId } }, { pushToken: null, armed: [] });
+}
+
+/** That of the given session if it has one, or else of any other of the user's devices. */
+export async function pushTokenOf(userId: string, sessionId?: string): Promise<string | null> {
+  const holders = await Sessions.find({ userId, pushToken: { $ne: null } }, { pushToken: 1 }).lean();
+  return (holders.find(({ _id }) => _id === sessionId) ?? holders[0])?.pushToken ?? null;
+}

@@ -1,0 +1,47 @@
+/** What a change must satisfy beyond its schema, judged on the ledger after it has been applied. */
+import { birthDateProblem, dayOf, isGone, LIMITS, shiftDay } from '@newsletter/shared';
+import { overLimit, Refusal } from '../../lib/errors.ts';
+import { SERVER_LIMITS } from '../../limits.ts';
+import type { StoredLedger } from './storedLedger.ts';
+import type { StoredShelf } from './StoredShelf.ts';
+
+export async function checkRules(ledger: StoredLedger): Promise<void> {
+  checkBirthDates(ledger);
+  checkChecklists(ledger);
+  await checkCount(ledger.children, LIMITS.childrenPerFamily, 'children');
+  await checkCount(ledger.entries, SERVER_LIMITS.entriesPerFamily, 'entries');
+}
+
+/** The parent's today may be the server's yesterday or tomorrow. */
+function checkBirthDates({ children }: StoredLedger): void {
+  const today = dayOf(new Date());
+  for (const { id, birthDate, deleted } of children.written.values()) {
+    if (deleted || birthDate === children.stored.get(id)?.birthDate) continue;
+    const problems = [0, -1, 1].map((by) => birthDateProblem(birthDate, shiftDay(today, by)));
+    if (problems[0] && problems.every(Boolean)) throw new Refusal(400, 'invalid', problems[0]);
+  }
+}
+
+function checkChecklists({ items }: StoredLedger): void {
+  const counts = new Map<string, number>();
+  for (const item of items.all().filter((candidate) => !isGone(candidate))) {
+    counts.set(item.entryId, (counts.get(item.entryId) ?? 0) + 1);
+  }
+  if ([...counts.values()].some((count) => count > LIMITS.itemsPerEntry)) {
+    throw overLimit(`An entry can have at most ${LIMITS.itemsPerEntry} items.`);
+  }
+}
+
+async function checkCount<T extends { id: string; familyId: string; deleted?: boolean }>(
+  shelf: StoredShelf<T>,
+  limit: number,
+  noun: string,
+): Promise<void> {
+  const isLive = (record: T | undefined): boolean => record !== undefined && !record.deleted;
+  const added = [...shelf.written.values()].filter(
+    (record) => isLive(record) && !isLive(shelf.stored.get(record.id)),
+  );
+  if (added.length > 0 && (await shelf.countLive()) + added.length > limit) {
+    throw overLimit(`A family can have at most ${limit.toLocaleString('en')} ${noun}.`);
+  }
+}

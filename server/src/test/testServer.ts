@@ -1,0 +1,35 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { database } from '../database/connection.ts';
+import { workerEntry } from '../lib/workerEntry.ts';
+import { startServer } from '../server.ts';
+import { settingsFrom } from '../settings.ts';
+import { peopleOf } from './client.ts';
+import { startMailbox } from './mailbox.ts';
+
+export const STAND_IN_READER = { entry: workerEntry('standIn', import.meta.url) };
+
+export const temporaryFolder = () => mkdtemp(path.join(tmpdir(), 'newsletter-test-'));
+
+/**
+ * The real server, in this process, on a disposable database and a loopback mail server. It takes its time from
+ * `Date`, so node:test's `mock.timers` sets its clock. Pass `reader: {}` for the real reader.
+ */
+export async function startTestServer({ env = {}, reader = STAND_IN_READER } = {}) {
+  const [dir, mailbox] = await Promise.all([temporaryFolder(), startMailbox()]);
+  const settings = { PORT: '0', DATA_DIR: dir, WEB_DIR: path.join(dir, 'web'), TRUST_PROXY: 'loopback' };
+  const running = await startServer(settingsFrom({ ...settings, SMTP_URL: mailbox.url, ...env }), reader);
+  const server = {
+    ...running,
+    dir,
+    mailbox,
+    db: database(),
+    async stop() {
+      await running.stop();
+      await mailbox.stop();
+      await rm(dir, { recursive: true, force: true });
+    },
+  };
+  return Object.assign(server, peopleOf(server));
+}
