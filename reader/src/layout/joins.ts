@@ -1,6 +1,6 @@
-import { enclose, widthOf } from '../geometry.ts';
-import { gapBetween, runOf, startsInLowerCase } from './lines.ts';
-import { passagesOf, textOf, wordsOf } from './passage.ts';
+import { enclose, overlapX, widthOf } from '../geometry.ts';
+import { emOf, gapBetween, runOf, startsInLowerCase } from './lines.ts';
+import { passagesOf, runsOf, textOf, wordsOf } from './passage.ts';
 import { endsSentence } from './prose.ts';
 import type { Block, Cell, Paragraph, Passage, Table } from './types.ts';
 
@@ -55,6 +55,27 @@ const topRowOf = ({ cells }: Table): string =>
     .map(({ passage }) => textOf(passage))
     .join();
 
+/** The last rows of a ruled table can lose their rulings to a shadow or a fold. */
+function continuesBelow(upper: Table, lower: Table): boolean {
+  const last = upper.cells.filter(({ row, rowSpan }) => row + rowSpan === upper.rowCount);
+  const sitsUnder = ({ column, columnSpan, passage }: Cell): boolean =>
+    passage.lines.length === 0 ||
+    columnSpan > 1 ||
+    last.some(
+      ({ frame, ...cell }) =>
+        cell.column === column && overlapX(frame, passage.box) > 0.8 * widthOf(passage.box),
+    );
+  const [bottom, top] = [last[0]!, lower.cells[0]!];
+  const gap = top.frame.top - bottom.frame.bottom;
+  return (
+    pageOf(top) === pageOf(bottom) &&
+    upper.columnCount === lower.columnCount &&
+    Math.abs(gap) < 1.5 * emOf(passagesOf(lower).flatMap(runsOf)) &&
+    lower.cells.every(sitsUnder) &&
+    !lower.cells.some(({ passage }) => passage.lines.length > 2)
+  );
+}
+
 function continuesOverleaf(upper: Table, lower: Table, between: Block[]): boolean {
   const page = pageOf(lower.cells[0]);
   const opensPage = between.every((block) => block.kind === 'margin' || passagesOf(block)[0]!.page < page);
@@ -73,7 +94,8 @@ function joined(earlier: Block, block: Block, between: Block[]): Block | undefin
     };
   }
   if (earlier.kind !== 'table' || block.kind !== 'table') return;
-  return continuesOverleaf(earlier, block, between) ? stack(earlier, block) : undefined;
+  const continues = between.length === 0 && continuesBelow(earlier, block);
+  return continues || continuesOverleaf(earlier, block, between) ? stack(earlier, block) : undefined;
 }
 
 /** Joins paragraphs and tables to their continuations. A repeated header stays, as a row like any other. */

@@ -57,7 +57,9 @@ function differInStyle(line: TextRun, next: TextRun): boolean {
 /** Lines in one style, with nothing but leading between them. */
 function stanzasOf(lines: TextRun[], sheet: Sheet): TextRun[][] {
   const gapOf = (line: TextRun, next: TextRun): number => gapBetween(line, next) / emOf([line, next]);
-  const wrapped = neighbours(lines).filter(([, next]) => startsInLowerCase(next));
+  const wrapped = neighbours(lines).filter(
+    ([line, next]) => line.words.length >= 3 && startsInLowerCase(next),
+  );
   const leading = wrapped.length > 0 ? Math.min(1.2, median(wrapped.map((pair) => gapOf(...pair)))) : 0.4;
   return splitBefore(lines, (next, line) => {
     const allowed = startsInLowerCase(next) && !endsSentence(lineText(line.words)) ? 0.7 : 0.25;

@@ -30,9 +30,10 @@ function slotsOf({ verticals, horizontals }: Grid, runs: readonly TextRun[]): Sl
   return slots;
 }
 
+const frameAround = (slots: readonly Slot[]): Box => enclose(slots.map(({ frame }) => frame));
 const runsIn = (slots: readonly Slot[]): TextRun[] => slots.flatMap(({ runs }) => runs);
 
-/** Slots with no ruling between them are one cell, unless each holds text that keeps to itself. */
+/** Slots with no ruling between them are one cell, if their text is set as one cell's would be. */
 function joinAcross(row: Slot[], { verticals }: Grid, em: number): Slot[][] {
   const unruled = splitBefore(row, ({ column, frame }) => {
     return coverage(verticals[column]!.pieces, frame.top, frame.bottom) > PRINTED;
@@ -40,7 +41,9 @@ function joinAcross(row: Slot[], { verticals }: Grid, em: number): Slot[][] {
   return unruled.flatMap((slots) => {
     const runs = runsIn(slots);
     const parts = splitBefore(slots, ({ frame }) => !runs.some((run) => crosses(run, frame.left, em)));
-    return parts.filter((part) => runsIn(part).length > 0).length > 1 ? parts : [slots];
+    const [filled, ...others] = parts.filter((part) => runsIn(part).length > 0);
+    const isCentred = Math.abs(centreX(boxAround(runs)) - centreX(frameAround(slots))) < 1.5 * em;
+    return filled && others.length === 0 && (filled === parts[0] || isCentred) ? [slots] : parts;
   });
 }
 
@@ -58,7 +61,7 @@ function joinDown(stretches: Slot[][], { horizontals }: Grid, em: number): Slot[
   const stacks = alike.flatMap((column) =>
     splitBefore(column, (slots, above) => {
       const { row } = slots[0]!;
-      const { left, right } = enclose(slots.map(({ frame }) => frame));
+      const { left, right } = frameAround(slots);
       return row > above[0]!.row + 1 || coverage(horizontals[row]!.pieces, left, right) > PRINTED;
     }),
   );
@@ -71,7 +74,7 @@ export function gridToCells(grid: Grid, runs: readonly TextRun[], page: number, 
     .map((slots) => {
       const { row, column } = slots[0]!;
       const last = slots.at(-1)!;
-      const frame = enclose(slots.map((slot) => slot.frame));
+      const frame = frameAround(slots);
       const passage = cellPassage(runsIn(slots), page, frame);
       return {
         row,

@@ -49,8 +49,7 @@ function contentOf(text: string): Pick<Field, 'content' | 'point'> {
   if (isTick(text)) return { content: 'tick' };
   if (isBlank(text)) return { content: 'nothing' };
   const { dates, times, audiences, rest } = recogniseWhen(text);
-  const aside = wordCount(/\(.*\)/s.exec(text)?.[0] ?? '');
-  const spare = Math.max(0, wordCount(rest) - aside);
+  const spare = wordCount(text.includes('(') ? recogniseWhen(text.replace(/\(.*\)/s, ' ')).rest : rest);
   const point = dates[0]?.points[0];
   const isWhole = point?.day !== undefined && (point.month !== undefined || point.weekday !== undefined);
   if (dates.length > 0 && spare <= (isWhole ? 2 : 0) && audiences.length === 0)

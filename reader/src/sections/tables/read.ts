@@ -34,7 +34,7 @@ function describeEvents(columns: Column[], body: Matrix): boolean {
     const dates = filledIn([...qualifiers, ...body.flat()]).filter(isDate);
     const hasMore = qualifiers.length > 0 || columns.some(({ use }) => use !== 'date' && use !== 'unused');
     // One date beside some text may be a letterhead's.
-    const isOneLine = body.length === 1 && isDate(body[0]![0]!) && !dates[0]?.point?.year;
+    const isOneLine = body.length === 1 && isDate(body[0]![0]!) && !/\d{4}/.test(body[0]![0]!.text);
     return labels.filter(({ topic }) => topic).length > 1 || (hasMore && (dates.length > 1 || isOneLine));
   }
   const hasDatedRows = shareOf(body, (row) => row.some(({ text }) => recognise(text).dates.length > 0)) > 0.5;

@@ -1,50 +1,63 @@
-import { centreY } from '../../geometry.ts';
+import { centreY, heightOf, overlapY } from '../../geometry.ts';
 import { areLevel, startsInLowerCase } from '../../layout/lines.ts';
 import { runsOf, wordsOf } from '../../layout/passage.ts';
+import type { TextRun } from '../../text/types.ts';
 import type { Column } from './columns.ts';
-import { type Field, isBareNumber, isFilled, partOf } from './fields.ts';
+import { type Field, grainOf, isBareNumber, isFilled, partOf } from './fields.ts';
 
-/** Parts a row that holds several entries, a line each, with no ruling between them. */
-export function splitStackedEntries(row: Field[], columns: Column[]): Field[][] {
-  const what = row[columns.findIndex(({ use }) => use === 'what')];
-  const startsEntries = (field: Field, index: number): boolean => {
-    const { use } = columns[index]!;
-    const lines = runsOf(field.passage);
-    if (!what || lines.length < 2 || !['date', 'time', 'who'].includes(use)) return false;
-    return lines.every((line) => {
-      const { content, point, text } = partOf(field, [line]);
-      const isWhole =
-        content === use &&
-        (use !== 'date' || point?.day !== undefined) &&
-        !/^[-–~&(]|(?:[-–~,&]|\s\p{Ll}{2,3}(?<![ap]m))$/u.test(text);
-      return (
-        isWhole &&
-        runsOf(what.passage).some((other) => areLevel(other.box, line.box) && !startsInLowerCase(other))
-      );
-    });
-  };
+/** A line that leads into the next, or follows from the last: "3 May –" or "and 9 June". */
+const LINKED = /^[-–~&(]|(?:[-–~,&]|\s\p{Ll}{2,3}(?<![ap]m))$/u;
+
+/** Whether each of a field's lines is a whole date, time or class by itself. */
+function holdsSeveral(field: Field, { use }: Column): boolean {
+  const lines = runsOf(field.passage);
+  if (lines.length < 2 || !['date', 'time', 'who'].includes(use)) return false;
+  return lines
+    .map((line) => partOf(field, [line]))
+    .every(
+      (line) =>
+        line.content === use && (use !== 'date' || grainOf(line) === 'day') && !LINKED.test(line.text),
+    );
+}
+
+/** Where a photo has lost a ruling, a cell holds its neighbour's value too: keep the one beside this row. */
+function withOwnLines(row: Field[], what: Field, columns: Column[]): Field[] {
+  return row.map((field, index) => {
+    const lines = runsOf(field.passage).filter(({ box }) => overlapY(box, what.frame) > heightOf(box) / 2);
+    const isMerged = heightOf(field.frame) > 1.3 * heightOf(what.frame) && columns[index]!.use !== 'who';
+    return isMerged && lines.length === 1 && holdsSeveral(field, columns[index]!)
+      ? partOf(field, lines)
+      : field;
+  });
+}
+
+/** Parts a row that holds several entries, one under another, with no ruling between them. */
+export function splitStackedEntries(printed: Field[], columns: Column[]): Field[][] {
+  const what = printed[columns.findIndex(({ use }) => use === 'what')];
+  if (!what) return [printed];
+  const row = withOwnLines(printed, what, columns);
+  const titles = runsOf(what.passage).filter((line) => !startsInLowerCase(line));
+  const startsEntries = (field: Field, index: number): boolean =>
+    holdsSeveral(field, columns[index]!) &&
+    runsOf(field.passage).every((line) => titles.some(({ box }) => areLevel(box, line.box)));
   const key = row.find(startsEntries);
   if (!key) return [row];
 
   const tops = runsOf(key.passage).map(({ box }) => box.top);
+  const entryAt = ({ box }: TextRun): number =>
+    Math.max(
+      0,
+      tops.findLastIndex((top) => top < centreY(box)),
+    );
   return tops.map((_, entry) =>
     row.map((field, index) => {
       const lines = runsOf(field.passage);
-      const entryOf = (y: number): number =>
-        Math.max(
-          0,
-          tops.findLastIndex((top) => top < y),
-        );
-      const { use } = columns[index]!;
-      const isShared =
-        field !== key &&
-        ['date', 'who'].includes(use) &&
-        (lines.length === 1 || (use === 'date' && !startsEntries(field, index)));
+      const isShared = ['date', 'who'].includes(columns[index]!.use) && !holdsSeveral(field, columns[index]!);
       return isShared
         ? field
         : partOf(
             field,
-            lines.filter(({ box }) => entryOf(centreY(box)) === entry),
+            lines.filter((line) => entryAt(line) === entry),
           );
     }),
   );

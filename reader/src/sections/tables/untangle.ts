@@ -44,13 +44,13 @@ function rowToProse(row: Cell[]): Block[] {
   return [{ kind: 'paragraph', passage: { lines, page: passages[0]!.page, box: boxAround(passages) } }];
 }
 
-function tableToProse({ cells, columnCount }: Table): Block[] {
+function tableToProse({ cells }: Table): Block[] {
   const rows = groupBy(
     cells.filter(({ passage }) => passage.lines.length > 0),
     ({ row }) => row,
   );
   if (readsAcross(rows)) return rows.flatMap(rowToProse);
-  const spans = ([cell]: Cell[]): boolean => cell!.columnSpan === columnCount;
+  const spans = (row: Cell[]): boolean => row.some(({ columnSpan }) => columnSpan > 1);
   return splitBefore(rows, (row, above) => spans(row) || spans(above)).flatMap((stretch) =>
     groupBy(
       stretch.flat().sort((a, b) => a.column - b.column),
