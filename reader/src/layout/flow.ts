@@ -1,6 +1,6 @@
 import { centreX, centreY } from '../geometry.ts';
 import type { TextRun } from '../text/types.ts';
-import { columnEdges } from './aligned/columns.ts';
+import { changeOfColumns, columnEdges } from './aligned/columns.ts';
 import { alignedTable } from './aligned/index.ts';
 import { columnAt } from './aligned/rows.ts';
 import { best, neighbours, range, shareOf, splitBefore } from './collections.ts';
@@ -118,7 +118,13 @@ export function flow(items: Item[], sheet: Sheet): Block[] {
   const edges = columnEdges(runsByLine(runs));
   const divides = runs.length < inside.length || edges.length === 0;
   const parting = divides ? undefined : edges.find((_, index) => partsColumns(runs, edges, index, sheet));
-  if (!divides && parting === undefined) return around(asTable, [alignedTable(runs, edges, sheet)]);
+  if (!divides && parting === undefined) {
+    const rows = stripsOf(runs, em);
+    const cut = changeOfColumns(rows, em);
+    if (cut === undefined) return around(asTable, [alignedTable(runs, edges, sheet)]);
+    const index = asTable[0] + cut;
+    return [strips.slice(0, index), strips.slice(index)].flatMap((part) => flow(itemsOf(part), sheet));
+  }
 
   const x = parting ?? gutter.right;
   const isMain = x >= gutter.left && x <= gutter.right + em;

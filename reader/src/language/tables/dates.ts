@@ -1,5 +1,6 @@
 import { MONTH, MONTH_NAMES, WEEKDAY_NAMES } from '../dates/names.ts';
 import type { DatePoint } from '../dates/types.ts';
+import { isUnconfirmed } from '../status.ts';
 
 /** Words for a date that a grid gives by position, such as "Friday 14 October 2027". */
 export const writeDate = ({ weekday, day, month, year }: DatePoint): string =>
@@ -10,3 +11,18 @@ export const writeDate = ({ weekday, day, month, year }: DatePoint): string =>
 export const isMonthName = (word: string): boolean => new RegExp(`^${MONTH}$`, 'i').test(word);
 
 export const writeWeek = (firstDay: string): string => `week of ${firstDay}`;
+
+export const writeWeekly = (weekday: string, days: string): string => `every ${weekday} from ${days}`;
+
+/** What is left of a cell without its dates and times names no event: "Week 3", "evening", a misread letter. */
+export const saysNothingMore = (rest: string): boolean =>
+  !/\p{L}{3}|\p{Lu}{2}/u.test(
+    rest.replace(
+      /\b(?:weeks?|wk|day|term|from|until|till|the|and|only|all|approx|about|around|onwards?|morning|afternoon|evening|[ap]m|tb[acd])\b/gi,
+      '',
+    ),
+  );
+
+/** "To be confirmed", where a date would be. */
+export const standsForADate = (text: string): boolean =>
+  isUnconfirmed(text) && /^(?:dates? )?(?:t\.?b\.?[acd]\b\W*(?:\(.*)?|to be \w+\W*)$/is.test(text);

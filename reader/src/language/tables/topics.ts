@@ -12,6 +12,7 @@ export type Topic =
   | 'bring'
   | 'meal'
   | 'remark'
+  | 'place'
   | 'note';
 
 const LONGEST_LABEL = 6;
@@ -26,8 +27,8 @@ const mentions = (phrases: string): RegExp =>
 /** In order: the first match wins. */
 const TOPICS: [Topic, RegExp][] = [
   ['former-date', only('(?:original|old|previous|former)(?:ly)?(?: planned| date| day)?, was, moved from')],
-  ['start', only('from, start(?:s|ing)?(?: date| on)?, begin(?: date)?, first day, open')],
-  ['end', only('to, until, return, back at, (?:end|finish|finishe)(?: date| on| time)?, last day, close')],
+  ['start', only('from, start(?:s|ing)?(?: date| on)?, begin(?: date)?, first \\w+, open')],
+  ['end', only('to, until, return, back at, (?:end|finish|finishe)(?: date| on| time)?, last \\w+, close')],
   ['week', only('(?:term |school )?(?:week|wk)(?: no| number)?, no, term')],
   ['note', mentions('not, dont, leave at home, provided, we (?:will )?(?:provide|supply)')],
   ['date', only('(?:needed|due|bring|send|hand in|return)(?: in)? (?:on|by), due, deadline, now, moved to')],
@@ -37,7 +38,7 @@ const TOPICS: [Topic, RegExp][] = [
       supplies, material, belonging, dress code, attire, clothing, clothes, item, byo, from home, hand in`),
   ],
   ['bring', only('dress, uniform, costume, outfit, gear, thing, homework, (?:dont|do not) forget')],
-  ['time', endsIn('time, timing, hour, arrive by, arrive at')],
+  ['time', endsIn('time, timing, hour, arrive by, arrive at, leaves, departs')],
   [
     'time',
     only('arriv(?:e|al), depart(?:ure)?, leave, drop ?off, pick ?up, kick ?off, doors(?: open)?, period'),
@@ -63,7 +64,7 @@ const TOPICS: [Topic, RegExp][] = [
   [
     'what',
     only(
-      'what(?:s| is| we| are)?(?: \\w+){0,3}, title, name of \\w+, trip, club, lesson, session, visit, excursion, workshop, test, exam, assessment, project, sport, match, game, holiday, special, task, action, plan, performance',
+      'what(?:s| is| we| are)?(?: \\w+){0,3}, title, name of \\w+, trip, club, lesson, session, visit, excursion, workshop, test, exam, assessment, project, sport, match, game, holiday, special, task, assignment, paper, action, plan, performance',
     ),
   ],
   [
@@ -73,9 +74,10 @@ const TOPICS: [Topic, RegExp][] = [
     ),
   ],
   ['remark', endsIn('note, remark, comment, detail, info, information, description, reminder, notice')],
+  ['place', endsIn('where, place, venue, location, destination')],
   [
     'note',
-    endsIn(`where, place, venue, location, destination, cost, price, fee, charge, amount, payment, contact,
+    endsIn(`cost, price, fee, charge, amount, payment, contact,
       teacher, staff, leader, led by, transport, travel, role, other, why, how, status`),
   ],
 ];

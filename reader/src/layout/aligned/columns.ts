@@ -1,7 +1,7 @@
 import { heightOf, overlapY } from '../../geometry.ts';
 import type { TextRun } from '../../text/types.ts';
-import { best, neighbours, splitBefore } from '../collections.ts';
-import { runOf, runsByLine, startsInLowerCase } from '../lines.ts';
+import { best, median, neighbours, range, shareOf, splitBefore } from '../collections.ts';
+import { gapBetween, runOf, runsByLine, startsInLowerCase, type Strip } from '../lines.ts';
 
 /** The fewest places that part the runs of each line, where more lines have a gap than have print. */
 export function columnEdges(lines: readonly TextRun[][]): number[] {
@@ -60,4 +60,28 @@ export function withSpacesClosed(runs: readonly TextRun[], em: number): TextRun[
   return runsByLine(runs)
     .flatMap((line) => splitBefore(line, (run, previous) => !isSpace(previous, run)))
     .map((parts) => runOf(parts.flatMap(({ words }) => words)));
+}
+
+/** Where one table ends and another with other columns begins, at a lone line or a wide gap. */
+export function changeOfColumns(lines: Strip<TextRun>[], em: number): number | undefined {
+  const usualGap = median(neighbours(lines).map((pair) => gapBetween(...pair)));
+  const divided = (some: Strip<TextRun>[]): TextRun[][] =>
+    runsByLine(some.flatMap(({ items }) => items)).filter(({ length }) => length > 1);
+  const clashes = (upper: TextRun[][], lower: TextRun[][]): boolean => {
+    const edges = columnEdges(upper);
+    return (
+      shareOf(lower, (line) =>
+        line.some(({ box }) => edges.some((x) => box.left < x - em && box.right > x + em)),
+      ) > 0.6
+    );
+  };
+  return range(1, lines.length).find((index) => {
+    const gap = gapBetween(lines[index - 1]!, lines[index]!);
+    if (gap < usualGap + (lines[index]!.items.length > 1 ? 0.8 : 0.1) * em) return false;
+    const [upper, lower] = [
+      divided(lines.slice(Math.max(0, index - 8), index)),
+      divided(lines.slice(index, index + 4)),
+    ];
+    return upper.length > 1 && lower.length > 1 && (clashes(upper, lower) || clashes(lower, upper));
+  });
 }

@@ -1,7 +1,16 @@
 import { namesDeadline, recognise } from '../../language/index.ts';
 import { introducesThings, namesAnOccasion, namesAThing, type Topic } from '../../language/tables/index.ts';
-import { shareOf, unique } from '../../layout/collections.ts';
-import { type Field, filledIn, grainOf, isBareNumber, isDate, transpose, valuesIn } from './fields.ts';
+import { groupBy, shareOf, unique } from '../../layout/collections.ts';
+import {
+  type Field,
+  filledIn,
+  grainOf,
+  isBareNumber,
+  isDate,
+  namesADay,
+  transpose,
+  valuesIn,
+} from './fields.ts';
 import type { Panel } from './panels.ts';
 
 export type Use =
@@ -36,6 +45,7 @@ const USE_BY_TOPIC: Partial<Record<Topic, Use>> = {
   bring: 'bring',
   meal: 'meal',
   remark: 'note',
+  place: 'note',
   note: 'note',
 };
 
@@ -55,6 +65,8 @@ function plainUse(column: Draft): Use | undefined {
   const isNumeric = mostly(column, ({ point, text }) => !/\p{L}{3}|\d\/\d/u.test(text) && !point?.year);
   const labelled = topic && USE_BY_TOPIC[topic];
   if (labelled && (topic === 'former-date' || (isNumeric && topic !== 'what'))) return labelled;
+  const hasEvents = shareOf(body, (field) => !isDate(field) && namesADay(field)) > 0.3 && !topic;
+  if (hasEvents) return undefined;
   if (mostly(column, isDate)) return topic === 'end' ? 'end-date' : 'date';
   if (mostly(column, ({ content }) => content === 'time')) return topic === 'end' ? 'note' : 'time';
   if (topic === 'date' && mostly(column, ({ text }) => recognise(text).dates.length > 0)) return 'date';
@@ -88,16 +100,25 @@ function withTextTold(columns: Draft[], { isTurned }: Panel, caption: string): D
     if (column.use) return column;
     if (isNamed) return { ...column, use: 'note' };
     if (column.qualifiers.length > 0) return { ...column, use: subject };
+
     if (areLanes) return { ...column, use: subject, qualifiers: column.headers };
     return { ...column, use: column === first ? subject : 'note' };
   });
 }
 
-/** In a list of dates and remarks alone, the remarks are the events. */
-function withRemarksAsEvents(columns: Draft[]): Draft[] {
-  if (columns.some(({ use }) => use === 'what' || use === 'bring')) return columns;
-  const remarks = columns.find(({ use, topic }) => use === 'note' && topic === 'remark');
-  return columns.map((column) => (column === remarks ? { ...column, use: 'what' } : column));
+/** With no column for the event, remarks stand in for it, or else places that differ on every row. */
+function withEventsNamed(columns: Draft[]): Draft[] {
+  if (columns.some(({ use }) => use === 'what')) return columns;
+  const notes = columns.filter(({ use }) => use === 'note');
+  const differs = ({ body }: Draft): boolean =>
+    body.length > 1 && unique(body.map(({ text }) => text)).length === body.length;
+  const remarks = columns.some(({ use }) => use === 'bring')
+    ? undefined
+    : notes.find(({ topic }) => topic === 'remark');
+  const places = columns.some(holdsDays)
+    ? notes.find((column) => column.topic === 'place' && differs(column))
+    : undefined;
+  return columns.map((column) => (column === (remarks ?? places) ? { ...column, use: 'what' } : column));
 }
 
 /** Bare numbers are days only if nothing else is, and they neither count up from 1 nor follow their text. */
@@ -129,7 +150,8 @@ function withDatesTold(columns: Draft[]): Draft[] {
     (topic === 'date' && !headers.some(({ text }) => namesAnOccasion(text)));
   const main = days.find((column) => isMain(column) && column.qualifiers.length === 0);
   return columns.map((column) => {
-    if (days.length < 2 || !days.includes(column) || column === main) return column;
+    if (days.length < 2 || !days.includes(column) || column === main || column.qualifiers.length > 0)
+      return column;
     const isDeadline = column.headers.some(({ text }) => namesDeadline(text));
     return main
       ? { ...column, use: isDeadline ? 'deadline' : 'note' }
@@ -137,18 +159,37 @@ function withDatesTold(columns: Draft[]): Draft[] {
   });
 }
 
+/** The headers of an upper tier that each stand over the same labels, as two trips over "Date" and "Time". */
+function repeatedGroupsIn(tier: Field[], labels: Field[]): Field[] {
+  const labelsUnder = (header: Field): string =>
+    labels
+      .filter((label, index) => tier[index] === header && label !== header)
+      .map(({ topic }) => topic)
+      .join();
+  return groupBy(
+    filledIn(tier).filter((header) => labelsUnder(header).includes(',')),
+    labelsUnder,
+  )
+    .filter(({ length }) => length > 1)
+    .flat();
+}
+
 /** Gives each column its use, from its headers and its contents. */
 export function readColumns(panel: Panel, depth: number, caption: string): Column[] {
   const headerRows = panel.rows.slice(0, depth).filter((row) => unique(row).length > 1);
   const entryRows = panel.rows.slice(depth).filter((row) => filledIn(row).length > 1);
+  const groups = headerRows.slice(0, -1).flatMap((row) => repeatedGroupsIn(row, headerRows.at(-1)!));
   const drafts = transpose(panel.rows).map((_, index): Draft => {
     const headers = filledIn(headerRows.map((row) => row[index]!)).reverse();
     const body = valuesIn(entryRows.map((row) => row[index]!));
     const topic = headers.find((header) => header.topic)?.topic;
     const isCorner = shareOf(body, isDate) > 0.5 && headers.every(isDate);
-    const draft = { headers, body, topic, qualifiers: isCorner ? [] : headers.filter(isQualifier) };
+    const qualifiers = headers.filter(
+      (header) => !isCorner && (isQualifier(header) || groups.includes(header)),
+    );
+    const draft = { headers, body, topic, qualifiers };
     return { ...draft, use: plainUse(draft) };
   });
-  const told = withDatesTold(withoutCounters(withRemarksAsEvents(withTextTold(drafts, panel, caption))));
+  const told = withDatesTold(withoutCounters(withEventsNamed(withTextTold(drafts, panel, caption))));
   return told.map(({ use = 'note', headers, qualifiers }) => ({ use, headers, qualifiers }));
 }

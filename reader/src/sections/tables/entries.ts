@@ -3,9 +3,9 @@ import { addsToEvent, isRoutine } from '../../language/tables/index.ts';
 import type { Column, Use } from './columns.ts';
 import { type Entry, type Value, valuesFor } from './entry.ts';
 import { splitEvents, splitLeadingDays, startsWithDays } from './events.ts';
-import { type Field, filledIn, grainOf, isDate, isFilled, type Matrix } from './fields.ts';
+import { type Field, filledIn, grainOf, isDate, isFilled, type Matrix, namesADay } from './fields.ts';
 import { rowToEntries } from './lanes.ts';
-import { filledFromAbove, splitStackedEntries } from './rows.ts';
+import { filledFromAbove, splitStackedEntries, withCentredDates, withWrapsJoined } from './rows.ts';
 
 /** A lone cell that heads the rows below it: a month, a week, a day, a class, or a title across the table. */
 function captionIn(row: Field[], columns: Column[]): Field | undefined {
@@ -14,9 +14,10 @@ function captionIn(row: Field[], columns: Column[]): Field | undefined {
   const isInDateColumn = columns[row.indexOf(field)]!.use === 'date';
   const spans = row.indexOf(field) < row.lastIndexOf(field);
   if (isDate(field)) return spans || !isInDateColumn || grainOf(field) === 'month' ? field : undefined;
-  const namesADay = recognise(field.text).dates.some(({ form, points }) => form !== 'week' && points[0]?.day);
-  const isEvent = startsWithDays(field.text) || namesADay;
-  return !isEvent && (isInDateColumn || (spans && row[0] === field)) ? field : undefined;
+  if (startsWithDays(field.text) || namesADay(field)) return undefined;
+  // Where dates come after their events, none is shared with the row above.
+  const precedesDate = columns.findIndex(({ use }) => use === 'date') > row.indexOf(field);
+  return isInDateColumn || (row[0] === field && (spans || precedesDate)) ? field : undefined;
 }
 
 /** A caption lasts until the next of its kind. */
@@ -101,9 +102,14 @@ export function rowsToEntries(rows: Matrix, columns: Column[], titles: Field[]):
   const entries: Entry[] = [];
   let captions: Field[] = [];
   let above: Field[] | undefined;
-  for (const row of rows
-    .filter((row) => row.some(isFilled))
-    .flatMap((row) => splitStackedEntries(row, columns))) {
+  const printed = withCentredDates(
+    withWrapsJoined(
+      rows.filter((row) => row.some(isFilled)),
+      columns,
+    ),
+    columns,
+  );
+  for (const row of printed.flatMap((row) => splitStackedEntries(row, columns))) {
     const caption = captionIn(row, columns);
     const afterword = above && afterwordIn(row, columns);
     if (caption) {

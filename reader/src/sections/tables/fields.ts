@@ -1,8 +1,17 @@
-import { type Box, heightOf, widthOf } from '../../geometry.ts';
-import { type DatePoint, isUnconfirmed, recognise, recogniseWhen } from '../../language/index.ts';
-import { givesAnOrder, isBlank, isDitto, isTick, type Topic, topicOf } from '../../language/tables/index.ts';
-import { range, splitBefore, unique } from '../../layout/collections.ts';
-import { endsEarly, lineText, runOf, startsInLowerCase } from '../../layout/lines.ts';
+import { type Box, enclose, heightOf, widthOf } from '../../geometry.ts';
+import { type DatePoint, recognise, recogniseWhen } from '../../language/index.ts';
+import {
+  givesAnOrder,
+  isBlank,
+  isDitto,
+  isTick,
+  saysNothingMore,
+  standsForADate,
+  type Topic,
+  topicOf,
+} from '../../language/tables/index.ts';
+import { groupBy, range, splitBefore, unique } from '../../layout/collections.ts';
+import { boxAround, endsEarly, linesOf, lineText, runOf, startsInLowerCase } from '../../layout/lines.ts';
 import { passageOf, runsOf, textOf } from '../../layout/passage.ts';
 import type { Passage, Table } from '../../layout/types.ts';
 import type { TextRun } from '../../text/types.ts';
@@ -49,23 +58,19 @@ function contentOf(text: string): Pick<Field, 'content' | 'point'> {
   if (isTick(text)) return { content: 'tick' };
   if (isBlank(text)) return { content: 'nothing' };
   const { dates, times, audiences, rest } = recogniseWhen(text);
-  const spare = wordCount(text.includes('(') ? recogniseWhen(text.replace(/\(.*\)/s, ' ')).rest : rest);
-  const point = dates[0]?.points[0];
-  const isWhole = point?.day !== undefined && (point.month !== undefined || point.weekday !== undefined);
-  if (dates.length > 0 && spare <= (isWhole ? 2 : 0) && audiences.length === 0)
-    return { content: 'date', point };
-  if (
-    isUnconfirmed(text.split(/\s/).slice(0, 4).join(' ')) &&
-    (spare <= 1 || /^(?:date )?to be \w+$/i.test(text))
-  )
-    return { content: 'date', point };
-  if (times.length > 0 && spare === 0 && audiences.length === 0) return { content: 'time' };
+  const outsideBrackets = text.includes('(') ? recogniseWhen(text.replace(/\(.*\)/s, ' ')).rest : rest;
+  const saysOnlyWhen = audiences.length === 0 && saysNothingMore(outsideBrackets);
+  if (dates.length > 0 && saysOnlyWhen) return { content: 'date', point: dates[0]!.points[0] };
+  if (standsForADate(text)) return { content: 'date' };
+  if (times.length > 0 && saysOnlyWhen) return { content: 'time' };
   const plain = recognise(text);
-  return {
-    content:
-      plain.audiences.length > 0 && plain.times.length === 0 && wordCount(plain.rest) <= 2 ? 'who' : 'text',
-  };
+  const isWho = plain.audiences.length > 0 && plain.times.length === 0 && wordCount(plain.rest) <= 2;
+  return { content: isWho ? 'who' : 'text' };
 }
+
+/** Holds a day as well as other words, or nothing but a day. */
+export const namesADay = ({ text }: Field): boolean =>
+  recognise(text).dates.some(({ form, points }) => form !== 'week' && points[0]?.day !== undefined);
 
 /** Whether the writer broke the line here; otherwise it ran out of room. */
 export function breaksBetween(line: TextRun, next: TextRun, frame: Box): boolean {
@@ -90,6 +95,16 @@ function writtenText(passage: Passage, frame: Box): string {
 /** A field made of some of another's lines. */
 export const partOf = ({ passage, frame }: Field, lines: TextRun[]): Field =>
   fieldOf(lines.length > 0 ? passageOf(lines, passage.page) : { ...passage, lines: [] }, frame);
+
+export function mergeFields(fields: Field[]): Field {
+  const printed = unique(fields).filter(({ passage }) => passage.lines.length > 0);
+  if (printed.length < 2) return printed[0] ?? fields[0]!;
+  const pages = groupBy(printed, ({ passage }) => passage.page);
+  const lines = pages.flatMap((onPage) => linesOf(onPage.flatMap(({ passage }) => runsOf(passage))));
+  const { page } = pages[0]![0]!.passage;
+  const box = boxAround(pages[0]!.map(({ passage }) => passage));
+  return fieldOf({ ...passageOf(lines, page), box }, enclose(printed.map(({ frame }) => frame)));
+}
 
 export function tableToMatrix({ rowCount, cells }: Table): Matrix {
   const matrix: Matrix = range(0, rowCount).map(() => []);

@@ -81,7 +81,8 @@ export function rowToEntries(row: Field[], columns: Column[], captions: Field[])
 
   return groupBy(used, sayingOf).map((alike) => {
     const isForAll = alike.length > 2 && alike.length === lanes.length;
-    const headsDates = alike[0]![0]!.column.use === 'date';
+    const uses = alike[0]!.map(({ column }) => column.use);
+    const headsDates = uses.includes('date') && !uses.includes('what');
     const headers = unique(alike.flat().flatMap(({ column }) => column.qualifiers));
     const told = headers.flatMap((field): Value[] => {
       const use = useOfHeader(field) ?? (headsDates ? 'what' : undefined);

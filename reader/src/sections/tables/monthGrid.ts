@@ -1,9 +1,9 @@
-import { centreX, enclose } from '../../geometry.ts';
+import { centreX } from '../../geometry.ts';
 import type { DatePoint } from '../../language/index.ts';
 import { isInitialOf, isMonthName, writeDate } from '../../language/tables/index.ts';
 import { best, groupBy, range, splitBefore, unique } from '../../layout/collections.ts';
-import { boxAround, linesOf, runOf } from '../../layout/lines.ts';
-import { cellPassage, runsOf } from '../../layout/passage.ts';
+import { boxAround, runOf } from '../../layout/lines.ts';
+import { runsOf } from '../../layout/passage.ts';
 import type { Word } from '../../text/types.ts';
 import {
   type Field,
@@ -13,6 +13,7 @@ import {
   isDate,
   isFilled,
   type Matrix,
+  mergeFields,
   partOf,
   transpose,
 } from './fields.ts';
@@ -39,12 +40,10 @@ function weekdaysOf(row: Field[]): number[] | undefined {
   return matches(order) >= 3 ? order : undefined;
 }
 
-function merge(fields: Field[]): Field {
-  const filled = unique(fields).filter(({ passage }) => passage.lines.length > 0);
-  if (filled.length === 0 || unique(fields).length === 1) return fields[0]!;
-  const frame = enclose(fields.map((field) => field.frame));
-  const lines = linesOf(filled.flatMap(({ passage }) => runsOf(passage)));
-  return fieldOf(cellPassage(lines, filled[0]!.passage.page, frame), frame);
+/** A column of week numbers would pass for days. */
+function withoutWeekColumn(matrix: Matrix): Matrix {
+  const hasOne = matrix.slice(0, 3).some(([first]) => first?.topic === 'week' || first?.topic === 'date');
+  return hasOne ? matrix.map((row) => row.slice(1)) : matrix;
 }
 
 /** With no rulings, numbers set right and events set left look like two columns to a weekday. */
@@ -58,24 +57,27 @@ function withColumnPerWeekday(matrix: Matrix): Matrix {
     const x = centreX(boxAround(filledIn(column).map(({ passage }) => passage)));
     return best(names, ({ passage }) => -Math.abs(centreX(passage.box) - x));
   };
-  return transpose(groupBy(transpose(matrix), nearest).map((columns) => transpose(columns).map(merge)));
+  return transpose(groupBy(transpose(matrix), nearest).map((columns) => transpose(columns).map(mergeFields)));
 }
 
 /** Some calendars give each week a row of numbers and then rows of events. */
 const withRowPerWeek = (rows: Matrix): Matrix =>
   splitBefore(rows, (row) =>
     row.some((field) => numberIn(field) && field.passage.lines[0]!.length === 1),
-  ).map((week) => transpose(week).map((day) => (day.slice(1).some(isFilled) ? merge(day) : day[0]!)));
+  ).map((week) => transpose(week).map((day) => (day.slice(1).some(isFilled) ? mergeFields(day) : day[0]!)));
 
-/** A day's box, and how many days after the grid's first box it comes. */
 interface Place {
   field: Field;
-  index: number;
+  week: number;
+  column: number;
 }
 
 const placesIn = (weeks: Matrix): Place[] =>
-  weeks.flatMap((row, week) => row.map((field, column) => ({ field, index: week * WEEK + column })));
-const offsetOf = ({ field, index }: Place): number => parseInt(numberIn(field)!.text, 10) - index;
+  weeks.flatMap((row, week) => row.map((field, column) => ({ field, week, column })));
+
+/** The day of the grid's first box, going by the number in this one. */
+const offsetOf = ({ field, week, column }: Place): number =>
+  parseInt(numberIn(field)!.text, 10) - week * WEEK - column;
 
 /** The most boxes whose numbers count on from one another. */
 function agreeingIn(weeks: Matrix): Place[] {
@@ -96,14 +98,37 @@ function eventIn(field: Field, days: DatePoint[]): Field {
   const isCorner = (line: Word[]): boolean =>
     line.includes(number!) &&
     (line.length === 1 || days.some(({ day }) => day === parseInt(number!.text, 10)));
+  const isSmudge = (line: Word[]): boolean => line.length === 1 && /^(?!\p{Lu}{2})..?$/u.test(line[0]!.text);
   const lines = field.passage.lines.map((line, index) => {
-    if (isCorner(line))
-      return line.filter((word) => word !== number && !(line.length === 2 && isMonthName(word.text)));
-    return index === 0 && line.length === 1 && line[0]!.text.length <= 2 && !/^\p{Lu}{2}/u.test(line[0]!.text)
-      ? []
-      : line;
+    if (!isCorner(line)) return index === 0 && isSmudge(line) ? [] : line;
+    return line.filter((word) => word !== number && !(line.length === 2 && isMonthName(word.text)));
   });
   return partOf(field, lines.filter(({ length }) => length > 0).map(runOf));
+}
+
+/** A box that prints its month beside its number, as term planners do, and the day that it names. */
+function anchorIn(weeks: Matrix): { offset: number; month: DatePoint } | undefined {
+  const numbered = placesIn(weeks).filter(({ field }) => numberIn(field));
+  const anchors = numbered.flatMap((place) => {
+    const { point } = partOf(place.field, runsOf(place.field.passage).slice(0, 1));
+    const isBorneOut = numbered.filter((other) => offsetOf(other) === offsetOf(place)).length > 2;
+    return point?.month && isBorneOut ? [{ offset: offsetOf(place), month: point }] : [];
+  });
+  return anchors[0];
+}
+
+/** Counts on from week to week, and skips whole weeks where the numbers show that the grid does. */
+function datesOf(weeks: Matrix, offset: number, month: DatePoint): DatePoint[][] {
+  let first = offset - WEEK;
+  return weeks.map((row) => {
+    const matches = (start: number): number =>
+      row.filter(
+        (field, column) => parseInt(numberIn(field)?.text ?? '', 10) === dateOf(start + column, month).day,
+      ).length;
+    const starts = [1, 2, 3, 4, 0].map((count) => first + count * WEEK);
+    first = best(starts, (start) => matches(start) + (start === starts[0] ? 1.5 : 0))!;
+    return row.map((_, column) => dateOf(first + column, month));
+  });
 }
 
 /**
@@ -111,7 +136,7 @@ function eventIn(field: Field, days: DatePoint[]): Field {
  * numbers that agree with it, so an unread or misread number costs nothing.
  */
 export function monthGridToList(printed: Matrix, monthAbove: DatePoint | undefined): Matrix | undefined {
-  const matrix = withColumnPerWeekday(printed);
+  const matrix = withColumnPerWeekday(withoutWeekColumn(printed));
   const width = matrix[0]?.length ?? 0;
   if (width < 5 || width > WEEK + 1) return undefined;
   const top = matrix.slice(0, 3).findIndex(weekdaysOf) + 1;
@@ -120,27 +145,28 @@ export function monthGridToList(printed: Matrix, monthAbove: DatePoint | undefin
     (rows) => agreeingIn(rows).length,
   )!;
   const agreeing = agreeingIn(weeks);
-  const spread = (keyOf: (index: number) => number): number =>
-    unique(agreeing.map(({ index }) => keyOf(index))).length;
-  const isGrid = spread((index) => index % WEEK) >= 3 && spread((index) => Math.floor(index / WEEK)) >= 2;
+  const spread = (axis: 'week' | 'column'): number => unique(agreeing.map((place) => place[axis])).length;
+  const isGrid = spread('column') >= 3 && spread('week') >= 2;
   if (!isGrid || agreeing.length < (top > 0 ? 4 : 8)) return undefined;
 
-  const offset = offsetOf(agreeing[0]!);
+  const anchor = anchorIn(weeks);
   const weekdays = top > 0 ? weekdaysOf(matrix[top - 1]!) : undefined;
   const captions = filledIn(matrix.slice(0, Math.max(0, top - 1)).flat());
-  const month =
-    matrix.flat().find((field) => isDate(field) && grainOf(field) === 'month')?.point ?? monthAbove ?? {};
+  const title =
+    matrix.flat().find((field) => isDate(field) && grainOf(field) === 'month')?.point ?? monthAbove;
+  const month = anchor
+    ? { ...anchor.month, year: title?.month === anchor.month.month ? title?.year : undefined }
+    : (title ?? {});
+  const dates = datesOf(weeks, anchor?.offset ?? offsetOf(agreeing[0]!), month);
 
   const rows = groupBy(placesIn(weeks), ({ field }) => field).flatMap((places): Matrix => {
     const { field } = places[0]!;
-    const days = places.map(({ index }) => ({
-      ...dateOf(index + offset, month),
-      weekday: weekdays?.[index % WEEK],
-    }));
+    const days = places.map(({ week, column }) => ({ ...dates[week]![column], weekday: weekdays?.[column] }));
     const event = eventIn(field, days);
     if (!isFilled(event) || isDate(event) || event.content === 'tick') return [];
     // The spare boxes around the month hold notes, unless they are numbered as a neighbouring month's days.
-    const isSpare = !numberIn(field) && days.some(({ day, month: own }) => !day || own !== month.month);
+    const isSpare =
+      !numberIn(field) && days.some(({ day, month: own }) => !day || (!anchor && own !== month.month));
     if (isSpare) return [[partOf(event, []), event]];
     const text = unique([days[0]!, days.at(-1)!])
       .map(writeDate)

@@ -69,6 +69,17 @@ function splitAtHeaders(matrix: Matrix): Matrix[] {
   return splitBefore(matrix, (row) => cuts.includes(row));
 }
 
+/** Cuts a run of label-and-value cards, at each title between them or where their first label comes again. */
+function splitCards(matrix: Matrix): Matrix[] {
+  const labels = matrix.filter((row) => unique(row).length > 1).map(([first]) => first!);
+  if (shareOf(labels, isLabel) < 0.7 || labels.filter(({ topic }) => topic === 'date').length < 2)
+    return [matrix];
+  return splitBefore(matrix, (row, _, card) => {
+    const started = card.filter((other) => unique(other).length > 1).map(([first]) => first!);
+    return started.length > 1 && (unique(row).length === 1 || row[0]!.text === started[0]!.text);
+  });
+}
+
 /** Drops a column that is only the other half of its neighbour's merged cells. */
 const withoutSplitColumns = (matrix: Matrix): Matrix =>
   transpose(
@@ -145,6 +156,7 @@ export interface Panel {
 export const matrixToPanels = (matrix: Matrix): Matrix[] =>
   splitSideBySide(withPairsStacked(matrix))
     .flatMap(splitAtHeaders)
+    .flatMap(splitCards)
     .map(withoutSplitColumns)
     .flatMap(splitSideBySide);
 

@@ -5,6 +5,7 @@ import { textOf } from '../../layout/passage.ts';
 import type { Passage, Table } from '../../layout/types.ts';
 import { type Column, readColumns, type Use } from './columns.ts';
 import { headerDepth } from './headers.ts';
+import { datedBoxesToList } from './datedBoxes.ts';
 import { rowsToEntries } from './entries.ts';
 import type { Entry } from './entry.ts';
 import { type Field, filledIn, grainOf, isDate, isFilled, type Matrix, tableToMatrix } from './fields.ts';
@@ -41,18 +42,21 @@ function describeEvents(columns: Column[], body: Matrix): boolean {
   return (
     (has('who') && (has('time') || has('bring'))) ||
     (has('time') && has('what') && body.length > 1) ||
+    (has('what') && body.length > 1 && shareOf(body, ([first]) => startsWithDate(first!)) > 0.7) ||
     (labels.length > 0 && has('what') && (has('bring') || (has('who') && hasDatedRows)))
   );
 }
+
+const startsWithDate = ({ text }: Field): boolean => recognise(text).dates[0]?.start === 0;
 
 const DATE_AND_EVENT: Column[] = [
   { use: 'date', headers: [], qualifiers: [] },
   { use: 'what', headers: [], qualifiers: [] },
 ];
 
-function readMonthGrid(matrix: Matrix, above: string[]): TableReading | undefined {
+function readCalendar(matrix: Matrix, above: string[]): TableReading | undefined {
   const titles = filledIn(matrix[0]!).map(({ text }) => text);
-  const list = monthGridToList(matrix, monthNamedIn([...titles, ...above]));
+  const list = monthGridToList(matrix, monthNamedIn([...titles, ...above])) ?? datedBoxesToList(matrix);
   if (!list) return undefined;
   const dated = list.filter(([date]) => isFilled(date!));
   const prose = filledIn(list.filter((row) => !dated.includes(row)).flat());
@@ -95,7 +99,7 @@ export function readTable(table: Table, above: Passage[]): TableReading {
   const rows = matrix.filter((row) => !isProseRow(row));
   const panels = rows.length > 0 ? matrixToPanels(rows) : [];
   const headings = above.map(textOf);
-  const readings = panels.map((panel) => readMonthGrid(panel, headings) ?? readList(panel, headings));
+  const readings = panels.map((panel) => readCalendar(panel, headings) ?? readList(panel, headings));
   return {
     entries: readings.flatMap(({ entries }) => entries),
     prose: [...readings.flatMap(({ prose }) => prose), ...filledIn(matrix.filter(isProseRow).flat())],

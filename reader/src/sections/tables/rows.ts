@@ -1,9 +1,21 @@
 import { centreY, heightOf, overlapY } from '../../geometry.ts';
+import { splitBefore } from '../../layout/collections.ts';
+import { endsSentence } from '../../layout/prose.ts';
 import { areLevel, startsInLowerCase } from '../../layout/lines.ts';
 import { runsOf, wordsOf } from '../../layout/passage.ts';
 import type { TextRun } from '../../text/types.ts';
 import type { Column } from './columns.ts';
-import { type Field, grainOf, isBareNumber, isFilled, partOf } from './fields.ts';
+import {
+  breaksBetween,
+  type Field,
+  grainOf,
+  isBareNumber,
+  isFilled,
+  type Matrix,
+  mergeFields,
+  partOf,
+  transpose,
+} from './fields.ts';
 
 /** A line that leads into the next, or follows from the last: "3 May –" or "and 9 June". */
 const LINKED = /^[-–~&(]|(?:[-–~,&]|\s\p{Ll}{2,3}(?<![ap]m))$/u;
@@ -63,6 +75,60 @@ export function splitStackedEntries(printed: Field[], columns: Column[]): Field[
   );
 }
 
+/** Joins a row to the one above when its texts only finish that row's sentences. */
+export function withWrapsJoined(rows: Matrix, columns: Column[]): Matrix {
+  const finishes = (field: Field, upper: Field, { use }: Column): boolean => {
+    const [line, next] = [runsOf(upper.passage).at(-1), runsOf(field.passage)[0]];
+    if (!next || field === upper) return true;
+    if (!line || use === 'date' || use === 'time' || line.words.length < 3) return false;
+    const isTight = field.passage.page > upper.passage.page || field.frame.top >= next.box.top - 1;
+    return (
+      isTight &&
+      (startsInLowerCase(next) ||
+        (line.words.length > 5 &&
+          !breaksBetween(line, next, upper.frame) &&
+          !endsSentence(upper.text) &&
+          next.words.length < 3))
+    );
+  };
+  const isWrap = (row: Field[], above: Field[]): boolean =>
+    row.some((field, index) => field !== above[index] && isFilled(field)) &&
+    row.every((field, index) => finishes(field, above[index]!, columns[index]!));
+  return splitBefore(rows, (row, above) => !isWrap(row, above)).map((group) =>
+    group.length > 1 ? transpose(group).map(mergeFields) : group[0]!,
+  );
+}
+
+/** Spreads each date over as many blank rows below as above it, in a table that centres dates on their rows. */
+export function withCentredDates(rows: Matrix, columns: Column[]): Matrix {
+  const column = columns.findIndex(({ use }) => use === 'date');
+  const dates = rows.map((row) => row[column]);
+  const isCentred = ({ passage, frame }: Field): boolean =>
+    passage.lines.length === 1 &&
+    Math.min(passage.box.top - frame.top, frame.bottom - passage.box.bottom) > 0.4 * heightOf(passage.box);
+  if (
+    !dates[0] ||
+    (isFilled(dates[0]) &&
+      !dates.some(
+        (date, index) =>
+          isCentred(date!) &&
+          rows[index]!.some(
+            ({ passage, frame }) => passage.lines.length > 1 && passage.box.top <= frame.top + 1,
+          ),
+      ))
+  )
+    return rows;
+
+  const spread: Field[] = [];
+  dates.forEach((date, index) => {
+    const blanks = index - spread.length;
+    if (isFilled(date!) && blanks >= 0) spread.push(...Array<Field>(2 * blanks + 1).fill(date!));
+  });
+  const fits =
+    spread.length === rows.length && dates.every((date, index) => !isFilled(date!) || date === spread[index]);
+  return fits ? rows.map((row, index) => row.with(column, spread[index]!)) : rows;
+}
+
 const isFromPhoto = ({ passage }: Field): boolean => wordsOf(passage).some(({ score }) => score < 1);
 
 /** The same words said again, which is not the same as one merged cell. */
@@ -92,7 +158,10 @@ export function filledFromAbove(row: Field[], above: Field[] | undefined, column
       (!hasDay || (leads && upper.point?.day === undefined && upper.point?.month !== undefined))
     ) {
       // A photo can lose a lone digit, and then the row only looks as if it shared the day above.
-      return isBareNumber(upper) && isFromPhoto(upper) ? { ...upper, guessed: true } : upper;
+      const isDoubtful =
+        (isBareNumber(upper) && isFromPhoto(upper)) ||
+        columns.slice(0, index).some((other) => other.use === 'what');
+      return isDoubtful ? { ...upper, guessed: true } : upper;
     }
     if (use === 'what' && has('time', 'who') && !has('what', 'note')) return repeated(upper, field);
     return leads && (use === 'who' || use === 'what') ? upper : field;

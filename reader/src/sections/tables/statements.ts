@@ -5,8 +5,9 @@ import type { Passage, Table } from '../../layout/types.ts';
 import type { Part, Role, Statement } from '../statement.ts';
 import type { Use } from './columns.ts';
 import { type Entry, type Value, valuesFor } from './entry.ts';
-import { grainOf } from './fields.ts';
+
 import { marksIn } from './footnotes.ts';
+import { withFragmentsJoined } from './fragments.ts';
 import { readTable } from './read.ts';
 import { cellsToProse } from './untangle.ts';
 
@@ -33,19 +34,6 @@ const valueToPart = ({ field: { text, passage, guessed }, use, label }: Value): 
 
 const noteOf = (passage: Passage): Part => ({ role: 'note', text: textOf(passage), passage });
 
-/** Writes a first and a last day as one range. A month or a week that they share stays apart. */
-function withRangeWritten(entry: Entry): Value[] {
-  const ends = valuesFor(entry, 'end-date');
-  const starts = valuesFor(entry, 'date').filter(({ field }) =>
-    ends.some((end) => grainOf(end.field) === grainOf(field)),
-  );
-  const textIn = (values: Value[]): string => values.map(({ field }) => field.text).join(' ');
-  const [first] = starts;
-  if (!first) return entry.values;
-  const range = { ...first, field: { ...first.field, text: `${textIn(starts)} - ${textIn(ends)}` } };
-  return [range, ...entry.values.filter((value) => !starts.includes(value) && !ends.includes(value))];
-}
-
 /** A date with nothing on it is no event, and neither is a meal. */
 function isEvent(entry: Entry, above: Passage[]): boolean {
   const said = valuesFor(entry, 'what', 'bring', 'note', 'meal', 'who', 'time');
@@ -60,7 +48,7 @@ function entryToStatement(entry: Entry, { footnotes = [] }: Table, above: Passag
   const marks = entry.values.flatMap(({ field }) => marksIn(field.text));
   const notes = footnotes.filter(({ mark }) => marks.includes(mark)).map(({ passage }) => noteOf(passage));
   return {
-    parts: [...withRangeWritten(entry).map(valueToPart), ...notes],
+    parts: [...withFragmentsJoined(entry).map(valueToPart), ...notes],
     inherited: unique([...entry.context.map(({ passage }) => passage), ...above]),
   };
 }

@@ -1,0 +1,64 @@
+import { recogniseWhen } from '../../language/index.ts';
+import { writeWeekly } from '../../language/tables/index.ts';
+import { type Entry, type Value, valuesFor } from './entry.ts';
+import { grainOf, wordCount } from './fields.ts';
+
+const LONGEST_NAME = 4;
+
+const textIn = (values: Value[]): string => values.map(({ field }) => field.text).join(' ');
+
+/** Puts one value, with new words, in the place of several. */
+function replacing(entry: Entry, several: Value[], text: string): Entry {
+  const first = several[0]!;
+  const joined = { ...first, field: { ...first.field, text } };
+  return {
+    ...entry,
+    values: entry.values.flatMap((value) =>
+      value === first ? joined : several.includes(value) ? [] : value,
+    ),
+  };
+}
+
+/** A first and a last day make one range. A month or a week that they share stays apart. */
+function withRange(entry: Entry): Entry {
+  const ends = valuesFor(entry, 'end-date');
+  const starts = valuesFor(entry, 'date').filter(({ field }) =>
+    ends.some((end) => grainOf(end.field) === grainOf(field)),
+  );
+  return starts.length > 0
+    ? replacing(entry, [...starts, ...ends], `${textIn(starts)} - ${textIn(ends)}`)
+    : entry;
+}
+
+function spansWeeks({ field }: Value): boolean {
+  const [date] = recogniseWhen(field.text).dates;
+  const [first, last] = date?.form === 'range' ? date.points : [];
+  if (!first?.day || !last?.day) return false;
+  return (
+    30 * Math.abs((last.month ?? first.month ?? 0) - (first.month ?? last.month ?? 0)) +
+      last.day -
+      first.day >
+    6
+  );
+}
+
+/** A weekday beside a range of several weeks is a weekly event, if it has a time. */
+function withRepeat(entry: Entry): Entry {
+  const dates = valuesFor(entry, 'date');
+  const weekday = dates.find(({ field }) => grainOf(field) === 'weekday' && wordCount(field.text) === 1);
+  const range = weekday && valuesFor(entry, 'time').length > 0 && dates.find(spansWeeks);
+  return range
+    ? replacing(entry, [range, weekday], writeWeekly(weekday.field.text, range.field.text))
+    : entry;
+}
+
+/** Two short names make one title, as in "Science - Volcano model". */
+function withFullName(entry: Entry): Entry {
+  const [kind, name] = valuesFor(entry, 'what');
+  if (!kind || !name || kind.field === name.field || wordCount(kind.field.text) > LONGEST_NAME) return entry;
+  return replacing(entry, [kind, name], `${kind.field.text.replaceAll('\n', ' ')} - ${name.field.text}`);
+}
+
+/** Joins the cells that only make sense together. */
+export const withFragmentsJoined = (entry: Entry): Value[] =>
+  withFullName(withRepeat(withRange(entry))).values;
