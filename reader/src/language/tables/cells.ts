@@ -10,6 +10,8 @@ export const isBlank = (text: string): boolean =>
 /** Says that its row applies to its column. */
 export const isTick = (text: string): boolean => /^(?:[✓✔☑√●○◯◎xXvVoO]|yes)$/iu.test(text);
 
+export const isCross = (text: string): boolean => /^(?:[✗✘]|no)$/iu.test(text);
+
 /** A day like any other, which needs no entry. */
 export const isRoutine = (text: string): boolean =>
   /^(?:(?:normal|regular|usual|ordinary) (?:\w+ ){0,2}?(?:lessons|classes|day|timetable|schedule|routine|program(?:me)?)|(?:\w+ ){1,2}as (?:normal|usual)|no (?!school|class|kinder|pre|nursery|student|pupil|care|uniform|bus)\w+ this week|no (?:test(?:ing|s)?|events?|activit(?:y|ies)|exams?|papers?))\W*$/i.test(
@@ -24,9 +26,13 @@ export const givesAnOrder = (text: string): boolean =>
 /** Adds to the event above it, and does not name another. */
 export const addsToEvent = (text: string): boolean =>
   givesAnOrder(text) ||
-  /^(?:\(|(?:needs?|we|you|your|all|(?:parents|families) (?:are )?welcome|materials?|cost|in|at|from|with|meet at|no (?!school))\b)/i.test(
+  /^(?:\(|(?:needs?|we|you|your|all|(?:parents|families) (?:are )?welcome|materials?|cost|in|at|from|with|meet at|nothing|no (?!school))\b)/i.test(
     text,
-  );
+  ) ||
+  (/\b(?:hall|gym|room|field|playground|library|cafeteria|church|centre|center|welcome|please|only|needed|required|provided|due|tickets?)\W*$/i.test(
+    text,
+  ) &&
+    text.split(' ').length <= 3);
 
 /** Reads as a thing, as in "A baby picture", where an event would have a name. */
 export const namesAThing = (text: string): boolean =>

@@ -13,6 +13,7 @@ export type Topic =
   | 'meal'
   | 'remark'
   | 'place'
+  | 'cost'
   | 'note';
 
 const LONGEST_LABEL = 6;
@@ -31,11 +32,16 @@ const TOPICS: [Topic, RegExp][] = [
   ['end', only('to, until, return, back at, (?:end|finish|finishe)(?: date| on| time)?, last \\w+, close')],
   ['week', only('(?:term |school )?(?:week|wk)(?: no| number)?, no, term')],
   ['note', mentions('not, dont, leave at home, provided, we (?:will )?(?:provide|supply)')],
-  ['date', only('(?:needed|due|bring|send|hand in|return)(?: in)? (?:on|by), due, deadline, now, moved to')],
+  [
+    'date',
+    only(
+      '(?:needed|due|bring|send|hand in|return|pay|book|order|reply)(?: in)? (?:on|by), due, deadline, now, moved to',
+    ),
+  ],
   [
     'bring',
     mentions(`bring, wear, send, pack, need, needed, required, prepare, preparation, remember, kit, equipment,
-      supplies, material, belonging, dress code, attire, clothing, clothes, item, byo, from home, hand in`),
+      supplies, material, belonging, dress code, attire, clothing, clothes, item, byo, from home, hand in, please, collecting, donate, packed lunch`),
   ],
   ['bring', only('dress, uniform, costume, outfit, gear, thing, homework, (?:dont|do not) forget')],
   ['time', endsIn('time, timing, hour, arrive by, arrive at, leaves, departs')],
@@ -64,7 +70,7 @@ const TOPICS: [Topic, RegExp][] = [
   [
     'what',
     only(
-      'what(?:s| is| we| are)?(?: \\w+){0,3}, title, name of \\w+, trip, club, lesson, session, visit, excursion, workshop, test, exam, assessment, project, sport, match, game, holiday, special, task, assignment, paper, action, plan, performance',
+      'what(?:s| is| we| are)?(?: \\w+){0,3}, title, name of \\w+, trip, club, lesson, session, visit, excursion, workshop, test, exam, assessment, project, sport, match, game, holiday, special, coming up, opponent, versus, vs, task, assignment, paper, action, plan, performance',
     ),
   ],
   [
@@ -75,9 +81,10 @@ const TOPICS: [Topic, RegExp][] = [
   ],
   ['remark', endsIn('note, remark, comment, detail, info, information, description, reminder, notice')],
   ['place', endsIn('where, place, venue, location, destination')],
+  ['cost', endsIn('cost, price, fee, charge, amount')],
   [
     'note',
-    endsIn(`cost, price, fee, charge, amount, payment, contact,
+    endsIn(`contact,
       teacher, staff, leader, led by, transport, travel, role, other, why, how, status`),
   ],
 ];

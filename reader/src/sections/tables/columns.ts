@@ -1,5 +1,11 @@
 import { namesDeadline, recognise } from '../../language/index.ts';
-import { introducesThings, namesAnOccasion, namesAThing, type Topic } from '../../language/tables/index.ts';
+import {
+  introducesThings,
+  namesAnOccasion,
+  namesAThing,
+  saysNothingMore,
+  type Topic,
+} from '../../language/tables/index.ts';
 import { groupBy, shareOf, unique } from '../../layout/collections.ts';
 import {
   type Field,
@@ -46,12 +52,16 @@ const USE_BY_TOPIC: Partial<Record<Topic, Use>> = {
   meal: 'meal',
   remark: 'note',
   place: 'note',
+  cost: 'note',
   note: 'note',
 };
 
 const mostly = ({ body }: Draft, passes: (field: Field) => boolean): boolean => shareOf(body, passes) > 0.5;
+const varietyOf = ({ body }: Draft): number => unique(body.map(({ text }) => text)).length;
 const holdsDays = (column: Draft): boolean =>
   column.use === 'date' && mostly(column, (field) => grainOf(field) === 'day');
+
+const isAnswer = ({ content }: Field): boolean => content === 'tick' || content === 'cross';
 
 const isQualifier = (header: Field): boolean =>
   header.topic === 'part-of-day' ||
@@ -62,12 +72,14 @@ const isQualifier = (header: Field): boolean =>
 function plainUse(column: Draft): Use | undefined {
   const { topic, body, qualifiers } = column;
   if (body.length === 0) return 'unused';
+  if (qualifiers.length === 0 && column.headers.length > 0 && mostly(column, isAnswer))
+    return topic === 'bring' || topic === 'meal' ? 'bring' : 'note';
   const isNumeric = mostly(column, ({ point, text }) => !/\p{L}{3}|\d\/\d/u.test(text) && !point?.year);
   const labelled = topic && USE_BY_TOPIC[topic];
   if (labelled && (topic === 'former-date' || (isNumeric && topic !== 'what'))) return labelled;
   const hasEvents = shareOf(body, (field) => !isDate(field) && namesADay(field)) > 0.3 && !topic;
   if (hasEvents) return undefined;
-  if (mostly(column, isDate)) return topic === 'end' ? 'end-date' : 'date';
+  if (mostly(column, isDate)) return 'date';
   if (mostly(column, ({ content }) => content === 'time')) return topic === 'end' ? 'note' : 'time';
   if (topic === 'date' && mostly(column, ({ text }) => recognise(text).dates.length > 0)) return 'date';
   if (topic === 'start' && mostly(column, ({ text }) => recognise(text).times.length > 0)) return 'time';
@@ -84,7 +96,7 @@ function withTextTold(columns: Draft[], { isTurned }: Panel, caption: string): D
     shared.some(({ use }) => use === 'what') ||
     (shared.some(({ use }) => use === 'bring') &&
       shared.some(({ use, headers }) => use === 'date' && headers.some(({ text }) => namesAnOccasion(text))));
-  const onlyWhen = columns.every(({ use }) => !use || ['date', 'time', 'unused'].includes(use));
+  const onlyWhen = columns.every(({ use }) => !use || use === 'date' || use === 'unused');
   const areLanes =
     open.length > 1 && open.every(({ headers }) => headers.length > 0) && (isTurned || onlyWhen);
   const areThings =
@@ -94,7 +106,9 @@ function withTextTold(columns: Draft[], { isTurned }: Panel, caption: string): D
     ) > 0.6;
   const hasBring = columns.some(({ use }) => use === 'bring');
   const subject = !hasBring && (areThings || introducesThings(caption)) ? 'bring' : 'what';
-  const first = open.find((column) => mostly(column, ({ text }) => /\p{L}{3}/u.test(text)));
+  // A column that repeats itself groups the rows; the event is the first that varies.
+  const worded = open.filter((column) => mostly(column, ({ text }) => !saysNothingMore(text)));
+  const first = worded.find((column) => varietyOf(column) > 0.6 * Math.max(...worded.map(varietyOf)));
 
   return columns.map((column): Draft => {
     if (column.use) return column;
@@ -110,8 +124,8 @@ function withTextTold(columns: Draft[], { isTurned }: Panel, caption: string): D
 function withEventsNamed(columns: Draft[]): Draft[] {
   if (columns.some(({ use }) => use === 'what')) return columns;
   const notes = columns.filter(({ use }) => use === 'note');
-  const differs = ({ body }: Draft): boolean =>
-    body.length > 1 && unique(body.map(({ text }) => text)).length === body.length;
+  const differs = (column: Draft): boolean =>
+    column.body.length > 1 && varietyOf(column) === column.body.length;
   const remarks = columns.some(({ use }) => use === 'bring')
     ? undefined
     : notes.find(({ topic }) => topic === 'remark');
@@ -125,7 +139,10 @@ function withEventsNamed(columns: Draft[]): Draft[] {
 function withoutCounters(columns: Draft[]): Draft[] {
   const isNumbers = (column: Draft): boolean =>
     column.use === 'date' && shareOf(column.body, isBareNumber) > 0.7;
-  const hasDays = columns.some((column) => holdsDays(column) && !isNumbers(column));
+  const longest = Math.max(...columns.map(({ body }) => body.length));
+  const hasDays = columns.some(
+    (column) => holdsDays(column) && !isNumbers(column) && column.body.length > longest / 3,
+  );
   const isAlone = columns.filter(({ use }) => use === 'date').length === 1;
   return columns.map((column, index) => {
     if (!isNumbers(column)) return column;
@@ -150,13 +167,27 @@ function withDatesTold(columns: Draft[]): Draft[] {
     (topic === 'date' && !headers.some(({ text }) => namesAnOccasion(text)));
   const main = days.find((column) => isMain(column) && column.qualifiers.length === 0);
   return columns.map((column) => {
-    if (days.length < 2 || !days.includes(column) || column === main || column.qualifiers.length > 0)
+    if (column.topic === 'end' && days.indexOf(column) > 0) return { ...column, use: 'end-date' };
+    if (
+      days.filter(({ topic }) => topic !== 'end').length < 2 ||
+      !days.includes(column) ||
+      column === main ||
+      column.qualifiers.length > 0
+    )
       return column;
     const isDeadline = column.headers.some(({ text }) => namesDeadline(text));
     return main
       ? { ...column, use: isDeadline ? 'deadline' : 'note' }
       : { ...column, qualifiers: column.headers };
   });
+}
+
+/** A price beside a deadline is the thing to hand in. */
+function withSumsOwed(columns: Draft[]): Draft[] {
+  const isDue = columns.some(
+    ({ use, headers }) => use === 'date' && headers.some(({ text }) => namesDeadline(text)),
+  );
+  return columns.map((column) => (isDue && column.topic === 'cost' ? { ...column, use: 'bring' } : column));
 }
 
 /** The headers of an upper tier that each stand over the same labels, as two trips over "Date" and "Time". */
@@ -190,6 +221,7 @@ export function readColumns(panel: Panel, depth: number, caption: string): Colum
     const draft = { headers, body, topic, qualifiers };
     return { ...draft, use: plainUse(draft) };
   });
-  const told = withDatesTold(withoutCounters(withEventsNamed(withTextTold(drafts, panel, caption))));
+  const steps = [withEventsNamed, withoutCounters, withDatesTold, withSumsOwed];
+  const told = steps.reduce((columns, step) => step(columns), withTextTold(drafts, panel, caption));
   return told.map(({ use = 'note', headers, qualifiers }) => ({ use, headers, qualifiers }));
 }

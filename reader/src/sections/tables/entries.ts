@@ -2,7 +2,7 @@ import { recognise } from '../../language/index.ts';
 import { addsToEvent, isRoutine } from '../../language/tables/index.ts';
 import type { Column, Use } from './columns.ts';
 import { type Entry, type Value, valuesFor } from './entry.ts';
-import { splitEvents, splitLeadingDays, startsWithDays } from './events.ts';
+import { splitEvents, splitLeadingDays, splitLines, startsWithDays } from './events.ts';
 import { type Field, filledIn, grainOf, isDate, isFilled, type Matrix, namesADay } from './fields.ts';
 import { rowToEntries } from './lanes.ts';
 import { filledFromAbove, splitStackedEntries, withCentredDates, withWrapsJoined } from './rows.ts';
@@ -60,11 +60,12 @@ function mergeSpanning(entries: Entry[]): Entry[] {
 }
 
 /** One entry for each event that its cell names; under a month, an event may bring its own day. */
-function perEvent(entry: Entry): Entry[] {
+function perEvent(entry: Entry, isDiary: boolean): Entry[] {
   const [what] = valuesFor(entry, 'what');
   if (!what) return [entry];
   const needsDay = valuesFor(entry, 'date').every(({ field }) => grainOf(field) === 'month');
   return splitEvents(what.field, needsDay)
+    .flatMap((field) => (isDiary ? splitLines(field) : field))
     .filter(({ text }) => !isRoutine(text))
     .map((field) => {
       const [days, event] = (needsDay && splitLeadingDays(field)) || [undefined, field];
@@ -122,5 +123,10 @@ export function rowsToEntries(rows: Matrix, columns: Column[], titles: Field[]):
       entries.push(...rowToEntries(above, columns, [...captions, ...titles]));
     }
   }
-  return mergeSpanning(entries).flatMap(withDeadlines).flatMap(perEvent);
+  const isDiary = columns.every(
+    ({ use, qualifiers }) => ['date', 'what', 'unused'].includes(use) && qualifiers.length === 0,
+  );
+  return mergeSpanning(entries)
+    .flatMap(withDeadlines)
+    .flatMap((entry) => perEvent(entry, isDiary));
 }

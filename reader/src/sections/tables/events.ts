@@ -3,9 +3,9 @@ import { addsToEvent, shutsSchool } from '../../language/tables/index.ts';
 import { neighbours, splitBefore } from '../../layout/collections.ts';
 import { emOf, gapBetween, lineText, runOf, startsInLowerCase } from '../../layout/lines.ts';
 import { runsOf } from '../../layout/passage.ts';
-import { isBulleted } from '../../layout/prose.ts';
+import { endsSentence, isBulleted } from '../../layout/prose.ts';
 import type { TextRun } from '../../text/types.ts';
-import { breaksBetween, type Field, fieldOf, partOf } from './fields.ts';
+import { breaksBetween, type Field, fieldOf, partOf, wordCount } from './fields.ts';
 
 const LEADING_DAYS =
   /^\d{1,2}(?:\p{Ll}{2})?(?:\s?[-–&,]\s?\d{1,2}(?:\p{Ll}{2})?)*(?=\s?[-–—:.]?\s?\p{Lu})(?!\s?[AP]\.?M\b)/u;
@@ -22,6 +22,33 @@ export function splitLeadingDays(field: Field): [days: Field, event: Field] | un
   if (!days) return undefined;
   const event = field.text.slice(days.length).replace(/^[\s\-–—:.]+/, '');
   return [fieldOf(field.passage, field.frame, days), fieldOf(field.passage, field.frame, event)];
+}
+
+/** In a plain diary, each line that the writer broke is most likely an event of its own. */
+export function splitLines(field: Field): Field[] {
+  const lines = runsOf(field.passage);
+  const isName = (text: string): boolean =>
+    /^[\p{Lu}\d]/u.test(text) &&
+    !addsToEvent(text) &&
+    !shutsSchool(text) &&
+    !endsSentence(text) &&
+    wordCount(recognise(text).rest) >= 2 &&
+    wordCount(text) <= 9;
+  const events = splitBefore(lines, (line, above, event) => {
+    const isTitled = event[0]!.words[0]!.bold && !line.words[0]!.bold;
+    const isLinked = /[,:&(–-]$/.test(lineText(above.words));
+    return (
+      !isTitled &&
+      !isLinked &&
+      breaksBetween(above, line, field.frame) &&
+      hasName(event) &&
+      !shutsSchool(textOfLines(event)) &&
+      isName(lineText(line.words))
+    );
+  });
+  return events.length === 1
+    ? [field]
+    : events.map((event, index) => ({ ...partOf(field, event), guessed: index > 0 }));
 }
 
 /** Parts a cell that names several events: at a bullet, a blank line, a new bold title or a second time. */

@@ -3,6 +3,7 @@ import { type DatePoint, recognise, recogniseWhen } from '../../language/index.t
 import {
   givesAnOrder,
   isBlank,
+  isCross,
   isDitto,
   isTick,
   saysNothingMore,
@@ -17,7 +18,7 @@ import type { Passage, Table } from '../../layout/types.ts';
 import type { TextRun } from '../../text/types.ts';
 
 /** What a cell holds, judged by its own text. */
-export type Content = 'nothing' | 'ditto' | 'tick' | 'date' | 'time' | 'who' | 'text';
+export type Content = 'nothing' | 'ditto' | 'tick' | 'cross' | 'date' | 'time' | 'who' | 'text';
 
 /** A cell, read. */
 export interface Field {
@@ -56,6 +57,7 @@ export const transpose = (matrix: Matrix): Matrix =>
 function contentOf(text: string): Pick<Field, 'content' | 'point'> {
   if (isDitto(text)) return { content: 'ditto' };
   if (isTick(text)) return { content: 'tick' };
+  if (isCross(text)) return { content: 'cross' };
   if (isBlank(text)) return { content: 'nothing' };
   const { dates, times, audiences, rest } = recogniseWhen(text);
   const outsideBrackets = text.includes('(') ? recogniseWhen(text.replace(/\(.*\)/s, ' ')).rest : rest;

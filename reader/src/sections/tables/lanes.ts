@@ -3,7 +3,7 @@ import { isRoutine, writeWeek } from '../../language/tables/index.ts';
 import { groupBy, unique } from '../../layout/collections.ts';
 import type { Column, Use } from './columns.ts';
 import type { Entry, Value } from './entry.ts';
-import { type Field, grainOf, isFilled } from './fields.ts';
+import { type Field, grainOf, isDate, isFilled } from './fields.ts';
 
 interface Slot {
   column: Column;
@@ -26,15 +26,22 @@ const laneOf = ({ column }: Slot): string =>
     .join('\n');
 
 function valuesOf(slots: Slot[]): Value[] {
-  const said = slots.filter(({ field }) => isFilled(field) && field.content !== 'tick');
+  const said = slots.filter(({ field }) => isFilled(field) && field.content !== 'cross');
   return groupBy(said, ({ field }) => field).flatMap((covered): Value[] => {
     const { field, column } = covered[0]!;
-    const uses = covered.map((slot) => slot.column.use);
-    // Text that is merged across columns is the event, wherever it starts.
-    const isEvent =
-      covered.length > 1 && field.content === 'text' && (uses.includes('what') || uses.includes('date'));
-    if (isEvent) return [{ field, use: 'what' }];
-    return column.use === 'unused' ? [] : [{ field, use: column.use, label: column.headers[0] }];
+    const [label] = column.headers;
+    const covers = (use: Use): boolean =>
+      covered.length > 1 && covered.some((slot) => slot.column.use === use);
+    // A cell that is merged across columns is the date or the event, wherever it starts.
+    if (covers('date') && isDate(field)) return [{ field, use: 'date' }];
+    if ((covers('date') || covers('what')) && field.content === 'text') return [{ field, use: 'what' }];
+    if (column.use === 'unused') return [];
+    if (field.content !== 'tick') return [{ field, use: column.use, label }];
+    // A tick says what its header says.
+    const isAsked = label && column.qualifiers.length === 0 && column.use !== 'what';
+    return isAsked
+      ? [{ field: { ...field, text: label.text.replace(/\s+/g, ' ').replace(/\?$/, '') }, use: column.use }]
+      : [];
   });
 }
 
@@ -77,7 +84,9 @@ export function rowToEntries(row: Field[], columns: Column[], captions: Field[])
     lane[0]!.column.qualifiers.every((header) => useOfHeader(header) === 'who')
       ? lane.map(({ field }) => field.text).join('\n')
       : lane[0]!.field;
-  const used = lanes.filter((lane) => lane.some(({ field }) => isFilled(field) && !isRoutine(field.text)));
+  const used = lanes.filter((lane) =>
+    lane.some(({ field }) => isFilled(field) && field.content !== 'cross' && !isRoutine(field.text)),
+  );
 
   return groupBy(used, sayingOf).map((alike) => {
     const isForAll = alike.length > 2 && alike.length === lanes.length;

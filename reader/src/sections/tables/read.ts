@@ -8,7 +8,17 @@ import { headerDepth } from './headers.ts';
 import { datedBoxesToList } from './datedBoxes.ts';
 import { rowsToEntries } from './entries.ts';
 import type { Entry } from './entry.ts';
-import { type Field, filledIn, grainOf, isDate, isFilled, type Matrix, tableToMatrix } from './fields.ts';
+import {
+  type Field,
+  filledIn,
+  grainOf,
+  isDate,
+  isFilled,
+  type Matrix,
+  namesADay,
+  tableToMatrix,
+  wordCount,
+} from './fields.ts';
 import { monthGridToList } from './monthGrid.ts';
 import { isProseRow, matrixToPanels, upright } from './panels.ts';
 
@@ -38,12 +48,14 @@ function describeEvents(columns: Column[], body: Matrix): boolean {
     const isOneLine = body.length === 1 && isDate(body[0]![0]!) && !/\d{4}/.test(body[0]![0]!.text);
     return labels.filter(({ topic }) => topic).length > 1 || (hasMore && (dates.length > 1 || isOneLine));
   }
-  const hasDatedRows = shareOf(body, (row) => row.some(({ text }) => recognise(text).dates.length > 0)) > 0.5;
+  const hasDatedRows =
+    body.length > 1 &&
+    shareOf(body, (row) => row.some((field) => namesADay(field) && wordCount(field.text) < 20)) > 0.6;
   return (
     (has('who') && (has('time') || has('bring'))) ||
     (has('time') && has('what') && body.length > 1) ||
     (has('what') && body.length > 1 && shareOf(body, ([first]) => startsWithDate(first!)) > 0.7) ||
-    (labels.length > 0 && has('what') && (has('bring') || (has('who') && hasDatedRows)))
+    (labels.length > 0 && has('what') && (has('bring') || hasDatedRows))
   );
 }
 

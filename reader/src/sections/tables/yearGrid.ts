@@ -1,6 +1,6 @@
 import { centreX, centreY, heightOf, overlapX } from '../../geometry.ts';
 import { recognise } from '../../language/index.ts';
-import { best, splitBefore } from '../../layout/collections.ts';
+import { best, shareOf, splitBefore } from '../../layout/collections.ts';
 import { boxAround, emOf, gapBetween, lineText, runOf } from '../../layout/lines.ts';
 import { passageOf, passagesOf } from '../../layout/passage.ts';
 import type { Block, Cell, Table } from '../../layout/types.ts';
@@ -70,6 +70,7 @@ function listNotes(blocks: Block[], page: number): Block[] {
   if (titles.length < FEWEST_MONTHS || numbers.length < titles.length * NUMBERS_A_MONTH) return blocks;
 
   const em = emOf(runs);
+  if (runs.filter(hasWords).length > numbers.length) return blocks;
   const text = runs
     .filter((run) => hasWords(run) && !titles.includes(run))
     .sort((a, b) => a.box.top - b.box.top);
@@ -81,20 +82,20 @@ function listNotes(blocks: Block[], page: number): Block[] {
     if (startsWithDays(textOfRun(run)) && titleOf(run, titles)) notes.push([run]);
     else wrapped?.push(run);
   }
-  if (notes.length === 0) return blocks;
 
   const taken = new Set([...notes.flat(), ...titles].flatMap(({ words }) => words));
   const isLeft = (run: TextRun): boolean => hasWords(run) && !taken.has(run.words[0]!);
   const others = blocks.flatMap((block): Block[] => {
     const own = runsIn(block);
-    if (own.every(isLeft)) return [block];
+    const isCalendar = own.some((run) => taken.has(run.words[0]!)) || shareOf(own, hasWords) < 0.3;
+    if (!isCalendar) return [block];
     return own.filter(isLeft).map((run) => ({ kind: 'paragraph', passage: passageOf([run], page) }));
   });
   const top = boxAround(titles).top;
   const isAbove = (block: Block): boolean => boxAround(passagesOf(block)).bottom < top;
   return [
     ...others.filter(isAbove),
-    notesToTable(notes, titles, page),
+    ...(notes.length > 0 ? [notesToTable(notes, titles, page)] : []),
     ...others.filter((block) => !isAbove(block)),
   ];
 }
