@@ -29,7 +29,7 @@ export const addsToEvent = (text: string): boolean =>
   /^(?:\(|(?:needs?|we|you|your|all|(?:parents|families) (?:are )?welcome|materials?|cost|in|at|from|with|meet at|nothing|no (?!school))\b)/i.test(
     text,
   ) ||
-  (/\b(?:hall|gym|room|field|playground|library|cafeteria|church|centre|center|welcome|please|only|needed|required|provided|due|tickets?)\W*$/i.test(
+  (/\b(?:hall|gym|room|field|playground|library|cafeteria|church|centre|center|welcome|please|only|needed|required|provided|tickets?)\W*$/i.test(
     text,
   ) &&
     text.split(' ').length <= 3);

@@ -103,7 +103,10 @@ export function topicOf(label: string): Topic | undefined {
 /** The header of a column of dates says what happens on them, as "Costume due" does and "Date" does not. */
 export const namesAnOccasion = (label: string): boolean =>
   /\p{L}{3}/u.test(
-    label.replace(/\b(?:date of \w+|(?:date|day|time|when|week|month|and|the|new|event|needed)s?)\b/gi, ''),
+    label.replace(
+      /\b(?:date of \w+|(?:date|day|time|when|week|month|and|the|new|first|last|start|end|event|needed|by)s?)\b/gi,
+      '',
+    ),
   );
 
 /** A label from the head of a memo, whose date is the memo's own. */

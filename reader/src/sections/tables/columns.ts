@@ -6,7 +6,7 @@ import {
   saysNothingMore,
   type Topic,
 } from '../../language/tables/index.ts';
-import { groupBy, shareOf, unique } from '../../layout/collections.ts';
+import { groupBy, shareOf, splitBefore, unique } from '../../layout/collections.ts';
 import {
   type Field,
   filledIn,
@@ -57,7 +57,8 @@ const USE_BY_TOPIC: Partial<Record<Topic, Use>> = {
 };
 
 const mostly = ({ body }: Draft, passes: (field: Field) => boolean): boolean => shareOf(body, passes) > 0.5;
-const varietyOf = ({ body }: Draft): number => unique(body.map(({ text }) => text)).length;
+const varietyOf = ({ body }: Draft): number =>
+  splitBefore(body, (field, above) => field.text !== above.text).length;
 const holdsDays = (column: Draft): boolean =>
   column.use === 'date' && mostly(column, (field) => grainOf(field) === 'day');
 
@@ -167,7 +168,9 @@ function withDatesTold(columns: Draft[]): Draft[] {
     (topic === 'date' && !headers.some(({ text }) => namesAnOccasion(text)));
   const main = days.find((column) => isMain(column) && column.qualifiers.length === 0);
   return columns.map((column) => {
-    if (column.topic === 'end' && days.indexOf(column) > 0) return { ...column, use: 'end-date' };
+    const isSecond = column.headers.length === 0 && columns[columns.indexOf(column) - 1] === main;
+    if (days.indexOf(column) > 0 && (column.topic === 'end' || isSecond))
+      return { ...column, use: 'end-date' };
     if (
       days.filter(({ topic }) => topic !== 'end').length < 2 ||
       !days.includes(column) ||
