@@ -6,7 +6,7 @@ import { joinContinuations } from './joins.ts';
 import { emOf, linesOf, runsByLine } from './lines.ts';
 import { marginRuns } from './margins.ts';
 import { passageOf } from './passage.ts';
-import { withMarkersAttached } from './prose.ts';
+import { withMarkersAttached } from './markers.ts';
 import { printedRulings } from './ruled/grids.ts';
 import { ruledTables } from './ruled/index.ts';
 import type { Block } from './types.ts';

@@ -1,101 +1,75 @@
 import { enclose, overlapX, widthOf } from '../geometry.ts';
-import { emOf, gapBetween, runOf, startsInLowerCase } from './lines.ts';
+import { emOf, endsSentence, gapBetween, startsInLowerCase } from './lines.ts';
 import { passagesOf, runsOf, textOf, wordsOf } from './passage.ts';
-import { endsSentence } from './prose.ts';
-import type { Block, Cell, Paragraph, Passage, Table } from './types.ts';
+import type { Block, Cell, Passage, Table } from './types.ts';
 
-const pageOf = (cell: Cell | undefined): number => cell!.passage.page;
+const firstPageOf = ({ cells }: Table): number => cells[0]!.passage.page;
+const lastPageOf = ({ cells }: Table): number => cells.at(-1)!.passage.page;
+
+/** A sentence that stops short at the foot of one column or page, and goes on at the head of the next. */
+function runsOn(start: Passage, rest: Passage): boolean {
+  const movesOn = rest.page > start.page || (gapBetween(start, rest) < 0 && rest.box.left > start.box.right);
+  if (!movesOn || wordsOf(start).length <= 5 || endsSentence(textOf(start))) return false;
+  const fillsLastLine =
+    start.lines.length > 1 && widthOf(runsOf(start).at(-1)!.box) > 0.8 * widthOf(start.box);
+  return startsInLowerCase(runsOf(rest)[0]!) || (fillsLastLine && endsSentence(textOf(rest)));
+}
 
 /** Where each column starts, as a share of the table's width: each photo has a scale of its own. */
 function columnStarts(table: Table, page: number): number[] {
-  const cells = table.cells.filter((cell) => pageOf(cell) === page);
-  const frame = enclose(cells.map((cell) => cell.frame));
+  const cells = table.cells.filter(({ passage }) => passage.page === page);
+  const whole = enclose(cells.map(({ frame }) => frame));
   const starts: number[] = [];
-  for (const cell of cells) starts[cell.column] = (cell.frame.left - frame.left) / widthOf(frame);
+  for (const { column, frame } of cells) starts[column] = (frame.left - whole.left) / widthOf(whole);
   return starts;
 }
-
-function haveSameColumns(upper: Table, lower: Table): boolean {
-  const starts = columnStarts(upper, pageOf(upper.cells.at(-1)));
-  return (
-    upper.columnCount === lower.columnCount &&
-    columnStarts(lower, pageOf(lower.cells[0])).every(
-      (start, column) => Math.abs(start - starts[column]!) < 0.12,
-    )
-  );
-}
-
-function stack(upper: Table, lower: Table): Table {
-  const cells = lower.cells.map((cell) => ({ ...cell, row: cell.row + upper.rowCount }));
-  return { ...upper, rowCount: upper.rowCount + lower.rowCount, cells: [...upper.cells, ...cells] };
-}
-
-/** A sentence that stops short at the foot of one column or page, and goes on at the head of the next. */
-function runsOn({ passage: start }: Paragraph, { passage: rest }: Paragraph): boolean {
-  const movesOn = rest.page > start.page || (gapBetween(start, rest) < 0 && rest.box.left > start.box.right);
-  return (
-    movesOn &&
-    wordsOf(start).length > 5 &&
-    !endsSentence(textOf(start)) &&
-    (startsInLowerCase(runOf(rest.lines[0]!)) ||
-      (start.lines.length > 1 && endsSentence(textOf(rest)) && fillsLastLine(start)))
-  );
-}
-
-const fillsLastLine = ({ lines, box }: Passage): boolean =>
-  widthOf(runOf(lines.at(-1)!).box) > 0.8 * widthOf(box);
 
 /** A margin, or a note such as "continued overleaf". */
 const isSlight = (block: Block): boolean =>
   block.kind === 'margin' || passagesOf(block).flatMap(({ lines }) => lines).length === 1;
 
 const topRowOf = ({ cells }: Table): string =>
-  cells
-    .filter(({ row }) => row === 0)
-    .map(({ passage }) => textOf(passage))
-    .join();
+  cells.flatMap(({ row, passage }) => (row === 0 ? textOf(passage) : [])).join();
+
+function continuesOverleaf(upper: Table, lower: Table, between: Block[]): boolean {
+  const page = firstPageOf(lower);
+  const starts = columnStarts(upper, page - 1);
+  return (
+    lastPageOf(upper) === page - 1 &&
+    between.every((block) => block.kind === 'margin' || passagesOf(block)[0]!.page < page) &&
+    (between.every(isSlight) || topRowOf(upper) === topRowOf(lower)) &&
+    columnStarts(lower, page).every((start, column) => Math.abs(start - starts[column]!) < 0.12)
+  );
+}
 
 /** The last rows of a ruled table can lose their rulings to a shadow or a fold. */
 function continuesBelow(upper: Table, lower: Table): boolean {
-  const last = upper.cells.filter(({ row, rowSpan }) => row + rowSpan === upper.rowCount);
-  const sitsUnder = ({ column, columnSpan, passage }: Cell): boolean =>
-    passage.lines.length === 0 ||
+  const lastRow = upper.cells.filter(({ row, rowSpan }) => row + rowSpan === upper.rowCount);
+  const keepsToColumn = ({ column, columnSpan, passage: { lines, box } }: Cell): boolean =>
+    lines.length === 0 ||
     columnSpan > 1 ||
-    last.some(
-      ({ frame, ...cell }) =>
-        cell.column === column && overlapX(frame, passage.box) > 0.8 * widthOf(passage.box),
-    );
-  const [bottom, top] = [last[0]!, lower.cells[0]!];
-  const gap = top.frame.top - bottom.frame.bottom;
+    lastRow.some((above) => above.column === column && overlapX(above.frame, box) > 0.8 * widthOf(box));
+  const gap = lower.cells[0]!.frame.top - lastRow[0]!.frame.bottom;
   return (
-    pageOf(top) === pageOf(bottom) &&
-    upper.columnCount === lower.columnCount &&
+    lastPageOf(upper) === firstPageOf(lower) &&
     Math.abs(gap) < 1.5 * emOf(passagesOf(lower).flatMap(runsOf)) &&
-    lower.cells.every(sitsUnder) &&
-    !lower.cells.some(({ passage }) => passage.lines.length > 2)
+    lower.cells.every((cell) => keepsToColumn(cell) && cell.passage.lines.length <= 2)
   );
 }
 
-function continuesOverleaf(upper: Table, lower: Table, between: Block[]): boolean {
-  const page = pageOf(lower.cells[0]);
-  const opensPage = between.every((block) => block.kind === 'margin' || passagesOf(block)[0]!.page < page);
-  const isUninterrupted = between.every(isSlight) || topRowOf(upper) === topRowOf(lower);
-  return (
-    page === pageOf(upper.cells.at(-1)) + 1 && opensPage && isUninterrupted && haveSameColumns(upper, lower)
-  );
-}
-
-function joined(earlier: Block, block: Block, between: Block[]): Block | undefined {
-  if (earlier.kind === 'paragraph' && block.kind === 'paragraph') {
-    if (!between.every(({ kind }) => kind === 'margin') || !runsOn(earlier, block)) return;
-    return {
-      ...earlier,
-      passage: { ...earlier.passage, lines: [...earlier.passage.lines, ...block.passage.lines] },
-    };
+function joined(earlier: Block, later: Block, between: Block[]): Block | undefined {
+  if (earlier.kind === 'paragraph' && later.kind === 'paragraph') {
+    if (between.some(({ kind }) => kind !== 'margin') || !runsOn(earlier.passage, later.passage))
+      return undefined;
+    const lines = [...earlier.passage.lines, ...later.passage.lines];
+    return { ...earlier, passage: { ...earlier.passage, lines } };
   }
-  if (earlier.kind !== 'table' || block.kind !== 'table') return;
-  const continues = between.length === 0 && continuesBelow(earlier, block);
-  return continues || continuesOverleaf(earlier, block, between) ? stack(earlier, block) : undefined;
+  if (earlier.kind !== 'table' || later.kind !== 'table' || earlier.columnCount !== later.columnCount)
+    return undefined;
+  const isAdjacent = between.length === 0 && continuesBelow(earlier, later);
+  if (!isAdjacent && !continuesOverleaf(earlier, later, between)) return undefined;
+  const cells = later.cells.map((cell) => ({ ...cell, row: cell.row + earlier.rowCount }));
+  return { ...earlier, rowCount: earlier.rowCount + later.rowCount, cells: [...earlier.cells, ...cells] };
 }
 
 /** Joins paragraphs and tables to their continuations. A repeated header stays, as a row like any other. */

@@ -8,6 +8,7 @@ export interface Placed {
 
 export const boxAround = (items: readonly Placed[]): Box => enclose(items.map(({ box }) => box));
 export const runOf = (words: Word[]): TextRun => ({ words, box: boxAround(words) });
+export const joinRuns = (runs: readonly TextRun[]): TextRun => runOf(runs.flatMap(({ words }) => words));
 export const lineText = (words: readonly Word[]): string => words.map(({ text }) => text).join(' ');
 export const leftToRight = <T extends Placed>(items: readonly T[]): T[] =>
   items.toSorted((a, b) => a.box.left - b.box.left);
@@ -28,8 +29,7 @@ export function runsByLine(runs: readonly TextRun[]): TextRun[][] {
   return splitBefore(fromTop, (run, _, line) => !areLevel(run.box, line[0]!.box)).map(leftToRight);
 }
 
-export const linesOf = (runs: readonly TextRun[]): TextRun[] =>
-  runsByLine(runs).map((line) => runOf(line.flatMap(({ words }) => words)));
+export const linesOf = (runs: readonly TextRun[]): TextRun[] => runsByLine(runs).map(joinRuns);
 
 /** A full-width strip of the page that no level cut can divide. */
 export interface Strip<T extends Placed> extends Placed {
@@ -52,3 +52,5 @@ export function endsEarly(line: TextRun, next: TextRun, measure: number): boolea
 }
 
 export const startsInLowerCase = ({ words }: TextRun): boolean => /^\p{Ll}/u.test(words[0]!.text);
+
+export const endsSentence = (text: string): boolean => /[.!?]["'’”)]?$/.test(text);

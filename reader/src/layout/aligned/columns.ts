@@ -1,7 +1,7 @@
 import { heightOf, overlapY } from '../../geometry.ts';
 import type { TextRun } from '../../text/types.ts';
 import { best, median, neighbours, range, shareOf, splitBefore } from '../collections.ts';
-import { gapBetween, runOf, runsByLine, startsInLowerCase, type Strip } from '../lines.ts';
+import { gapBetween, joinRuns, runOf, runsByLine, startsInLowerCase, type Strip } from '../lines.ts';
 
 /** The fewest places that part the runs of each line, where more lines have a gap than have print. */
 export function columnEdges(lines: readonly TextRun[][]): number[] {
@@ -59,7 +59,7 @@ export function withSpacesClosed(runs: readonly TextRun[], em: number): TextRun[
   };
   return runsByLine(runs)
     .flatMap((line) => splitBefore(line, (run, previous) => !isSpace(previous, run)))
-    .map((parts) => runOf(parts.flatMap(({ words }) => words)));
+    .map(joinRuns);
 }
 
 /** Where one table ends and another with other columns begins, at a lone line or a wide gap. */

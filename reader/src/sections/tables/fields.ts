@@ -41,6 +41,7 @@ export type Matrix = Field[][];
 export const wordCount = (text: string): number => text.split(/\s+/).filter(Boolean).length;
 export const isFilled = ({ content }: Field): boolean => content !== 'nothing';
 export const isDate = ({ content }: Field): boolean => content === 'date';
+export const isLabel = (field: Field): boolean => field.topic !== undefined && !isDate(field);
 export const isBareNumber = ({ text }: Field): boolean => /^\d{1,2}(?:\s?[-–]\s?\d{1,2})?$/.test(text);
 export const filledIn = (fields: readonly Field[]): Field[] => unique(fields).filter(isFilled);
 /** Leaves out blanks and ditto marks, which say nothing of their own. */

@@ -3,29 +3,26 @@ import { unique } from '../../layout/collections.ts';
 import { passagesOf, textOf } from '../../layout/passage.ts';
 import type { Passage, Table } from '../../layout/types.ts';
 import type { Part, Role, Statement } from '../statement.ts';
-import type { Use } from './columns.ts';
-import { type Entry, type Value, valuesFor } from './entry.ts';
+import type { Use } from './columns/column.ts';
+import { type Entry, type Value, valuesFor } from './entries/entry.ts';
 
 import { marksIn } from './footnotes.ts';
-import { withFragmentsJoined } from './fragments.ts';
+import { withFragmentsJoined } from './entries/fragments.ts';
 import { readTable } from './read.ts';
 import { cellsToProse } from './untangle.ts';
 
-const ROLES: Record<Use, Role> = {
+/** Any other use makes a note. */
+const ROLES: Partial<Record<Use, Role>> = {
   date: 'when',
   'end-date': 'when',
-  deadline: 'note',
   time: 'when',
   who: 'who',
   what: 'what',
   bring: 'bring',
-  meal: 'note',
-  note: 'note',
-  unused: 'note',
 };
 
 const valueToPart = ({ field: { text, passage, guessed }, use, label }: Value): Part => ({
-  role: ROLES[use],
+  role: ROLES[use] ?? 'note',
   text,
   passage,
   ...(label && { label: label.text.replaceAll('\n', ' ') }),

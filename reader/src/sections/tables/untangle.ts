@@ -8,7 +8,7 @@ import { linesToProse } from '../../layout/prose.ts';
 import type { Block, Cell, Passage, Table } from '../../layout/types.ts';
 import { withFootnotes } from './footnotes.ts';
 import { readTable } from './read.ts';
-import { withMarginNotesListed } from './yearGrid.ts';
+import { withMarginNotesListed } from './calendars/yearGrid.ts';
 
 /** Cells that follow one another down a column, as the paragraphs and lists that they hold. */
 export function cellsToProse(passages: Passage[]): Block[] {

@@ -1,6 +1,15 @@
-import { shareOf } from '../../layout/collections.ts';
-import { runsOf } from '../../layout/passage.ts';
-import { type Field, filledIn, grainOf, isDate, isFilled, type Matrix, partOf, transpose } from './fields.ts';
+import { shareOf } from '../../../layout/collections.ts';
+import { runsOf } from '../../../layout/passage.ts';
+import {
+  type Field,
+  filledIn,
+  grainOf,
+  isDate,
+  isFilled,
+  type Matrix,
+  partOf,
+  transpose,
+} from '../fields.ts';
 
 /** Parts a box into the day on its first line and what follows. */
 function splitBox(field: Field): [day: Field, rest: Field] | undefined {

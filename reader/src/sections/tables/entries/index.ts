@@ -1,11 +1,13 @@
-import { recognise } from '../../language/index.ts';
-import { addsToEvent, isRoutine } from '../../language/tables/index.ts';
-import type { Column, Use } from './columns.ts';
+import { recognise } from '../../../language/index.ts';
+import { addsToEvent, isRoutine } from '../../../language/tables/index.ts';
+import type { Column, Use } from '../columns/column.ts';
 import { type Entry, type Value, valuesFor } from './entry.ts';
 import { splitEvents, splitLeadingDays, splitLines, startsWithDays } from './events.ts';
-import { type Field, filledIn, grainOf, isDate, isFilled, type Matrix, namesADay } from './fields.ts';
+import { type Field, filledIn, grainOf, isDate, isFilled, type Matrix, namesADay } from '../fields.ts';
 import { rowToEntries } from './lanes.ts';
-import { filledFromAbove, splitStackedEntries, withCentredDates, withWrapsJoined } from './rows.ts';
+import { filledFromAbove, withCentredDates } from '../rows/blanks.ts';
+import { splitStackedEntries } from '../rows/stacked.ts';
+import { withWrappedRowsJoined } from '../rows/wrapped.ts';
 
 /** A lone cell that heads the rows below it: a month, a week, a day, a class, or a title across the table. */
 function captionIn(row: Field[], columns: Column[]): Field | undefined {
@@ -104,7 +106,7 @@ export function rowsToEntries(rows: Matrix, columns: Column[], titles: Field[]):
   let captions: Field[] = [];
   let above: Field[] | undefined;
   const printed = withCentredDates(
-    withWrapsJoined(
+    withWrappedRowsJoined(
       rows.filter((row) => row.some(isFilled)),
       columns,
     ),
@@ -119,7 +121,7 @@ export function rowsToEntries(rows: Matrix, columns: Column[], titles: Field[]):
     } else if (afterword && entries.length > 0) {
       entries.at(-1)!.values.push(afterword);
     } else {
-      above = filledFromAbove(row, above, columns);
+      above = above ? filledFromAbove(row, above, columns) : row;
       entries.push(...rowToEntries(above, columns, [...captions, ...titles]));
     }
   }

@@ -1,7 +1,7 @@
-import { recogniseWhen } from '../../language/index.ts';
-import { writeWeekly } from '../../language/tables/index.ts';
+import { recogniseWhen } from '../../../language/index.ts';
+import { writeWeekly } from '../../../language/tables/index.ts';
 import { type Entry, type Value, valuesFor } from './entry.ts';
-import { grainOf, wordCount } from './fields.ts';
+import { grainOf, wordCount } from '../fields.ts';
 
 const LONGEST_NAME = 4;
 

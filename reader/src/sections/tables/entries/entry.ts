@@ -1,5 +1,5 @@
-import type { Use } from './columns.ts';
-import type { Field } from './fields.ts';
+import type { Use } from '../columns/column.ts';
+import type { Field } from '../fields.ts';
 
 /** A field in the use that its column, or its place as a header, gives it. */
 export interface Value {

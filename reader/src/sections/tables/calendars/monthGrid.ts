@@ -1,10 +1,10 @@
-import { centreX } from '../../geometry.ts';
-import type { DatePoint } from '../../language/index.ts';
-import { isInitialOf, isMonthName, writeDate } from '../../language/tables/index.ts';
-import { best, groupBy, range, splitBefore, unique } from '../../layout/collections.ts';
-import { boxAround, runOf } from '../../layout/lines.ts';
-import { runsOf } from '../../layout/passage.ts';
-import type { Word } from '../../text/types.ts';
+import { centreX } from '../../../geometry.ts';
+import type { DatePoint } from '../../../language/index.ts';
+import { isInitialOf, isMonthName, writeDate } from '../../../language/tables/index.ts';
+import { best, groupBy, range, splitBefore, unique } from '../../../layout/collections.ts';
+import { boxAround, runOf } from '../../../layout/lines.ts';
+import { runsOf } from '../../../layout/passage.ts';
+import type { Word } from '../../../text/types.ts';
 import {
   type Field,
   fieldOf,
@@ -16,7 +16,7 @@ import {
   mergeFields,
   partOf,
   transpose,
-} from './fields.ts';
+} from '../fields.ts';
 
 const WEEK = 7;
 const DAY_NUMBER = /^\d{1,2}(?:(?![ap]m)\p{Ll}{2}|\/[23]\d|\.)?$/u;

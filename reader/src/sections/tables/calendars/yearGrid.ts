@@ -1,11 +1,11 @@
-import { centreX, centreY, heightOf, overlapX } from '../../geometry.ts';
-import { recognise } from '../../language/index.ts';
-import { best, shareOf, splitBefore } from '../../layout/collections.ts';
-import { boxAround, emOf, gapBetween, lineText, runOf } from '../../layout/lines.ts';
-import { passageOf, passagesOf } from '../../layout/passage.ts';
-import type { Block, Cell, Table } from '../../layout/types.ts';
-import type { TextRun } from '../../text/types.ts';
-import { startsWithDays } from './events.ts';
+import { centreX, centreY, heightOf, overlapX } from '../../../geometry.ts';
+import { recognise } from '../../../language/index.ts';
+import { best, shareOf, splitBefore } from '../../../layout/collections.ts';
+import { boxAround, emOf, gapBetween, lineText, runOf } from '../../../layout/lines.ts';
+import { passageOf, passagesOf } from '../../../layout/passage.ts';
+import type { Block, Cell, Table } from '../../../layout/types.ts';
+import type { TextRun } from '../../../text/types.ts';
+import { startsWithDays } from '../entries/events.ts';
 
 const FEWEST_MONTHS = 3;
 /** Of a small calendar's thirty numbers, those that even a poor photo gives. */

@@ -1,9 +1,9 @@
-import { recognise, recogniseWhen } from '../../language/index.ts';
-import { isRoutine, writeWeek } from '../../language/tables/index.ts';
-import { groupBy, unique } from '../../layout/collections.ts';
-import type { Column, Use } from './columns.ts';
+import { recognise, recogniseWhen } from '../../../language/index.ts';
+import { isRoutine, writeWeek } from '../../../language/tables/index.ts';
+import { groupBy, unique } from '../../../layout/collections.ts';
+import type { Column, Use } from '../columns/column.ts';
 import type { Entry, Value } from './entry.ts';
-import { type Field, grainOf, isDate, isFilled } from './fields.ts';
+import { type Field, grainOf, isDate, isFilled } from '../fields.ts';
 
 interface Slot {
   column: Column;

@@ -1,0 +1,46 @@
+import { centreY } from '../geometry.ts';
+import type { TextRun } from '../text/types.ts';
+import { columnAt } from './aligned/rows.ts';
+import { neighbours, shareOf, splitBefore } from './collections.ts';
+import { boxAround, gapBetween, linesOf, startsInLowerCase, stripsOf } from './lines.ts';
+import { isRuledBetween, type Sheet } from './sheet.ts';
+
+/** Whether many of the lines belong to sentences that wrap. */
+function isRunningText(runs: TextRun[], em: number): boolean {
+  const pairs = neighbours(linesOf(runs));
+  const carriesOn = ([line, next]: [TextRun, TextRun]): boolean =>
+    gapBetween(line, next) < 0.9 * em && line.words.length >= (startsInLowerCase(next) ? 3 : 8);
+  return pairs.filter(carriesOn).length >= Math.max(2, 0.3 * pairs.length);
+}
+
+/** Whether the lines on the sparser side are each level, or centred, with text on the other. */
+function formRows(left: TextRun[], right: TextRun[], em: number): boolean {
+  const [fewer = [], more = []] = [linesOf(left), linesOf(right)].sort((a, b) => a.length - b.length);
+  const chunksOf = (lines: TextRun[]): TextRun[][] =>
+    splitBefore(lines, (line, above) => gapBetween(above, line) > 0.7 * em);
+  const middles = [...more.map(({ box }) => box), ...chunksOf(more).map(boxAround)].map(centreY);
+  const isLevel = (lines: TextRun[]): boolean =>
+    middles.some((y) => Math.abs(centreY(boxAround(lines)) - y) < 0.3 * em);
+  const level = chunksOf(fewer).flatMap((chunk) => chunk.map((line) => isLevel([line]) || isLevel(chunk)));
+  return shareOf(level, Boolean) >= 0.7;
+}
+
+/** The first column edge whose sides are read one after the other; none if all are read across, as a table. */
+export function edgeBetweenTexts(runs: TextRun[], edges: number[], sheet: Sheet): number | undefined {
+  const { em } = sheet;
+  const isProse = (column: number): boolean =>
+    isRunningText(
+      runs.filter(({ box }) => columnAt(edges, box.left) === column),
+      em,
+    );
+  const rules = neighbours(stripsOf(runs, em)).filter(([upper, lower]) =>
+    isRuledBetween(upper.box, lower.box, sheet),
+  );
+  if (rules.length >= 3 && !(isProse(0) && isProse(edges.length))) return undefined;
+
+  return edges.find((x, index) => {
+    const [left, right] = [runs.filter(({ box }) => box.right <= x), runs.filter(({ box }) => box.left >= x)];
+    const isClear = left.length + right.length === runs.length;
+    return isClear && ((index === 0 && isProse(0)) || !formRows(left, right, em));
+  });
+}

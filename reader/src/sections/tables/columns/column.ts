@@ -1,0 +1,47 @@
+import type { Topic } from '../../../language/tables/index.ts';
+import { shareOf } from '../../../layout/collections.ts';
+import { type Field, grainOf } from '../fields.ts';
+
+export type Use =
+  | 'date'
+  | 'end-date'
+  | 'deadline'
+  | 'time'
+  | 'who'
+  | 'what'
+  | 'bring'
+  | 'meal'
+  | 'note'
+  | 'unused'
+  /** Text that neither its header nor its contents explain; only a column that is still being read has this use. */
+  | 'open';
+
+export interface Column {
+  use: Use;
+  /** Nearest first. */
+  headers: Field[];
+  /** What the headers say that it holds. */
+  topic?: Topic;
+  /**
+   * The headers that set it apart from columns of the same use: a class, a time of day, a weekday, an event.
+   * Columns with the same qualifiers are a lane, and each lane of a row is an entry of its own.
+   * A column with none applies to its whole row.
+   */
+  qualifiers: Field[];
+  /** The values below the headers. */
+  body: Field[];
+}
+
+export const mostly = ({ body }: Column, passes: (field: Field) => boolean): boolean =>
+  shareOf(body, passes) > 0.5;
+
+export const isShared = ({ qualifiers }: Column): boolean => qualifiers.length === 0;
+
+export const holdsDays = (column: Column): boolean =>
+  column.use === 'date' && mostly(column, (field) => grainOf(field) === 'day');
+
+export const isHeaded = ({ headers }: Column, says: (text: string) => boolean): boolean =>
+  headers.some(({ text }) => says(text));
+
+export const hasUse = (columns: readonly Column[], ...uses: Use[]): boolean =>
+  columns.some(({ use }) => uses.includes(use));

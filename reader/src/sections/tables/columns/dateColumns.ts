@@ -1,0 +1,56 @@
+import { namesDeadline } from '../../../language/index.ts';
+import { namesAnOccasion } from '../../../language/tables/index.ts';
+import { shareOf } from '../../../layout/collections.ts';
+import { isBareNumber, isDate } from '../fields.ts';
+import { type Column, hasUse, holdsDays, isHeaded, isShared } from './column.ts';
+
+const holdsNumbers = ({ use, body }: Column): boolean => use === 'date' && shareOf(body, isBareNumber) > 0.7;
+
+/** Bare numbers are days only if nothing else is, and nothing shows them to be sizes, scores or row numbers. */
+export function withoutCounters(columns: Column[]): Column[] {
+  const longest = Math.max(...columns.map(({ body }) => body.length));
+  const hasOtherDays = columns.some(
+    (column) => holdsDays(column) && !holdsNumbers(column) && column.body.length > longest / 3,
+  );
+  const hasOtherDateParts = columns.filter(({ use }) => use === 'date').length > 1;
+  const isCounter = ({ topic, headers, body }: Column, index: number): boolean => {
+    if (hasOtherDays || topic === 'date' || hasOtherDateParts) return hasOtherDays;
+    const countsUp = body.length < 20 && body.every(({ text }, row) => Number(text) === row + 1);
+    return countsUp || !headers.every(isDate) || hasUse(columns.slice(0, index), 'what');
+  };
+  return columns.map((column, index) =>
+    holdsNumbers(column) && isCounter(column, index) ? { ...column, use: 'unused' } : column,
+  );
+}
+
+/** A second column of days ends the first, if it says so or stands unlabelled beside it. */
+export function withEndDates(columns: Column[]): Column[] {
+  return columns.map((column, index) => {
+    const earlier = columns.slice(column.topic === 'end' ? 0 : index - 1, index);
+    const isEnd =
+      (column.topic === 'end' || column.headers.length === 0) && holdsDays(column) && earlier.some(holdsDays);
+    return isEnd ? { ...column, use: 'end-date' } : column;
+  });
+}
+
+/** Of several columns of days, each is about what its header names, unless one is plainly the row's date. */
+export function withOtherDatesTold(columns: Column[]): Column[] {
+  const days = columns.filter((column) => holdsDays(column) && isShared(column));
+  const main = days.find(
+    (column) =>
+      column.headers.length === 0 ||
+      column.topic === 'start' ||
+      (column.topic === 'date' && !isHeaded(column, namesAnOccasion)),
+  );
+  return columns.map((column) => {
+    if (days.length < 2 || !days.includes(column) || column === main) return column;
+    if (!main) return { ...column, qualifiers: column.headers };
+    return { ...column, use: isHeaded(column, namesDeadline) ? 'deadline' : 'note' };
+  });
+}
+
+/** A price beside a deadline is the thing to hand in. */
+export function withSumsOwed(columns: Column[]): Column[] {
+  const isDue = columns.some((column) => column.use === 'date' && isHeaded(column, namesDeadline));
+  return columns.map((column) => (isDue && column.topic === 'cost' ? { ...column, use: 'bring' } : column));
+}

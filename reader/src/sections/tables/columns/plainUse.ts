@@ -1,0 +1,46 @@
+import { recognise } from '../../../language/index.ts';
+import type { Topic } from '../../../language/tables/index.ts';
+import { shareOf } from '../../../layout/collections.ts';
+import { type Content, type Field, namesADay, wordCount } from '../fields.ts';
+import { type Column, isShared, mostly, type Use } from './column.ts';
+
+const USE_BY_TOPIC: Partial<Record<Topic, Use>> = {
+  time: 'time',
+  'former-date': 'note',
+  who: 'who',
+  what: 'what',
+  'part-of-day': 'what',
+  bring: 'bring',
+  meal: 'meal',
+  remark: 'note',
+  place: 'note',
+  cost: 'note',
+  note: 'note',
+};
+
+/** "3", "2nd" or "9.30", which could be a day, a class, a week or a time. */
+const isFigure = ({ point, text }: Field): boolean => !/\p{L}{3}|\d\/\d/u.test(text) && !point?.year;
+
+const isDatedEvent = (field: Field): boolean => namesADay(field) && wordCount(recognise(field.text).rest) > 1;
+
+/** A column's use by itself: its contents decide where they are plain, and its header where they are not. */
+export function plainUse(column: Column): Use {
+  const { topic, headers, body } = column;
+  const labelled = topic && USE_BY_TOPIC[topic];
+  const holds = (...contents: Content[]): boolean =>
+    mostly(column, ({ content }) => contents.includes(content));
+  const mentions = (kind: 'dates' | 'times'): boolean =>
+    mostly(column, ({ text }) => recognise(text)[kind].length > 0);
+
+  if (body.length === 0 || (topic === 'week' && mostly(column, isFigure))) return 'unused';
+  if (isShared(column) && headers.length > 0 && holds('tick', 'cross')) {
+    return topic === 'bring' || topic === 'meal' ? 'bring' : 'note';
+  }
+  if (labelled && (topic === 'former-date' || (topic !== 'what' && mostly(column, isFigure))))
+    return labelled;
+  if (!topic && shareOf(body, (field) => field.content === 'text' && isDatedEvent(field)) > 0.3)
+    return 'open';
+  if (holds('date') || (topic === 'date' && mentions('dates'))) return 'date';
+  if (holds('time') || (topic === 'start' && mentions('times'))) return topic === 'end' ? 'note' : 'time';
+  return labelled ?? (isShared(column) && holds('who') ? 'who' : 'open');
+}

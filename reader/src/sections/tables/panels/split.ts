@@ -1,0 +1,113 @@
+import { range, shareOf, splitBefore, unique } from '../../../layout/collections.ts';
+import {
+  type Field,
+  filledIn,
+  grainOf,
+  isBareNumber,
+  isDate,
+  isFilled,
+  isLabel,
+  type Matrix,
+  transpose,
+} from '../fields.ts';
+
+const isDivided = (row: Field[]): boolean => unique(row).length > 1;
+
+/** A row that names the columns. */
+function isLabelRow(row: Field[]): boolean {
+  const fields = filledIn(row);
+  return fields.filter(isLabel).length >= 2 && shareOf(fields, isLabel) > 0.5 && !fields.some(isDate);
+}
+
+/** A row that gives each column its date. */
+function isDateRow(row: Field[]): boolean {
+  const fields = filledIn(row);
+  const dates = fields.filter((field) => isDate(field) && !isBareNumber(field));
+  const areAlike = unique(dates.map(grainOf)).length < dates.length;
+  return areAlike && dates.length >= Math.max(fields.length - 1, Math.min(3, fields.length));
+}
+
+/** The rows that head a second week or month, in a table whose dates run across. */
+function laterDateRows(matrix: Matrix): number[] {
+  const dateRows = range(0, matrix.length).filter((index) => isDateRow(matrix[index]!));
+  if (dateRows.length > matrix.length / 2) return [];
+  return dateRows.slice(1).filter((index) => {
+    const grain = grainOf(matrix[index]!.findLast(isDate)!);
+    const datesAbove = matrix[index - 1]!.filter((field) => isDate(field) && grainOf(field) === grain);
+    return index - 1 > dateRows[0]! && datesAbove.length < 2;
+  });
+}
+
+/** The rows of labels that stand between dated rows. */
+function laterLabelRows(matrix: Matrix): number[] {
+  const isDated = (row: Field[]): boolean => row.some(isDate) && filledIn(row).length > 1 && !isDateRow(row);
+  return range(matrix.findIndex(isDated) + 1, matrix.findLastIndex(isDated)).filter((index) =>
+    isLabelRow(matrix[index]!),
+  );
+}
+
+/** Cuts where the columns get new headers. A title just above a header goes with it. */
+function splitAtHeaders(matrix: Matrix): Matrix[] {
+  const isTitle = (row: Field[]): boolean =>
+    unique(row).length < row.length &&
+    (filledIn(row).length === 1 || row.every((field) => row.indexOf(field) < row.lastIndexOf(field)));
+  const cuts = [...laterDateRows(matrix), ...laterLabelRows(matrix)].map(
+    (index) => matrix[isTitle(matrix[index - 1]!) ? index - 1 : index],
+  );
+  return splitBefore(matrix, (row) => cuts.includes(row));
+}
+
+/** Cuts a run of label-and-value cards, at each title between them or where their first label comes again. */
+function splitCards(matrix: Matrix): Matrix[] {
+  const labelsIn = (rows: Matrix): Field[] => rows.filter(isDivided).map(([first]) => first!);
+  const labels = labelsIn(matrix);
+  if (shareOf(labels, isLabel) < 0.7 || labels.filter(({ topic }) => topic === 'date').length < 2)
+    return [matrix];
+  return splitBefore(matrix, (row, _, card) => {
+    const [first, second] = labelsIn(card);
+    return second !== undefined && (!isDivided(row) || row[0]!.text === first!.text);
+  });
+}
+
+/** Cuts lists that share a frame: dates and their events, then dates and their events again. */
+function splitSideBySide(matrix: Matrix): Matrix[] {
+  const columns = transpose(matrix).filter((column) => column.some(isFilled));
+  const holdsDates = (column: Field[]): boolean => shareOf(filledIn(column), isDate) > 0.6;
+  const holdsText = (column: Field[]): boolean =>
+    shareOf(filledIn(column), ({ content }) => content === 'text') > 0.5;
+  const hasLabels = isLabelRow(matrix[0]!);
+  const patternOf = (list: Matrix): string =>
+    list.map((column) => [holdsDates(column), hasLabels && column[0]!.topic]).join();
+
+  const lists = range(2, Math.floor(columns.length / 2) + 1)
+    .map((width) => splitBefore(columns, (_, __, list) => list.length === width))
+    .find(
+      (parts) =>
+        unique(parts.map(patternOf)).length === 1 &&
+        parts.every((part) => part.some(holdsDates) && part.some(holdsText)),
+    );
+  return lists?.map(transpose) ?? [matrix];
+}
+
+/** Drops a column that is only the other half of its neighbour's merged cells. */
+function withoutSplitColumns(matrix: Matrix): Matrix {
+  const differs = (column: Field[], left: Field[]): boolean =>
+    column.some((field, row) => field !== left[row]);
+  return transpose(splitBefore(transpose(matrix), differs).map(([column]) => column!));
+}
+
+/** Rewrites a form that sets two labels and their values on each row, with one to a row. */
+function withPairsStacked(matrix: Matrix): Matrix {
+  const labelled = transpose(matrix).map((column) => shareOf(filledIn(column), isLabel) > 0.5);
+  if (labelled.length !== 4 || labelled.some((isLabels, index) => isLabels !== (index % 2 === 0)))
+    return matrix;
+  return matrix.flatMap((row) => (row[2] === row[1] ? [row.slice(0, 2)] : [row.slice(0, 2), row.slice(2)]));
+}
+
+/** Cuts a table into the parts that each have one set of headers. */
+export const splitIntoPanels = (matrix: Matrix): Matrix[] =>
+  splitSideBySide(withPairsStacked(matrix))
+    .flatMap(splitAtHeaders)
+    .flatMap(splitCards)
+    .map(withoutSplitColumns)
+    .flatMap(splitSideBySide);

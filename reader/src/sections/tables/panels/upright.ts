@@ -1,0 +1,46 @@
+import { unique } from '../../../layout/collections.ts';
+import { type Field, filledIn, isDate, isLabel, type Matrix, transpose } from '../fields.ts';
+import { headerDepth } from './headers.ts';
+
+/** A part of a table with one set of headers, which run across it while its dates run down. */
+export interface Panel {
+  /** Cells above it that span its whole width. */
+  titles: Field[];
+  head: Matrix;
+  body: Matrix;
+  /** It was printed the other way round. */
+  isTurned: boolean;
+}
+
+/** The largest share of any one line that passes. A lone pass proves little. */
+function bestShare(lines: Matrix, passes: (field: Field) => boolean): number {
+  const shares = lines.map(filledIn).map((fields) => {
+    const count = fields.filter(passes).length;
+    return (count > 1 ? count : count / 2) / Math.max(2, fields.length);
+  });
+  return Math.max(0, ...shares);
+}
+
+/** How well a matrix reads as labels across the top, with one kind of thing down each column. */
+function fitAsList(rows: Matrix): number {
+  const columns = transpose(rows);
+  const classes = bestShare(columns, ({ content }) => content === 'who');
+  return 1.5 * bestShare(columns, isDate) + bestShare(rows.slice(0, 2), isLabel) + 0.4 * classes;
+}
+
+export function upright(matrix: Matrix): Panel {
+  const top = Math.max(
+    0,
+    matrix.findIndex((row) => unique(row).length > 1),
+  );
+  const printed = matrix.slice(top);
+  const isTurned = fitAsList(transpose(printed)) > fitAsList(printed);
+  const rows = isTurned ? transpose(printed) : printed;
+  const depth = headerDepth(rows);
+  return {
+    titles: filledIn(matrix.slice(0, top).flat()),
+    head: rows.slice(0, depth),
+    body: rows.slice(depth),
+    isTurned,
+  };
+}

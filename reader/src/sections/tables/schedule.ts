@@ -1,0 +1,51 @@
+import { recognise } from '../../language/index.ts';
+import { headsAMemo } from '../../language/tables/index.ts';
+import { shareOf } from '../../layout/collections.ts';
+import { type Column, hasUse } from './columns/column.ts';
+import { type Field, filledIn, grainOf, isDate, namesADay, wordCount } from './fields.ts';
+import type { Panel } from './panels/upright.ts';
+
+const LONGEST_EVENT = 20;
+const LONGEST_CELL = 30;
+
+/** Notes and announcements that are set in a row of the table, but are not part of it. */
+export function isProseRow(row: Field[]): boolean {
+  const isProse = (field: Field): boolean => {
+    const { text } = field;
+    const spansTable = row.filter((other) => other === field).length > Math.max(1, 0.6 * row.length);
+    const isSentence = wordCount(text) > 12 && (text.endsWith('.') || recognise(text).dates.length > 0);
+    return spansTable && (isSentence || wordCount(text) > LONGEST_CELL);
+  };
+  return !row.some(isDate) && filledIn(row).some(isProse);
+}
+
+/** Unlabelled columns are cards only when a day heads each. Under months, or above their dates, they are prose. */
+function areColumnsOfProse({ head, body, isTurned }: Panel): boolean {
+  const isDay = (field: Field): boolean => isDate(field) && grainOf(field) !== 'month';
+  return isTurned && head.length === 0 && shareOf(body, (column) => column.slice(0, 2).some(isDay)) < 0.5;
+}
+
+/** One date beside some text may be a letterhead's, unless it comes first and gives no year. */
+function listsDates({ body }: Panel, columns: Column[]): boolean {
+  const qualifiers = columns.flatMap((column) => column.qualifiers);
+  const dates = filledIn([...qualifiers, ...body.flat()]).filter(isDate);
+  const isOneLine = body.length === 1 && dates[0] === body[0]![0] && !/\d{4}/.test(dates[0]!.text);
+  const saysMore = qualifiers.length > 0 || columns.some(({ use }) => use !== 'date' && use !== 'unused');
+  return columns.filter(({ topic }) => topic).length > 1 || (saysMore && (dates.length > 1 || isOneLine));
+}
+
+/** Whether a panel tells of events: dates and what falls on them, or classes and what each needs. */
+export function isSchedule(panel: Panel, columns: Column[]): boolean {
+  const { head, body } = panel;
+  if (areColumnsOfProse(panel) || head.flat().some(({ text }) => headsAMemo(text))) return false;
+  if (hasUse(columns, 'date') || columns.some(({ qualifiers }) => qualifiers.some(isDate)))
+    return listsDates(panel, columns);
+  if (hasUse(columns, 'who') && hasUse(columns, 'time', 'bring')) return true;
+  if (!hasUse(columns, 'what')) return false;
+  if (head.length > 0 && hasUse(columns, 'bring')) return true;
+
+  const isDatedEvent = (field: Field): boolean => namesADay(field) && wordCount(field.text) < LONGEST_EVENT;
+  const isDated = (row: Field[]): boolean =>
+    head.length > 0 ? row.some(isDatedEvent) : recognise(row[0]!.text).dates[0]?.start === 0;
+  return body.length > 1 && (hasUse(columns, 'time') || shareOf(body, isDated) > 0.6);
+}
