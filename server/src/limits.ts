@@ -23,7 +23,7 @@ export const SERVER_LIMITS = {
   admissionSeconds: 30,
   pageReadingSeconds: 120,
   readingAttempts: 3,
-  readerHeapMb: 1024,
+  readerMemoryMb: 2048,
 } as const;
 
 /** How many times (`points`) in how many seconds (`duration`). */

@@ -134,3 +134,24 @@ export const peopleOf = (server) => ({
     return { family, owner, members };
   },
 });
+
+/** The body of a confirmation with this many new entries, each with one item. */
+export function confirmationOf(noticeId, count, fields = {}) {
+  const updatedAt = stamp();
+  const entries = Array.from({ length: count }, (_, index) => ({
+    id: randomUUID(),
+    noticeId,
+    kind: 'announcement',
+    title: `Event ${index + 1}`,
+    date: '2027-03-12',
+    updatedAt,
+    ...fields,
+  }));
+  const items = entries.map(({ id }) => ({
+    id: randomUUID(),
+    entryId: id,
+    label: 'water bottle',
+    updatedAt,
+  }));
+  return { entries, items, updatedAt };
+}

@@ -2,13 +2,17 @@
 import { existsSync, writeFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import workerpool from 'workerpool';
+import { confineProcess } from '../lib/confineProcess.ts';
+
+confineProcess(400);
 
 const scriptOf = ({ bytes }) => JSON.parse(Buffer.from(bytes).toString());
 
 function misbehave(how) {
   if (how === 'crash') process.kill(process.pid, 'SIGKILL');
   if (how === 'throw') throw new Error('The reader broke.');
-  while (how === 'hang');
+  const ballast = how === 'swell' && Buffer.alloc(500 * 1024 * 1024, 1);
+  while (how === 'hang' || ballast);
 }
 
 workerpool.worker({

@@ -20,6 +20,8 @@ export async function startTestServer({ env = {}, reader = STAND_IN_READER } = {
   const [dir, mailbox] = await Promise.all([temporaryFolder(), startMailbox()]);
   const settings = { PORT: '0', DATA_DIR: dir, WEB_DIR: path.join(dir, 'web'), TRUST_PROXY: 'loopback' };
   const running = await startServer(settingsFrom({ ...settings, SMTP_URL: mailbox.url, ...env }), reader);
+  // Any query that would scan a collection now fails, in every test.
+  await database().admin().command({ setParameter: 1, notablescan: true });
   const server = {
     ...running,
     dir,
@@ -32,4 +34,20 @@ export async function startTestServer({ env = {}, reader = STAND_IN_READER } = {
     },
   };
   return Object.assign(server, peopleOf(server));
+}
+
+/** Everything stored, as text by collection. */
+export async function dump(db) {
+  const collections = await db.collections();
+  const texts = collections.map(async (rows) => [
+    rows.collectionName,
+    JSON.stringify(await rows.find().toArray()),
+  ]);
+  return Object.fromEntries(await Promise.all(texts));
+}
+
+/** Stops `Date` at an instant for the rest of the test, and gives the function that moves it. */
+export function setClock(t, instant) {
+  t.mock.timers.enable({ apis: ['Date'], now: new Date(instant) });
+  return (later) => t.mock.timers.setTime(new Date(later).getTime());
 }

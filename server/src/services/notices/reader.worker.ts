@@ -1,14 +1,9 @@
-import { existsSync, readdirSync } from 'node:fs';
-import { constants, setPriority } from 'node:os';
 import workerpool from 'workerpool';
+import { confineProcess } from '../../lib/confineProcess.ts';
+import { SERVER_LIMITS } from '../../limits.ts';
 import type { AdmittedFile, Answer, NamedBytes, ReadRequest, ReadResult } from './readers.ts';
 
-// Reading gives way to the API. Linux keeps a priority for each thread, which the threads that it starts inherit.
-const THREADS = '/proc/self/task';
-for (const id of existsSync(THREADS) ? readdirSync(THREADS).map(Number) : [0]) {
-  setPriority(id, constants.priority.PRIORITY_LOW);
-}
-
+confineProcess(SERVER_LIMITS.readerMemoryMb);
 const { admitFiles, readNotice, RefusedFile } = await import('@newsletter/reader');
 
 async function answer<T>(work: Promise<T>): Promise<Answer<T>> {

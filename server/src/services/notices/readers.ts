@@ -59,7 +59,7 @@ export function startReaders(count: number, options: Partial<ReaderOptions> = {}
       workerTerminateTimeout: 200,
       forkOpts: {
         serialization: 'advanced',
-        execArgv: [...entry.execArgv, `--max-old-space-size=${SERVER_LIMITS.readerHeapMb}`],
+        execArgv: entry.execArgv,
         // They open strangers' files, so they get none of the server's passwords.
         env: { ...process.env, MONGODB_URI: undefined, SMTP_URL: undefined },
       },
@@ -92,7 +92,7 @@ export function startReaders(count: number, options: Partial<ReaderOptions> = {}
           onPage(page);
         },
       });
-      const cancel = (): unknown => task.cancel();
+      const cancel = (): void => void task.cancel();
       const watchdog = setTimeout(() => {
         hasStalled = true;
         cancel();

@@ -49,9 +49,12 @@ export class StoredShelf<T extends { id: string; familyId: string }> implements 
     if (!ids.every((id) => this.stored.has(id))) throw notFound(this.noun);
   }
 
-  countLive(): Promise<number> {
+  /** Counting the markers of deleted records too needs only the index, and nearly always settles it. */
+  async hasMoreLiveThan(count: number): Promise<boolean> {
     const { family, session } = this.commit;
-    return this.collection.countDocuments({ familyId: family._id, deleted: { $ne: true } }, { session });
+    const exceeds = async (filter: mongo.Document): Promise<boolean> =>
+      (await this.collection.countDocuments({ familyId: family._id, ...filter }, { session })) > count;
+    return (await exceeds({})) && exceeds({ deleted: { $ne: true } });
   }
 
   async save(): Promise<void> {

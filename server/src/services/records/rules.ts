@@ -41,7 +41,7 @@ async function checkCount<T extends { id: string; familyId: string; deleted?: bo
   const added = [...shelf.written.values()].filter(
     (record) => isLive(record) && !isLive(shelf.stored.get(record.id)),
   );
-  if (added.length > 0 && (await shelf.countLive()) + added.length > limit) {
+  if (added.length > 0 && (await shelf.hasMoreLiveThan(limit - added.length))) {
     throw overLimit(`A family can have at most ${limit.toLocaleString('en')} ${noun}.`);
   }
 }
