@@ -6,6 +6,6 @@ import { spacing } from '../theme';
 export { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller';
 
 /** Keeps the focused field above the keyboard. */
-export function FormScrollView(props: ScrollViewProps): ReactElement {
+export function FormScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
   return <KeyboardAwareScrollView bottomOffset={spacing.lg} {...props} />;
 }

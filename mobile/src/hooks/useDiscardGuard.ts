@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { askToConfirm } from '../components';
+import { useUnloadWarning } from './useUnloadWarning';
 
 /**
  * Asks before the cross, a swipe or the back button throws edits away.
@@ -8,6 +9,7 @@ import { askToConfirm } from '../components';
  */
 export function useDiscardGuard(edited: boolean): (leave?: () => void) => void {
   const navigation = useNavigation();
+  useUnloadWarning(edited);
   const saved = useRef(false);
   usePreventRemove(edited, async ({ data }) => {
     const mayLeave =

@@ -1,6 +1,6 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { EntryDetailScreen } from '../screens/calendar/EntryDetailScreen';
 import { EntryFormScreen } from '../screens/calendar/EntryFormScreen';
@@ -15,6 +15,7 @@ import { useSession } from '../store/session';
 import { useTheme } from '../theme';
 import { links } from './links';
 import { navigationRef } from './navigationRef';
+import { placeBeforeReload, rememberPlace } from './place';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -46,10 +47,18 @@ export function AppStack(): ReactElement {
     () => ({ ...DarkTheme, dark, colors: { ...DarkTheme.colors, background: colors.page } }),
     [colors, dark],
   );
+  const [initialState] = useState(placeBeforeReload);
   useChildrenFirst(stage);
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} linking={links} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={links}
+      documentTitle={DOCUMENT_TITLE}
+      initialState={initialState}
+      onStateChange={rememberPlace}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {stage === 'signed-out' && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
         {stage === 'no-family' && <Stack.Screen name="FamilySetup" component={FamilySetupScreen} />}

@@ -159,8 +159,8 @@ export function signInColorsOf(theme: ThemeName, accent: AccentName): Colors {
 /** A 13% tint of a #RRGGBB colour, to lay behind text of that colour. */
 export const wash = (color: string): string => `${color}21`;
 
-/** Black or white, whichever reads better on a colour that no palette chose, such as a child's. */
-export const inkOn = (color: string): string => (luminance(color) > 0.179 ? '#000000' : '#FFFFFF');
+/** For a colour that no palette chose, such as a child's: white where that meets AA, else black. */
+export const inkOn = (color: string): string => (luminance(color) > 0.183 ? '#000000' : '#FFFFFF');
 
 /** WCAG's relative luminance. */
 export function luminance(color: string): number {

@@ -30,7 +30,7 @@ export function LinesEditor({ lines, onChange, error }: LinesEditorProps): React
     <Group title="Things to bring">
       {lines.map(({ label }, at) => (
         <View key={at} style={styles.line}>
-          <Icon name="square-outline" />
+          <Icon name="ellipse-outline" />
           <Input
             ref={at === lines.length - 1 ? lastInput : undefined}
             aria-label={`Item ${at + 1}`}

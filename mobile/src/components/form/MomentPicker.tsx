@@ -2,13 +2,12 @@ import { dayOf } from '@newsletter/shared';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
-import { formatDay, formatTime } from '../../lib/format';
-import { radius, themedStyles, TOUCH, useTheme } from '../../theme';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { TOUCH, useTheme } from '../../theme';
 import { Button } from '../Button';
 import { Sheet } from '../overlays/Sheet';
 import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { momentText, MomentValue } from './MomentValue';
 
 export interface MomentPickerProps {
   mode: 'date' | 'time';
@@ -27,8 +26,7 @@ export interface MomentPickerProps {
 
 /** The value as a button that opens the platform's picker: a dialog on Android, a sheet on iOS. */
 export function MomentPicker(props: MomentPickerProps): ReactElement {
-  const { mode, label, value, onChange, suggestion, placeholder, min, max } = props;
-  const styles = useStyles();
+  const { mode, label, value, onChange, suggestion, min, max } = props;
   const { colors, dark } = useTheme();
   const [turnedTo, setTurnedTo] = useState<string | null>(null);
 
@@ -52,13 +50,10 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
     setTurnedTo(null);
   };
 
-  const shown = value ? (mode === 'date' ? formatDay(value, 'medium') : formatTime(value)) : placeholder;
   return (
     <>
-      <Tappable aria-label={`${label}, ${shown}`} onPress={open} style={styles.target}>
-        <Text tone={value ? 'text' : 'muted'} style={styles.value}>
-          {shown}
-        </Text>
+      <Tappable aria-label={`${label}, ${momentText(props)}`} onPress={open} style={styles.target}>
+        <MomentValue {...props} />
       </Tappable>
       {turnedTo !== null && (
         <Sheet visible title={label} onClose={accept}>
@@ -77,14 +72,7 @@ export function MomentPicker(props: MomentPickerProps): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   target: { minHeight: TOUCH, maxWidth: '100%', justifyContent: 'center' },
-  value: {
-    overflow: 'hidden',
-    paddingHorizontal: 10,
-    paddingVertical: 6,
-    borderRadius: radius.sm,
-    backgroundColor: colors.raised,
-  },
   picker: { alignSelf: 'center' },
-}));
+});

@@ -10,6 +10,8 @@ export interface RowProps extends Pick<
   'onPress' | 'role' | 'aria-checked' | 'aria-label' | 'disabled'
 > {
   label: string;
+  /** A badge that follows the label. */
+  tag?: ReactNode;
   /** A second, quieter line. */
   detail?: string;
   /** At the right, or beneath the label when large text leaves no room. */
@@ -23,6 +25,7 @@ export interface RowProps extends Pick<
 
 export function Row({
   label,
+  tag,
   detail,
   value,
   icon,
@@ -36,7 +39,12 @@ export function Row({
       {icon ? <Icon name={icon} tone={tone ?? 'accent'} /> : leading}
       <View style={styles.middle}>
         <View style={[styles.words, value === undefined && styles.alone]}>
-          <Text tone={tone}>{label}</Text>
+          <View style={styles.labelLine}>
+            <Text tone={tone} style={styles.label}>
+              {label}
+            </Text>
+            {tag}
+          </View>
           {detail && <Text variant="secondary">{detail}</Text>}
         </View>
         {typeof value === 'string' ? (
@@ -75,7 +83,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
-  words: { maxWidth: '100%', paddingVertical: 10 },
+  words: { maxWidth: '100%', gap: 2, paddingVertical: 10 },
+  labelLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  label: { maxWidth: '100%' },
   alone: { flex: 1 },
   value: { maxWidth: '100%', paddingVertical: 10 },
 });

@@ -1,6 +1,6 @@
 import { linesOf } from '@newsletter/shared';
 import { type ReactElement, useState } from 'react';
-import { IconButton, Screen, showToast } from '../../components';
+import { hideToast, IconButton, Screen, showToast } from '../../components';
 import { blankEntryDraft, type EntryDraft, entryDraftErrors, EntryEditor } from '../../components/entry';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useToday } from '../../hooks/useToday';
@@ -44,6 +44,7 @@ function EntryForm({ id, opened, isNew }: { id: string; opened: EntryDraft; isNe
     setTriedToSave(true);
     // The field at fault may have scrolled out of sight.
     if (problem) return showToast({ message: 'Not saved yet: see the field marked in red.' });
+    hideToast();
     const merged = { ...(storedDraft(id) ?? opened), ...changes };
     const { lines, ...fields } = Object.keys(entryDraftErrors(merged)).length === 0 ? merged : draft;
     if (edited) void saveEntry(id, fields, lines);

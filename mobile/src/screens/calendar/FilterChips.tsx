@@ -1,9 +1,9 @@
 import { type Child, ENTRY_KINDS } from '@newsletter/shared';
 import { memo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip, Dot, KindMark } from '../../components';
 import type { EntryFilter } from '../../lib/calendar/month';
-import { KIND_LABELS, spacing, useTheme } from '../../theme';
+import { COLUMN_WIDTH, KIND_LABELS, spacing, useTheme } from '../../theme';
 
 interface FilterChipsProps {
   familyChildren: readonly Child[];
@@ -17,13 +17,15 @@ const toggled = <T,>(list: readonly T[], value: T): T[] =>
 /** The kinds' chips are also the key to the grid's marks. */
 export const FilterChips = memo(function FilterChips({ familyChildren, filter, onChange }: FilterChipsProps) {
   const { colors } = useTheme();
+  // A wide window usually has a mouse, which cannot swipe the row.
+  const wraps = useWindowDimensions().width > COLUMN_WIDTH;
   return (
     <ScrollView
-      horizontal
+      horizontal={!wraps}
       role="group"
       aria-label="Show only"
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={[styles.chips, wraps && styles.wrapped]}
     >
       {familyChildren.map(({ id, name, color }) => (
         <Chip
@@ -49,4 +51,7 @@ export const FilterChips = memo(function FilterChips({ familyChildren, filter, o
   );
 });
 
-const styles = StyleSheet.create({ chips: { gap: 6, paddingHorizontal: spacing.md } });
+const styles = StyleSheet.create({
+  chips: { columnGap: 6, paddingHorizontal: spacing.md },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -59,7 +59,7 @@ function useReminderWords(entry: Entry): string {
   return (
     slotsOf(entry)
       .map((slot) => words[slot])
-      .join(' and ') || 'Off'
+      .join('\n') || 'Off'
   );
 }
 

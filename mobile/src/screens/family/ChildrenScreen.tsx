@@ -54,7 +54,7 @@ export function ChildrenScreen({ navigation, route }: StackProps<'Children'>): R
               detail={[`Born ${formatDay(child.birthDate, 'date')}`, child.className]
                 .filter(Boolean)
                 .join(' · ')}
-              value={<Badge label={bandLabel(bandOn(child, today, startMonth))} />}
+              tag={<Badge label={bandLabel(bandOn(child, today, startMonth))} />}
               onPress={() => navigation.navigate('ChildForm', { childId: child.id })}
             />
           ))}

@@ -83,20 +83,18 @@ export function FamilyScreen({ navigation }: TabProps<'Family'>): ReactElement {
             leading={<Avatar name={member.displayName} />}
             label={member.id === userId ? `${member.displayName} (you)` : member.displayName}
             detail={member.email}
+            tag={member.id === family.ownerId && <Badge label="Owner" />}
             trailing={
-              member.id === family.ownerId ? (
-                <Badge label="Owner" />
-              ) : (
-                isOwner && (
-                  <IconButton
-                    icon="person-remove-outline"
-                    size={20}
-                    tone="muted"
-                    label={`Remove ${member.displayName}`}
-                    disabled={remove.isPending}
-                    onPress={() => void askToRemove(member)}
-                  />
-                )
+              isOwner &&
+              member.id !== userId && (
+                <IconButton
+                  icon="person-remove-outline"
+                  size={20}
+                  tone="muted"
+                  label={`Remove ${member.displayName}`}
+                  disabled={remove.isPending}
+                  onPress={() => void askToRemove(member)}
+                />
               )
             }
           />

@@ -23,7 +23,7 @@ export function FamilySetupScreen(): ReactElement {
   const create = useTextForm({ schema: createFamilySchema, name: 'name', send: createFamily });
   const join = useTextForm({ schema: joinFamilySchema, name: 'code', send: joinFamily });
   return (
-    <Screen title="Set up your family" subtitle="Everyone in it shares one calendar and one checklist.">
+    <Screen title="Set up your family" subtitle="One calendar for all of you.">
       {explanation && <Banner tone="warning" message={explanation} />}
       <Choice icon="home" title="Start a new family" detail="You can invite the others afterwards.">
         <Group>
