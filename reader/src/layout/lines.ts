@@ -1,4 +1,4 @@
-import { type Box, centreY, enclose, heightOf, overlapY, widthOf } from '../geometry.ts';
+import { type Box, centreY, enclose, heightOf, overlapX, overlapY, widthOf } from '../geometry.ts';
 import type { TextRun, Word } from '../text/types.ts';
 import { median, splitBefore } from './collections.ts';
 
@@ -43,6 +43,16 @@ export function stripsOf<T extends Placed>(items: readonly T[], em: number): Str
     bottom = Math.max(bottom, previous.box.bottom);
     return box.top > bottom - 0.25 * em;
   }).map((strip) => ({ items: leftToRight(strip), box: boxAround(strip) }));
+}
+
+/** The gap between two strips, measured between texts that face each other so that a bent page does not close it. */
+export function clearance(upper: Strip<Placed>, lower: Strip<Placed>): number {
+  const isOneLine = ({ items }: Strip<Placed>): boolean =>
+    items.every(({ box }) => areLevel(box, items[0]!.box));
+  const gaps = lower.items.flatMap((item) =>
+    upper.items.filter(({ box }) => overlapX(box, item.box) > 0).map((facing) => gapBetween(facing, item)),
+  );
+  return gaps.length > 0 && isOneLine(upper) && isOneLine(lower) ? median(gaps) : gapBetween(upper, lower);
 }
 
 /** Whether the next line's first word had room on this one, so that the break was the writer's own. */

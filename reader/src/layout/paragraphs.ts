@@ -22,7 +22,9 @@ const LABELLED = /^(?!\p{Ll})(?:\S+ ){0,3}\S*(?::|\d\S* ?[-–—]) \D/u;
 function differInStyle(line: TextRun, next: TextRun): boolean {
   const sizes = [emOf([line]), emOf([next])];
   const ratio = Math.max(...sizes) / Math.min(...sizes);
-  if (startsInLowerCase(next)) return ratio > 1.4;
+  const isMidSentence =
+    line.words.length > 7 && /^\p{Ll}+,?$/u.test(line.words.at(-1)!.text) && !isBold(line.words);
+  if (isMidSentence || startsInLowerCase(next)) return ratio > 1.4;
   const changesWeight =
     isBold(line.words) !== isBold(next.words) && line.words.at(-1)!.bold !== next.words[0]!.bold;
   return ratio > 1.18 || changesWeight;

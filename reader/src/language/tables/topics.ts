@@ -17,6 +17,7 @@ export type Topic =
   | 'note';
 
 const LONGEST_LABEL = 6;
+const BRING = 'bring|wear|send|pack|prepare|remember|provide|supply|donate|hand in|byo';
 
 /** The label is one of the phrases and no more. */
 const only = (phrases: string): RegExp => new RegExp(`^(?:${phrases.trim().split(/,\s+/).join('|')})s?$`);
@@ -40,9 +41,10 @@ const TOPICS: [Topic, RegExp][] = [
   ],
   [
     'bring',
-    mentions(`bring, wear, send, pack, need, needed, required, prepare, preparation, remember, kit, equipment,
-      supplies, material, belonging, dress code, attire, clothing, clothes, item, byo, from home, hand in, please, collecting, donate, packed lunch`),
+    mentions(`need, needed, required, preparation, kit, equipment, supplies, material, belonging, dress code,
+      attire, clothing, clothes, item, from home, collecting, packed lunch, please can, to (?:${BRING})`),
   ],
+  ['bring', endsIn(`(?:${BRING})(?: in| at home| along| to school| on the day| with you| this| please)?`)],
   ['bring', only('dress, uniform, costume, outfit, gear, thing, homework, (?:dont|do not) forget')],
   ['time', endsIn('time, timing, hour, arrive by, arrive at, leaves, departs')],
   [

@@ -1,6 +1,6 @@
 import type { TextRun } from '../../text/types.ts';
 import { best, neighbours, splitBefore, unique } from '../collections.ts';
-import { boxAround, endsEarly, gapBetween, startsInLowerCase, type Strip, stripsOf } from '../lines.ts';
+import { boxAround, endsEarly, clearance, startsInLowerCase, type Strip, stripsOf } from '../lines.ts';
 import { isRuledBetween, type Sheet } from '../sheet.ts';
 
 type Line = Strip<TextRun>;
@@ -13,8 +13,8 @@ export const columnAt = (edges: readonly number[], x: number): number =>
 
 /** The gap above which lines are in different rows, when the table spaces its rows wider than its lines. */
 function rowGap(lines: Line[], em: number): number {
-  const gaps = neighbours(lines).map(([upper, lower]) => gapBetween(upper, lower));
-  const steps = neighbours(gaps.sort((a, b) => a - b)).filter(([narrow]) => narrow < 0.75 * em);
+  const gaps = neighbours(lines).map(([upper, lower]) => clearance(upper, lower));
+  const steps = neighbours(gaps.sort((a, b) => a - b)).filter(([narrow]) => narrow < 0.65 * em);
   const [narrow, wide] = best(steps, ([narrow, wide]) => Math.min(wide, 1.2 * em) - narrow) ?? [0, 0];
   return wide - narrow > 0.22 * em ? Math.min((narrow + wide) / 2, 0.9 * em) : -Infinity;
 }
@@ -33,7 +33,7 @@ export function linesToRows(runs: TextRun[], edges: number[], sheet: Sheet): Tex
 
   const wraps = (line: Line, above: Line): boolean =>
     !isFull(line) &&
-    gapBetween(above, line) < 0.75 * em &&
+    clearance(above, line) < 0.75 * em &&
     line.items.every((run) => {
       const start = above.items.findLast((other) => columnOf(other) === columnOf(run));
       const { left, right } = columnBoxes[columnOf(run)]!;
@@ -42,7 +42,7 @@ export function linesToRows(runs: TextRun[], edges: number[], sheet: Sheet): Tex
   const byLine = (group: Line[]): Line[][] => splitBefore(group, (line, above) => !wraps(line, above));
   const bySpacing = (group: Line[]): Line[][] => {
     const gap = rowGap(group, em);
-    const rows = splitBefore(group, (line, above) => gapBetween(above, line) > gap);
+    const rows = splitBefore(group, (line, above) => clearance(above, line) > gap);
     return gap === -Infinity || rows.some(isCrowded) ? byLine(group) : rows;
   };
 
@@ -51,7 +51,7 @@ export function linesToRows(runs: TextRun[], edges: number[], sheet: Sheet): Tex
     isCrowded(group) ||
     neighbours(group).some(
       ([above, line], index) =>
-        isFull(line) && gapBetween(above, line) > 0.7 * em && group.slice(0, index + 1).some(isFull),
+        isFull(line) && clearance(above, line) > 0.7 * em && group.slice(0, index + 1).some(isFull),
     );
   const rows = ruled.flatMap((group) => (ruled.length < 3 || holdsRows(group) ? bySpacing(group) : [group]));
   return rows.map((row) => row.flatMap(({ items }) => items));

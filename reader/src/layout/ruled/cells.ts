@@ -1,7 +1,7 @@
 import { type Box, centreX, centreY, enclose } from '../../geometry.ts';
 import type { TextRun } from '../../text/types.ts';
 import { groupBy, neighbours, splitBefore } from '../collections.ts';
-import { boxAround, gapBetween } from '../lines.ts';
+import { boxAround, gapBetween, startsInLowerCase } from '../lines.ts';
 import { cellPassage } from '../passage.ts';
 import type { Cell } from '../types.ts';
 import { coverage, crosses, type Grid, trackAt } from './grids.ts';
@@ -16,6 +16,8 @@ interface Slot {
 
 /** Enough to count a ruling as printed, since a photo loses stretches of thin lines. */
 const PRINTED = 0.35;
+/** Enough even where text seems to run across it. */
+const SURELY_PRINTED = 0.8;
 
 function slotsOf({ verticals, horizontals }: Grid, runs: readonly TextRun[]): Slot[][] {
   const slots = neighbours(horizontals).map(([top, bottom], row) =>
@@ -33,44 +35,66 @@ function slotsOf({ verticals, horizontals }: Grid, runs: readonly TextRun[]): Sl
 const frameAround = (slots: readonly Slot[]): Box => enclose(slots.map(({ frame }) => frame));
 const runsIn = (slots: readonly Slot[]): TextRun[] => slots.flatMap(({ runs }) => runs);
 
-/** Slots with no ruling between them are one cell, if their text is set as one cell's would be. */
+/** Text in a merged cell starts at its left or is centred in it; otherwise a photo has lost a ruling. */
+function isSetAcross(slots: Slot[], own: Slot[], em: number): boolean {
+  const text = boxAround(runsIn(own));
+  const isCentredIn = (some: Slot[]): boolean => Math.abs(centreX(text) - centreX(frameAround(some))) < em;
+  const isFlush = text.left - own[0]!.frame.left < em;
+  if (own[0] === slots[0]) return isFlush || !isCentredIn(own);
+  return isCentredIn(slots) && (own.length > 1 || isCentredIn(own) || !isFlush);
+}
+
+/** Slots with no ruling between them are one cell, if they hold one text. */
 function joinAcross(row: Slot[], { verticals }: Grid, em: number): Slot[][] {
-  const unruled = splitBefore(row, ({ column, frame }) => {
-    return coverage(verticals[column]!.pieces, frame.top, frame.bottom) > PRINTED;
+  const isCrossed = ({ frame }: Slot): boolean => runsIn(row).some((run) => crosses(run, frame.left, em));
+  const unruled = splitBefore(row, (slot) => {
+    const printed = coverage(verticals[slot.column]!.pieces, slot.frame.top, slot.frame.bottom);
+    return printed > (isCrossed(slot) ? SURELY_PRINTED : PRINTED);
   });
   return unruled.flatMap((slots) => {
-    const runs = runsIn(slots);
-    const parts = splitBefore(slots, ({ frame }) => !runs.some((run) => crosses(run, frame.left, em)));
-    const [filled, ...others] = parts.filter((part) => runsIn(part).length > 0);
-    const isCentred = Math.abs(centreX(boxAround(runs)) - centreX(frameAround(slots))) < 1.5 * em;
-    return filled && others.length === 0 && (filled === parts[0] || isCentred) ? [slots] : parts;
+    const parts = splitBefore(slots, (slot) => !isCrossed(slot));
+    const [own, ...others] = parts.filter((part) => runsIn(part).length > 0);
+    return own && others.length === 0 && isSetAcross(slots, own, em) ? [slots] : parts;
   });
 }
 
-/** A stack with no rulings is one cell, unless its texts stand well apart, a row each. */
-function lostItsRulings(stack: Slot[][], em: number): boolean {
+/** A stack with no rulings is one cell, unless each row has a text of its own, well apart or level with its row's. */
+function lostItsRulings(stack: Slot[][], slots: Slot[][], em: number): boolean {
   const texts = stack.map(runsIn).map((runs) => ({ runs, box: boxAround(runs) }));
+  const startsRow = ({ runs, box }: (typeof texts)[number], index: number): boolean => {
+    const beside = runsIn(slots[stack[index]![0]!.row]!).filter((run) => !runs.includes(run));
+    return !startsInLowerCase(runs[0]!) && Math.abs(boxAround(beside).top - box.top) < 0.25 * em;
+  };
+  if (texts.some(({ runs }) => runs.length === 0)) return false;
   return (
-    texts.every(({ runs }) => runs.length > 0) &&
-    neighbours(texts).every(([upper, lower]) => gapBetween(upper, lower) > 0.7 * em)
+    neighbours(texts).every(([upper, lower]) => gapBetween(upper, lower) > 0.7 * em) || texts.every(startsRow)
   );
 }
 
-function joinDown(stretches: Slot[][], { horizontals }: Grid, em: number): Slot[][] {
-  const alike = groupBy(stretches, (slots) => `${slots[0]!.column}+${slots.length}`);
-  const stacks = alike.flatMap((column) =>
-    splitBefore(column, (slots, above) => {
-      const { row } = slots[0]!;
-      const { left, right } = frameAround(slots);
-      return row > above[0]!.row + 1 || coverage(horizontals[row]!.pieces, left, right) > PRINTED;
-    }),
+/** No cell leaves more than a blank line inside its text. */
+function splitAtWideGaps(stack: Slot[][], em: number): Slot[][] {
+  const isApart = (stretch: Slot[], _: Slot[], above: Slot[][]): boolean => {
+    const [upper, lower] = [runsIn(above.flat()), runsIn(stretch)];
+    return upper.length > 0 && lower.length > 0 && boxAround(lower).top - boxAround(upper).bottom > 2 * em;
+  };
+  return splitBefore(stack, isApart).map((cell) => cell.flat());
+}
+
+function joinDown(slots: Slot[][], grid: Grid, em: number): Slot[][] {
+  const stretches = slots.flatMap((row) => joinAcross(row, grid, em));
+  const stacks = groupBy(stretches, (stretch) => `${stretch[0]!.column}+${stretch.length}`).flatMap(
+    (column) =>
+      splitBefore(column, (stretch, above) => {
+        const { row } = stretch[0]!;
+        const { left, right } = frameAround(stretch);
+        return row > above[0]!.row + 1 || coverage(grid.horizontals[row]!.pieces, left, right) > PRINTED;
+      }),
   );
-  return stacks.flatMap((stack) => (lostItsRulings(stack, em) ? stack : [stack.flat()]));
+  return stacks.flatMap((stack) => (lostItsRulings(stack, slots, em) ? stack : splitAtWideGaps(stack, em)));
 }
 
 export function gridToCells(grid: Grid, runs: readonly TextRun[], page: number, em: number): Cell[] {
-  const stretches = slotsOf(grid, runs).flatMap((row) => joinAcross(row, grid, em));
-  return joinDown(stretches, grid, em)
+  return joinDown(slotsOf(grid, runs), grid, em)
     .map((slots) => {
       const { row, column } = slots[0]!;
       const last = slots.at(-1)!;

@@ -49,15 +49,24 @@ function meet(a: Ruling, b: Ruling, slack: number): boolean {
 }
 
 /** Close rulings are one line: a double rule, the gap between two tiles, or a bend in the paper. */
-function gridLines(along: Ruling[], across: Ruling[], em: number): GridLine[] {
-  const sorted = along.toSorted((a, b) => a.at - b.at);
-  const lines = splitBefore(sorted, ({ at }, previous, [first]) => {
-    return at - previous.at > 0.75 * em || at - first!.at > em;
-  }).map((pieces) => ({ at: median(pieces.map(({ at }) => at)), pieces }));
+function toLines(rulings: Ruling[], em: number): GridLine[] {
+  const sorted = rulings.toSorted((a, b) => a.at - b.at);
+  const lines = splitBefore(
+    sorted,
+    ({ at }, previous, [first]) => at - previous.at > 0.75 * em || at - first!.at > em,
+  );
+  return lines.map((pieces) => ({ at: median(pieces.map(({ at }) => at)), pieces }));
+}
 
-  // An open side is closed where the rulings across it end.
-  const start = median(across.map(({ from }) => from));
-  const end = -median(across.map(({ to }) => -to));
+/** From where to where most of the lines run. */
+const reachOf = (lines: GridLine[]): [number, number] => [
+  median(lines.map(({ pieces }) => Math.min(...pieces.map(({ from }) => from)))),
+  -median(lines.map(({ pieces }) => -Math.max(...pieces.map(({ to }) => to)))),
+];
+
+/** An open side is closed where the lines across it end. */
+function closed(lines: GridLine[], across: GridLine[], em: number): GridLine[] {
+  const [start, end] = reachOf(across);
   return [
     ...(start < lines[0]!.at - em ? [{ at: start, pieces: [] }] : []),
     ...lines,
@@ -65,17 +74,25 @@ function gridLines(along: Ruling[], across: Ruling[], em: number): GridLine[] {
   ];
 }
 
+/** A fold runs on past both sides of the table that it crosses. */
+function withoutFolds(horizontals: Ruling[], verticals: GridLine[], em: number): Ruling[] {
+  const [start, end] = reachOf(toLines(horizontals, em));
+  const [left, right] = [Math.min(start, verticals[0]!.at) - em, Math.max(end, verticals.at(-1)!.at) + em];
+  return horizontals.filter(({ from, to }) => from > left || to < right);
+}
+
 /** Each network of rulings that cross or touch, as the lines of a grid. */
 export function rulingsToGrids(rulings: readonly Ruling[], em: number): Grid[] {
   const networks = connectedGroups(rulings, (a) => rulings.filter((b) => meet(a, b, 0.7 * em)));
   return networks.flatMap((network) => {
-    const horizontal = network.filter(isHorizontal);
-    const vertical = network.filter((ruling) => !isHorizontal(ruling));
-    if (horizontal.length === 0 || vertical.length === 0) return [];
-    return {
-      verticals: gridLines(vertical, horizontal, em),
-      horizontals: gridLines(horizontal, vertical, em),
-    };
+    const verticals = toLines(
+      network.filter((ruling) => !isHorizontal(ruling)),
+      em,
+    );
+    if (verticals.length === 0) return [];
+    const horizontals = toLines(withoutFolds(network.filter(isHorizontal), verticals, em), em);
+    if (horizontals.length === 0) return [];
+    return { verticals: closed(verticals, horizontals, em), horizontals: closed(horizontals, verticals, em) };
   });
 }
 

@@ -12,6 +12,7 @@ import {
   withoutStrayLines,
   withoutSurroundings,
   withUnruledColumns,
+  withUnruledRows,
 } from './repairs.ts';
 
 export interface RuledTable {
@@ -41,7 +42,7 @@ export function ruledTables(runs: TextRun[], { page, rulings, em }: Sheet): [Rul
     const bare = withoutSurroundings(withoutStrayLines(network), free, em);
     if (!hasRowsAndColumns(bare) || !rulesItsRows(bare, runsInside(bare, free))) continue;
 
-    const grid = withOuterHeader(withUnruledColumns(bare, free), free, em);
+    const grid = withOuterHeader(withUnruledRows(withUnruledColumns(bare, free), free, em), free, em);
     const inside = new Set(runsInside(grid, free));
     const cells = gridToCells(grid, [...inside], page, em);
     const size = { rowCount: grid.horizontals.length - 1, columnCount: grid.verticals.length - 1 };

@@ -1,8 +1,8 @@
 import { centreX, centreY, contains } from '../../geometry.ts';
 import type { TextRun } from '../../text/types.ts';
 import { columnEdges } from '../aligned/columns.ts';
-import { neighbours, shareOf, unique } from '../collections.ts';
-import { boxAround, runsByLine, stripsOf } from '../lines.ts';
+import { groupBy, neighbours, shareOf, splitBefore, unique } from '../collections.ts';
+import { boxAround, clearance, type Placed, runsByLine, type Strip, stripsOf } from '../lines.ts';
 import { coverage, crosses, frameOf, type Grid, type GridLine, trackAt } from './grids.ts';
 
 export const runsInside = (grid: Grid, runs: readonly TextRun[]): TextRun[] => {
@@ -54,18 +54,54 @@ export function withoutStrayLines({ verticals, horizontals }: Grid): Grid {
   return { verticals: dividing(verticals, horizontals), horizontals: dividing(horizontals, verticals) };
 }
 
-/** Adds a column wherever most rows of a ruled column hold two texts side by side. */
+const withLinesAt = (lines: GridLine[], added: GridLine[]): GridLine[] =>
+  [...lines, ...added].sort((a, b) => a.at - b.at);
+
+/** Adds a column wherever a ruled one holds two texts side by side, in most rows or from its header down. */
 export function withUnruledColumns(grid: Grid, runs: readonly TextRun[]): Grid {
   const inside = runsInside(grid, runs);
-  const rowOf = ([run]: TextRun[]): number => trackAt(grid.horizontals, centreY(run!.box));
+  const rowsOf = (lines: TextRun[][]): number[] =>
+    unique(lines.map(([run]) => trackAt(grid.horizontals, centreY(run!.box))));
   const added = neighbours(grid.verticals).flatMap(([from, to]) => {
     const lines = runsByLine(inside.filter(({ box }) => box.left > from.at && box.right < to.at));
-    const rows = unique(lines.map(rowOf)).length;
-    const dividedRows = unique(lines.filter((line) => line.length > 1).map(rowOf)).length;
-    return dividedRows >= Math.max(3, 0.6 * rows) ? columnEdges(lines) : [];
+    const [rows, divided] = [rowsOf(lines), rowsOf(lines.filter(({ length }) => length > 1))];
+    const fewest = divided[0] === rows[0] ? 2 : Math.max(3, 0.6 * rows.length);
+    return divided.length >= fewest ? columnEdges(lines) : [];
   });
-  const lines = added.map((at) => ({ at, pieces: [] }));
-  return { ...grid, verticals: [...grid.verticals, ...lines].sort((a, b) => a.at - b.at) };
+  return {
+    ...grid,
+    verticals: withLinesAt(
+      grid.verticals,
+      added.map((at) => ({ at, pieces: [] })),
+    ),
+  };
+}
+
+/** Adds a row wherever a ruled one holds two, as far apart as the ruled rows are, in several columns at once. */
+export function withUnruledRows(grid: Grid, runs: readonly TextRun[], em: number): Grid {
+  const rowOf = ({ box }: Placed): number => trackAt(grid.horizontals, centreY(box));
+  const strips = stripsOf(runsInside(grid, runs), em);
+  const ruledGaps = neighbours(strips).flatMap(([upper, lower]) =>
+    rowOf(upper) === rowOf(lower) ? [] : clearance(upper, lower),
+  );
+  const rowGap = Math.max(0.6 * em, 0.8 * Math.min(...ruledGaps));
+  const columnsOf = (part: Strip<TextRun>[]): number[] =>
+    unique(part.flatMap(({ items }) => items.map(({ box }) => trackAt(grid.verticals, centreX(box)))));
+
+  const added = groupBy(strips, rowOf).flatMap((row) => {
+    const parts = splitBefore(row, (lower, upper) => clearance(upper, lower) > rowGap);
+    return neighbours(parts).flatMap(([upper, lower]) => {
+      const shared = columnsOf(upper).filter((column) => columnsOf(lower).includes(column));
+      const isRow = shared.length >= Math.max(2, 0.5 * (grid.verticals.length - 1));
+      return isRow ? ruleAcross(grid, lower[0]!.box.top - rowGap / 2) : [];
+    });
+  });
+  return { ...grid, horizontals: withLinesAt(grid.horizontals, added) };
+}
+
+function ruleAcross(grid: Grid, at: number): GridLine {
+  const { left, right } = frameOf(grid);
+  return { at, pieces: [{ direction: 'horizontal', at, from: left, to: right }] };
 }
 
 /** Takes in a header that is printed above the rulings, one text to a column. */
@@ -84,7 +120,8 @@ export function withOuterHeader(grid: Grid, runs: readonly TextRun[], em: number
     reached = box.top;
   }
   if (reached === top) return grid;
-  const rest = grid.horizontals.slice(1);
-  const rule = { at: top, pieces: [{ direction: 'horizontal' as const, at: top, from: left, to: right }] };
-  return { ...grid, horizontals: [{ at: reached, pieces: [] }, rule, ...rest] };
+  return {
+    ...grid,
+    horizontals: [ruleAcross(grid, reached), ruleAcross(grid, top), ...grid.horizontals.slice(1)],
+  };
 }

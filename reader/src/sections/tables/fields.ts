@@ -67,12 +67,16 @@ function contentOf(text: string): Pick<Field, 'content' | 'point'> {
   if (standsForADate(text)) return { content: 'date' };
   if (times.length > 0 && saysOnlyWhen) return { content: 'time' };
   const plain = recognise(text);
-  const isWho = plain.audiences.length > 0 && plain.times.length === 0 && wordCount(plain.rest) <= 2;
+  const isWho =
+    plain.audiences.length > 0 &&
+    plain.times.length === 0 &&
+    !namesADay({ text }) &&
+    wordCount(plain.rest) <= 2;
   return { content: isWho ? 'who' : 'text' };
 }
 
 /** Holds a day as well as other words, or nothing but a day. */
-export const namesADay = ({ text }: Field): boolean =>
+export const namesADay = ({ text }: Pick<Field, 'text'>): boolean =>
   recognise(text).dates.some(({ form, points }) => form !== 'week' && points[0]?.day !== undefined);
 
 /** Whether the writer broke the line here; otherwise it ran out of room. */

@@ -2,9 +2,12 @@ import { namesDeadline } from '../../../language/index.ts';
 import { namesAnOccasion } from '../../../language/tables/index.ts';
 import { shareOf } from '../../../layout/collections.ts';
 import { isBareNumber, isDate } from '../fields.ts';
-import { type Column, hasUse, holdsDays, isHeaded, isShared } from './column.ts';
+import { type Column, hasUse, holdsDays, isHeaded, isShared, mostly } from './column.ts';
 
 const holdsNumbers = ({ use, body }: Column): boolean => use === 'date' && shareOf(body, isBareNumber) > 0.7;
+
+const holdsFullDays = (column: Column): boolean =>
+  holdsDays(column) && mostly(column, ({ point }) => point?.month !== undefined);
 
 /** Bare numbers are days only if nothing else is, and nothing shows them to be sizes, scores or row numbers. */
 export function withoutCounters(columns: Column[]): Column[] {
@@ -28,14 +31,16 @@ export function withEndDates(columns: Column[]): Column[] {
   return columns.map((column, index) => {
     const earlier = columns.slice(column.topic === 'end' ? 0 : index - 1, index);
     const isEnd =
-      (column.topic === 'end' || column.headers.length === 0) && holdsDays(column) && earlier.some(holdsDays);
+      (column.topic === 'end' || column.headers.length === 0) &&
+      holdsFullDays(column) &&
+      earlier.some(holdsFullDays);
     return isEnd ? { ...column, use: 'end-date' } : column;
   });
 }
 
 /** Of several columns of days, each is about what its header names, unless one is plainly the row's date. */
 export function withOtherDatesTold(columns: Column[]): Column[] {
-  const days = columns.filter((column) => holdsDays(column) && isShared(column));
+  const days = columns.filter((column) => holdsDays(column) && isShared(column) && !holdsNumbers(column));
   const main = days.find(
     (column) =>
       column.headers.length === 0 ||

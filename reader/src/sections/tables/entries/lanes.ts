@@ -84,9 +84,12 @@ export function rowToEntries(row: Field[], columns: Column[], captions: Field[])
     lane[0]!.column.qualifiers.every((header) => useOfHeader(header) === 'who')
       ? lane.map(({ field }) => field.text).join('\n')
       : lane[0]!.field;
-  const used = lanes.filter((lane) =>
-    lane.some(({ field }) => isFilled(field) && field.content !== 'cross' && !isRoutine(field.text)),
-  );
+  const saysSomething = (field: Field): boolean =>
+    isFilled(field) &&
+    field.content !== 'cross' &&
+    !isRoutine(field.text) &&
+    !shared.some((value) => value.field === field && isDate(field));
+  const used = lanes.filter((lane) => lane.some(({ field }) => saysSomething(field)));
 
   return groupBy(used, sayingOf).map((alike) => {
     const isForAll = alike.length > 2 && alike.length === lanes.length;

@@ -41,8 +41,9 @@ function laterDateRows(matrix: Matrix): number[] {
 /** The rows of labels that stand between dated rows. */
 function laterLabelRows(matrix: Matrix): number[] {
   const isDated = (row: Field[]): boolean => row.some(isDate) && filledIn(row).length > 1 && !isDateRow(row);
-  return range(matrix.findIndex(isDated) + 1, matrix.findLastIndex(isDated)).filter((index) =>
-    isLabelRow(matrix[index]!),
+  return range(matrix.findIndex(isDated) + 1, matrix.findLastIndex(isDated)).filter(
+    (index) =>
+      isLabelRow(matrix[index]!) && matrix[index]!.some(({ topic }) => topic === 'date' || topic === 'start'),
   );
 }
 

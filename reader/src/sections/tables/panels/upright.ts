@@ -1,5 +1,5 @@
 import { unique } from '../../../layout/collections.ts';
-import { type Field, filledIn, isDate, isLabel, type Matrix, transpose } from '../fields.ts';
+import { type Field, filledIn, isDate, isLabel, type Matrix, partOf, transpose } from '../fields.ts';
 import { headerDepth } from './headers.ts';
 
 /** A part of a table with one set of headers, which run across it while its dates run down. */
@@ -37,10 +37,10 @@ export function upright(matrix: Matrix): Panel {
   const isTurned = fitAsList(transpose(printed)) > fitAsList(printed);
   const rows = isTurned ? transpose(printed) : printed;
   const depth = headerDepth(rows);
-  return {
-    titles: filledIn(matrix.slice(0, top).flat()),
-    head: rows.slice(0, depth),
-    body: rows.slice(depth),
-    isTurned,
-  };
+  const head = rows.slice(0, depth);
+  // A header that is merged with the blank below it is no value.
+  const body = rows
+    .slice(depth)
+    .map((row) => row.map((field, column) => (field === head.at(-1)?.[column] ? partOf(field, []) : field)));
+  return { titles: filledIn(matrix.slice(0, top).flat()), head, body, isTurned };
 }
