@@ -1,0 +1,123 @@
+import {
+  applyFix,
+  daySchema,
+  type Doubt,
+  editEntry,
+  endDateAfterMove,
+  type EntryFields,
+  type GradeDoubt,
+  withoutDoubts,
+} from '@newsletter/shared';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useChildren } from '../../store/records';
+import { radius, spacing, themedStyles, TOUCH, wash } from '../../theme';
+import { MomentPicker } from '../form/MomentPicker';
+import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+
+interface DoubtListProps<T> {
+  entry: T;
+  onChange: (entry: T) => void;
+  onAnswerGrade: (question: GradeDoubt, yes: boolean) => void;
+}
+
+interface Answer {
+  label: string;
+  give: () => void;
+}
+
+/** Why an entry needs a check, each reason with the answers that settle it in one tap. */
+export function DoubtList<T extends EntryFields>({
+  entry,
+  onChange,
+  onAnswerGrade,
+}: DoubtListProps<T>): ReactElement | null {
+  const styles = useStyles();
+  const children = useChildren();
+  if (entry.kind !== 'needs_check' || entry.doubts.length === 0) return null;
+
+  const answersTo = (doubt: Doubt): Answer[] => {
+    const dismiss = (): void => onChange(withoutDoubts(entry, (other) => other === doubt));
+    if (doubt.kind === 'grade') {
+      return [true, false].map((yes) => ({
+        label: yes ? 'Yes' : 'No',
+        give: () => onAnswerGrade(doubt, yes),
+      }));
+    }
+    if (doubt.kind === 'unmatched') {
+      const assignments = children.map(({ id, name }) => ({
+        label: `For ${name}`,
+        give: () => onChange(editEntry(entry, { childIds: [id] } as Partial<T>)),
+      }));
+      return children.length === 1 ? assignments : [...assignments, { label: 'For everyone', give: dismiss }];
+    }
+    const fixes = doubt.fixes.map((fix) => ({
+      label: fix.label,
+      give: () => onChange(applyFix(entry, doubt, fix)),
+    }));
+    // Dismissing "no date" would pass the day of the scan off as the event's.
+    return fixes.length > 0 || doubt.kind === 'no-date' ? fixes : [{ label: 'Looks right', give: dismiss }];
+  };
+
+  const setDate = (doubt: Doubt, date: string | null): void => {
+    if (date === null || !daySchema.safeParse(date).success) return;
+    const dated = editEntry(entry, { date, endDate: endDateAfterMove(entry, date) } as Partial<T>);
+    onChange(withoutDoubts(dated, (other) => other === doubt));
+  };
+
+  return (
+    <View style={styles.box}>
+      {entry.doubts.map((doubt) => (
+        <View key={doubt.kind + doubt.reason} style={styles.doubt}>
+          <View style={styles.reason}>
+            <Icon name="help-circle" tone="warning" />
+            <Text variant="row" style={styles.words}>
+              {doubt.reason}
+            </Text>
+          </View>
+          <View style={styles.answers}>
+            {answersTo(doubt).map(({ label, give }, at) => (
+              <Tappable key={at} onPress={give} style={styles.answer}>
+                <Text variant="row" weight="600" center>
+                  {label}
+                </Text>
+              </Tappable>
+            ))}
+            {doubt.kind === 'no-date' && (
+              <MomentPicker
+                mode="date"
+                label="Choose a date"
+                placeholder="Choose a date"
+                value={null}
+                suggestion={entry.date}
+                onChange={(date) => setDate(doubt, date)}
+              />
+            )}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  box: { gap: 12, padding: 12, borderRadius: radius.md, backgroundColor: wash(colors.warning) },
+  doubt: { gap: spacing.sm },
+  reason: { flexDirection: 'row', gap: spacing.sm },
+  words: { flex: 1 },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  answer: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: TOUCH,
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: colors.warning,
+    backgroundColor: colors.card,
+  },
+}));

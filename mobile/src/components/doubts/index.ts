@@ -1,0 +1,2 @@
+export { DoubtList } from './DoubtList';
+export { SavedEntryDoubts } from './SavedEntryDoubts';

@@ -1,0 +1,36 @@
+import type { Notice, PageSummary } from '@newsletter/shared';
+import { newId } from '../../ids';
+import { noticeCalls } from '../calls';
+import { files } from '../device/files';
+import { blankScan, pageKey, type ScanPage, scans } from './scans';
+
+/** A page inside a longer PDF cannot be swapped, so its new photo joins the notice instead. */
+function fileToReplace(pages: readonly PageSummary[], page: number): number | undefined {
+  if (pages.length === 0) return page;
+  const file = pages[page - 1]?.file;
+  return pages.filter((other) => other.file === file).length === 1 ? file : undefined;
+}
+
+/** Starts a draft from a notice's own files, with one page marked for a new picture. Needs a connection. */
+export async function startRetake(
+  notice: Notice,
+  summaries: readonly PageSummary[],
+  page?: number,
+): Promise<void> {
+  const held = scans.all().find(({ state, retake }) => state === 'draft' && retake?.noticeId === notice.id);
+  if (held) return;
+  const scan = blankScan(newId());
+  const downloads = await Promise.all(
+    notice.pageKeys.map((_, at) => noticeCalls.uploadedFile(notice.id, at + 1)),
+  );
+  const pages = await Promise.all(
+    downloads.map(async ({ bytes, type }, at): Promise<ScanPage> => {
+      const kept = { id: newId(), name: `File ${at + 1}`, type };
+      await files.write(pageKey(scan.id, kept), bytes);
+      return kept;
+    }),
+  );
+  const file = page && fileToReplace(summaries, page);
+  const retake = { noticeId: notice.id, pageId: (file && pages[file - 1]?.id) || null };
+  await scans.put(scan.id, { ...scan, pages, scannedOn: notice.scannedOn, retake });
+}
