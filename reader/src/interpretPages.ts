@@ -31,7 +31,7 @@ export function interpretPages(pages: PageText[], { today, locale }: ReadingCont
     layOut(pages.filter((_, index) => summaries[index]?.problem !== 'not-english')),
   );
   const notice = describeNotice(blocks, fromIso(today), locale);
-  const drafts = assemble(statementsOf(blocks, notice.datelines), notice);
+  const drafts = assemble(statementsOf(blocks, notice), notice);
   return {
     title: notice.title.slice(0, LIMITS.titleLength),
     sections: toSections(drafts, notice, pages),

@@ -1,9 +1,11 @@
+export { classesIn } from './audiences/addressed.ts';
 export { recogniseWho, type AudienceMention } from './audiences/index.ts';
 export type { DateMention, DatePoint } from './dates/types.ts';
 export { isEnglish } from './english.ts';
 export { eventDatesIn, isExact, splitByDate } from './events.ts';
 export { parse, splitSentences, type Sentence } from './grammar/sentences.ts';
 export {
+  asksPlainly,
   isDaily,
   itemsAskedIn,
   itemsIfBareList,
@@ -24,6 +26,13 @@ export {
   type Standing,
 } from './status.ts';
 export type { TimeMention } from './times.ts';
-export { isName, titleOfDeadline, titleOfLine, titleOfSentence, type Title } from './titles/index.ts';
+export {
+  isName,
+  joinTitles,
+  titleOfDeadline,
+  titleOfLine,
+  titleOfSentence,
+  type Title,
+} from './titles/index.ts';
 export { keywordsOf } from './titles/keywords.ts';
 export * from './wording.ts';

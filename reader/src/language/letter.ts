@@ -1,3 +1,4 @@
+import { namesFallback } from './status.ts';
 /** The furniture of a letter or newsletter, as against its news. */
 import { topicOf } from './tables/index.ts';
 
@@ -8,8 +9,9 @@ const SIGN_OFF =
 const FORM =
   /_{3,}|\.{6,}|…{2,}|[☐□✂]|\( \)|^I (?:\/ ?we )?(?:do |do not |hereby )?(?:give|consent|enclose|agree|confirm|would like to (?:order|attend|book))\b|^my child\b.{0,40}\b(?:may|can|will|has)\b/i;
 const CONTACT = /\b(?:tel|phone|ph|fax)\b\W*\d|\w@\w|\bwww\.|\d{3,5}[- ]\d{3}[- ]?\d{3,4}\b/i;
+/** Capitalised words that end in a word for a school. "Mrs Lee's Kindergarten" is a class. */
 const SCHOOL_NAME =
-  /\b(?:school|academy|elementary|primary|nursery|kindergarten|kinder|pre-?school|cent(?:re|er)|college|daycare|montessori|scoil|ysgol|[eé]cole|district)\b/i;
+  /(?:\p{Lu}[\p{L}.'&-]*(?<!\b(?:Mrs?|Ms|Miss)\.? \w+'s|Dear|Forest(?= School)|Outdoor|Summer|No|NO) (?:(?:of|and|&|de) )?){1,6}(?:School|Academy|Elementary|Primary|Nursery|Kindergarten|Kinder|Kindy|Pre-?school|Cent(?:re|er)|College|Daycare|Montessori|District|Infants|SCHOOL|ACADEMY|ELEMENTARY|NURSERY|KINDER(?:GARTEN)?|PRESCHOOL|CENT(?:RE|ER))\b|\b(?:Scoil|Ysgol|[EÉ]cole)(?: \p{Lu}\p{L}+)+/gu;
 const ISSUED = /\b(?:date|dated|issued|printed|sent(?: home)?|published|updated|week ending)(?: on)?\W*$/i;
 const HEADING_FILLER = new Set(
   `a an the of for your our from to and & in at on this next is are s what what's whats up coming upcoming important key date dates diary
@@ -21,6 +23,8 @@ const HEADING_FILLER = new Set(
     /\s+/,
   ),
 );
+const NAMES_NEWSLETTER =
+  /\b(?:news|newsletter|bulletin|updates?|chronicle|gazette|round-?up|p[aā]nui|happenings|reminders|(?:note|message|word|letter) from|odds and ends|bits and)\b/i;
 const LEAVE_BEHIND =
   /\b(?:not|don't|never|no|leave|avoid|prohibited|banned|cannot|provided?|supplied|supply)\b/i;
 const POINTS_TO_LIST =
@@ -31,7 +35,7 @@ export const isSignOff = (text: string): boolean => SIGN_OFF.test(text);
 /** Part of a slip that the parent fills in. */
 export const isFormLine = (text: string): boolean => FORM.test(text);
 export const isContactLine = (text: string): boolean => CONTACT.test(text);
-export const namesSchool = (text: string): boolean => SCHOOL_NAME.test(text);
+export const schoolNamesIn = (text: string): string[] => text.match(SCHOOL_NAME) ?? [];
 /** The words before a date say that it is the notice's own. */
 export const introducesIssueDate = (before: string): boolean => ISSUED.test(before);
 /** The notice tells its reader that brackets hold things to bring. */
@@ -40,6 +44,7 @@ export const putsItemsInBrackets = (text: string): boolean =>
 
 /** A heading such as "Dates for your diary", which could stand over anything. */
 export const isGenericHeading = (text: string): boolean =>
+  NAMES_NEWSLETTER.test(text) ||
   (text.toLowerCase().match(/\p{L}[\p{L}'.]*/gu) ?? []).every((word) =>
     HEADING_FILLER.has(word.replace(/\.$/, '')),
   );
@@ -52,7 +57,7 @@ export const subjectOf = (heading: string): string =>
       '',
     )
     .replace(
-      /(?<=\w{3})(?:\s*[:–-]\s*(?:\w+ )?| )(?:schedule|rota|timetable|information|letter|notice|reminder|dates|details|list)$/i,
+      /(?<=\w{3})(?:\s*[:–-]\s*(?:\w+ )?| )(?:schedule|rota|timetable|information|letter|notice|reminder|dates|details|list|faqs?|arrangements)$/i,
       '',
     );
 
@@ -67,6 +72,9 @@ export function labelOf(text: string): Label | undefined {
   )
     return 'leave';
   if (/^(?:re|subject)$/i.test(text)) return 'what';
+  if (namesFallback(text) || /\bdates\b.*\b(?:remember|diary|note)/i.test(text)) return undefined;
+  if (/^(?:when|what time) (?:is|are|do|does|will)\b/i.test(text)) return 'when';
+  if (/^(?:where|how much|how) (?:is|are|do|does|will)\b/i.test(text)) return 'note';
   const topic = topicOf(text);
   const isEventName = /\w (?:day|week|night)$/i.test(text) && !/\bthe day$/i.test(text);
   if (!topic || (topic === 'bring' && isEventName && !POINTS_TO_LIST.test(text))) return undefined;

@@ -25,7 +25,7 @@ const BACKGROUND =
 const NOT_THE_START =
   /\b(?:back|return\w*|finish\w*|end\w*|until|till|over|collect\w*|pick(?:ed)?[- ]?up|home|clos\w+|dismiss\w*)\b[^,;.]{0,28}$/i;
 const STARTS =
-  /\b(?:arriv|leav|depart|start|begin|commenc|open|meet|drop|kick|gather|assembl|board|set(?:ting|s)? off|be (?:at|in)|underway|register)/i;
+  /\b(?:arriv|leav|depart|start|begin|commenc|open|meet|drop|kick|gather|assembl|board|set(?:ting|s)? off|be (?:at|in)|underway|register|bus|coach|load|call time|curtain|kick)/i;
 
 /** The notice says that the date is not settled. */
 export const isUnconfirmed = (text: string): boolean => UNCONFIRMED.test(text) || DATE_TO_COME.test(text);
@@ -35,6 +35,7 @@ const isOnlyDetailOpen = (text: string): boolean =>
 
 export const namesDeadline = (text: string): boolean =>
   DEADLINE_WORD.test(text) || /\b(?:by|before)$/i.test(text);
+export const namesFallback = (text: string): boolean => FALLBACK.test(text);
 export const tellsOfStart = (text: string): boolean => STARTS.test(text);
 
 /** What a sentence says about its dates, beyond naming them. */
@@ -70,7 +71,8 @@ function withMoveUndone({ text, dates }: Sentence): { dates: DateMention[]; form
   const arrival = dates.findLast(
     (date) =>
       /\b(?:to|until|for|now\b.{0,30}|new date\b.{0,12})\W*$/i.test(textBefore(text, date)) &&
-      MOVES.test(text.slice(0, date.start)),
+      MOVES.test(text.slice(0, date.start)) &&
+      !FORMER.test(textBefore(text, date)),
   );
   const former = dates.find((date) => date !== arrival && date.points[0]?.day !== undefined);
   return arrival && former && former.start < arrival.start

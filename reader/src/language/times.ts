@@ -12,8 +12,8 @@ export type TimeMention = ClockTime & Span;
 
 type Half = 'am' | 'pm';
 
-const HALF = String.raw`(?:[ap]\.?\s?m(?![a-z])\.?|(?<=\d)[ap]\b|noon|midday|in\sthe\s(?:morning|afternoon|evening)|at\snight)`;
-const CLOCK = String.raw`(?:[01]?\d|2[0-3])(?:(?:\s?:\s?|[.h])[0-5]\d|[0-5]\d(?=\s?(?:[ap]\.?m|h(?:ou)?rs)))?(?![\d%]|[.:/]\d)`;
+const HALF = String.raw`(?:[ap]\.?\s?m(?![a-z])\.?|(?<=:\d\d|[-–]\d\d?)[ap]\b|noon|midday|in\sthe\s(?:morning|afternoon|evening)|at\snight)`;
+const CLOCK = String.raw`(?:[01]?\d|2[0-3])(?:(?:\s?:\s?|[.h])[0-5]\d|[0-5]\d(?=\s?(?:[ap]\.?m|h(?:ou)?rs)))?(?![\d%]|[.:/]\d|,\d{3})`;
 const LINK = String.raw`\s*(?:[-–—~]|to|until|till?|and(?<=between\s.{1,14}))\s*`;
 const CALLS_FOR_TIME = /(?:\b(?:at|from|by|until|till|around|between|before|time:?)|@)\s*$/i;
 const ENDS_PHRASE = /^(?!\s*[a-z-])|^\s+(?:on|in|at|and|for|to|with|so|sharp|until|if|or|please)\b/i;

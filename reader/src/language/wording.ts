@@ -52,6 +52,7 @@ export const REASONS = {
   oddHour: 'This is an unusual hour for school.',
   faintDate: (printed: string): string => `The print is hard to read here. It looks like “${printed}”.`,
   guessed: 'This was taken from a neighbouring row, so it may not apply.',
+  split: 'This may be part of the entry before it.',
   noTitle: 'It is not clear what happens on this day.',
   twoDates: 'The notice gives two different dates for this.',
 };

@@ -31,7 +31,8 @@ function isSameEvent(a: Draft, b: Draft): boolean {
       a.lastDay === b.lastDay &&
       a.time === b.time &&
       a.title.text === b.title.text &&
-      String(a.targets) === String(b.targets)
+      String(a.targets) === String(b.targets) &&
+      (a.items.length === 0 || b.items.length === 0 || String(a.items) === String(b.items))
     );
   if (a.day === null || b.day === null)
     return a.day === b.day

@@ -6,7 +6,8 @@ import {
   isSalutation,
   isSignOff,
   mend,
-  namesSchool,
+  schoolNamesIn,
+  classesIn,
   putsItemsInBrackets,
   recognise,
   splitLabel,
@@ -102,7 +103,8 @@ function findDateline(
 }
 
 const isSchoolName = ({ text }: Printed): boolean =>
-  namesSchool(text) && !/\b(?:news|letter|calendar|dates|schedule|day|week|trip|back|at)\b|:/i.test(text);
+  schoolNamesIn(text).some((name) => name.length > text.length / 2) &&
+  !/\b(?:news|calendar|dates|schedule)|:/i.test(text);
 
 function findTitle(lines: Printed[], opening: Printed[]): string {
   const subject = opening
@@ -119,30 +121,27 @@ function findTitle(lines: Printed[], opening: Printed[]): string {
   return subject?.value || (found && !isBodyText(found) ? withoutMarker(found.text) : UNTITLED_NOTICE);
 }
 
-/** The one class that the greeting names, or else the title and letterhead. Several different ones mean the whole school. */
-function findAudience(opening: Printed[], letterhead: string): Band[] {
-  const groupsIn = (lines: Printed[]): Band[][] =>
-    lines.flatMap(({ audiences, text }) =>
-      audiences
-        .filter(
-          ({ bands, loose, start, end }) =>
-            bands.length > 0 &&
-            !(loose && letterhead.includes(text.slice(start, end).toLowerCase())) &&
-            !/^ ?(?:nursery|school|academy|cent)/i.test(text.slice(end)),
-        )
-        .map(({ bands }) => bands),
-    );
-  const greeted = groupsIn(opening.filter(({ text }) => isSalutation(text)));
-  const named =
-    greeted.length > 0
-      ? greeted
-      : groupsIn(
-          opening.filter(
-            ({ dates, times }, index) => index < 4 || (dates.length === 0 && times.length === 0),
-          ),
-        );
-  return greeted.length > 0 || unique(named.map(String)).length === 1 ? unique(named.flat()) : [];
+/** The one class that the greeting names, or else the title and letterhead, unless other classes have news in it too. */
+function findAudience(lines: Printed[], opening: Printed[], letterhead: string): Band[] {
+  const groupsIn = (some: Printed[]): Band[][] =>
+    some.flatMap((line) => classesIn(line, letterhead).map(({ bands }) => bands));
+  const greeted = groupsIn(opening.filter(({ text }) => isSalutation(text))).flat();
+  if (greeted.length > 0) return unique(greeted);
+  const [named = [], ...others] = groupsIn(
+    opening.filter(({ dates, times }, index) => index < 3 || (dates.length === 0 && times.length === 0)),
+  );
+  const differs = (bands: Band[]): boolean => bands.some((band) => !named.includes(band));
+  const body = lines.slice(opening.length);
+  const headed = groupsIn(body.filter(({ rest }) => rest.split(' ').length < 6));
+  return [...others, ...headed].some(differs) || groupsIn(body).filter(differs).length > 1 ? [] : named;
 }
+
+/** "Week of 8 March" and "Class 1-B · October 11–15" say what the notice covers, where "Book Week, 8–12 March" is an event. */
+const namesOnlyPeriod = ({ text, dates, rest, audiences }: Printed): boolean =>
+  dates[0]?.form === 'week' ||
+  (rest !== '' && isGenericHeading(rest)) ||
+  /\bweek \d/i.test(text) ||
+  (audiences.length > 0 && /[|·•]/.test(text));
 
 export function describeNotice(blocks: Block[], today: Day, locale: string): Notice {
   const lines = blocks.flatMap((block) =>
@@ -164,30 +163,15 @@ export function describeNotice(blocks: Block[], today: Day, locale: string): Not
   };
   const weekLine = opening.find(({ dates }) => dates.some((date) => weekOf(date, setting)));
   const letterhead = opening
-    .filter((line, index) => index < 4 && (isSchoolName(line) || isContactLine(line.text)))
-    .map(({ text }) => text)
+    .slice(0, 5)
+    .flatMap(({ text }) => schoolNamesIn(text))
     .join(' ')
     .toLowerCase();
-  const isOnlyWeek =
-    weekLine &&
-    (weekLine.dates[0]?.form === 'week' ||
-      (weekLine.rest !== '' && isGenericHeading(weekLine.rest)) ||
-      /\bweek \d/i.test(weekLine.text));
-  // A section heading just above the first paragraph belongs to that section.
-  const greeting = opening.findIndex(({ text }) => isSalutation(text));
-  const lastHeadsSection =
-    opening.length > 1 &&
-    opening.at(-1)?.block.kind === 'heading' &&
-    lines
-      .slice(opening.length)
-      .some(({ block, audiences }) => block.kind === 'heading' && audiences.length > 0);
+  const isOnlyWeek = weekLine && namesOnlyPeriod(weekLine);
   return {
     title: mend(findTitle(lines, opening)),
     setting: { ...setting, week: weekLine?.dates.map((date) => weekOf(date, setting)).find(Boolean) },
-    audience: findAudience(
-      opening.slice(0, lastHeadsSection && greeting < opening.length - 1 ? -1 : undefined),
-      letterhead,
-    ),
+    audience: findAudience(lines, opening, letterhead),
     letterhead,
     datelines: new Set(
       [dateline?.line.passage, isOnlyWeek ? weekLine.passage : undefined].filter(

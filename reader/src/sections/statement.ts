@@ -26,5 +26,7 @@ export interface Statement {
   prose?: {
     /** The words that name the event if its own sentence does not: its heading, or the first half of its sentence. */
     topic?: string;
+    /** The sentence before, where this one goes on about the same children. */
+    sequelTo?: string;
   };
 }

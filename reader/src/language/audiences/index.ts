@@ -57,7 +57,7 @@ export function findAudiences(text: string): AudienceMention[] {
 /** Reads text that is known to say who: there, "1st & 2nd" and "3-4" need no other word. Null if it names no one. */
 export function recogniseWho(text: string, label = ''): Band[] | null {
   const line = text.replace(/\s+/g, ' ').trim();
-  if (/^(?:(?:\d\d?(?:st|nd|rd|th|[a-z])?|pre-?k|[kr]|and|to)\b[\s,&/+~–-]*){1,12}$/i.test(line)) {
+  if (/^(?:(?:\d\d?(?:st|nd|rd|th|[a-r])?|pre-?k|[kr]|and|to)\b[\s,&/+~–-]*){1,12}$/i.test(line)) {
     const bands = /\broom/i.test(label) ? [] : bandsOf(/\bage/i.test(label) ? agesIn(line) : gradesIn(line));
     return bands.length > 0 ? bands : null;
   }

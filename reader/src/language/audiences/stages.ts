@@ -30,8 +30,11 @@ export const stages: Recogniser<Levels>[] = [
       loose: true,
     },
   ),
-  stage(String.raw`middle\sschool(?:ers|\sstudents)`, { levels: countFrom(6, 8) }),
-  stage(String.raw`high\sschool(?:ers|\sstudents)`, { levels: countFrom(9, 12) }),
+  stage(String.raw`elementary\s(?:schools|(?:school\s)?(?:students|only))`, {
+    levels: countFrom(KINDERGARTEN, 5),
+  }),
+  stage(String.raw`middle\sschool(?:s|ers|\sstudents|\sonly)`, { levels: countFrom(6, 8) }),
+  stage(String.raw`high\sschool(?:s|ers|\sstudents|\sonly)`, { levels: countFrom(9, 12) }),
 ];
 
 /** "Whole school", "all year groups", "Everyone". */

@@ -2,7 +2,7 @@ import { pattern, type Recogniser } from '../spans.ts';
 import { NUMBERED_THING, WEEKDAY, yearOf } from './names.ts';
 import type { Candidate } from './types.ts';
 
-const STARTS_CLEAN = String.raw`(?<![\d$£€#/:]|\d\.)`;
+const STARTS_CLEAN = String.raw`(?<![\d$£€#/:]|\d\.|\d\s/\s(?=\d\s/))`;
 const WEEKDAY_BEFORE = new RegExp(String.raw`${WEEKDAY}[\s,(]*$`, 'i');
 const WEEKDAY_AFTER = new RegExp(String.raw`^\.?\s*\(\s*${WEEKDAY}`, 'i');
 const CALLS_FOR_DATE = /\b(on|by|due|until|till|from|before|through|thru|date|dated|deadline|starting)\W*$/i;
@@ -31,7 +31,7 @@ export const yearLast: Recogniser<Candidate> = {
 
 /** "12/1", unless it is a fraction or a score. */
 export const slashed: Recogniser<Candidate> = {
-  pattern: pattern`${STARTS_CLEAN}(?<first>\d\d?)\s?/\s?(?<second>\d\d?)(?![\d/:]|'?s\b)`,
+  pattern: pattern`${STARTS_CLEAN}(?<first>\d\d?)\s?/\s?(?<second>\d\d?)(?![\d:]|\s?/|'?s\b)`,
   read: ({ first = '', second = '' }, { before, after }) => {
     const point = monthFirst(Number(first), Number(second));
     if (WEEKDAY_BEFORE.test(before) || WEEKDAY_AFTER.test(after) || CALLS_FOR_DATE.test(before)) return point;

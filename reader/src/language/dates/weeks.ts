@@ -10,7 +10,7 @@ const LENGTH = new RegExp(
   String.raw`\b(\d\d?|${CARDINAL_WORD})[-\s](?:consecutive\s|weekly\s)?(?:weeks?|sessions|lessons|${PLURAL_WEEKDAY})`,
   'i',
 );
-const OPENS = /\b(?:from|start(?:s|ing)?|begin(?:s|ning)?|commenc(?:es?|ing))(?:\son)?\W*$/i;
+const OPENS = /\b(?:from|start(?:s|ing)?|begin(?:s|ning)?|commenc(?:es?|ing))(?:\s\w+)?(?:\son)?\W*$/i;
 const CLOSES = /\b(?:until|till|through|thru|to|end(?:s|ing)?|finish(?:es|ing)?)(?:\son)?\W*$/i;
 
 /** "every Tuesday", "Mondays and Wednesdays", "every other Friday". */
@@ -44,7 +44,7 @@ export function boundRepeats(repeats: DateMention[], dates: DateMention[], text:
   const bounded = repeats.flatMap((weekly) => {
     const dated = left.filter(({ points }) => points[0]?.day !== undefined);
     const range = dated.find(({ form }) => form === 'range');
-    const first = dated.find((date) => OPENS.test(textBefore(text, date)));
+    const first = dated.find((date) => OPENS.test(textBefore(text, date)) && date.points.length === 1);
     const last = dated.find((date) => CLOSES.test(textBefore(text, date)));
     const length = LENGTH.exec(text)?.[1];
     const bounds = range

@@ -1,4 +1,4 @@
-import { endOfNounPhrase, is, isVerb, says, trim } from './phrases.ts';
+import { endOfNounPhrase, is, isFamily, isVerb, says, trim } from './phrases.ts';
 import type { Token } from './tokens.ts';
 import { BE, MODALS, words } from './vocabulary.ts';
 
@@ -58,8 +58,15 @@ function splitsAt(tokens: readonly Token[], index: number, current: readonly Tok
   if (!says(token, MAY_SPLIT)) return false;
   const hasVerb = firstFinite(current) >= 0;
   if (says(token, /^(?:so|that|:|[-–—]+)$/) && startsWithSubject(tokens, index + 1)) return true;
+  const endsAside =
+    says(token, /^,$/) &&
+    current.some(({ word }) => word === ',') &&
+    is(current[0], 'WHO', 'DET') &&
+    !says(tokens[index + 1], /^(?:please|bring|wear)$/);
   if (startsWithVerb(tokens, index + 1))
-    return hasVerb || (is(token, 'PUNCT') && !is(tokens[index + 1], 'AUX')) || says(token, /^so$/);
+    return (
+      hasVerb || (is(token, 'PUNCT') && !is(tokens[index + 1], 'AUX') && !endsAside) || says(token, /^so$/)
+    );
   const isFronted = says(token, /^,$/) && says(tokens[index + 1], SUBJECT_PRONOUN);
   return (
     hasVerb &&
@@ -122,12 +129,21 @@ function clauseOf(all: Token[], link: string, previous?: Clause): Clause {
     );
     if (asked.length > 0 && verb === 0 && !previous) return { tokens, verb, subject: asked, link };
   }
+  if (link === 'that' && previous && subject.length > 0)
+    return { tokens, verb, subject, link, continues: previous };
   const isCommand = says(tokens[0], /^(?:please|kindly|do|just)$/);
   const carriesOn = verb >= 0 && subject.length === 0 && !isCommand && /^(?:and|or|but|,|then)$/.test(link);
   return carriesOn && previous
     ? { tokens, verb, subject: previous.subject, link, continues: previous }
     : { tokens, verb, subject, link };
 }
+
+/** A calendar cell runs a command on from a name, as in "Apple Day bring two apples". */
+const startsCommand = (token: Token, current: readonly Token[]): boolean =>
+  says(token, /^(?:bring|wear|please)$/) &&
+  is(current.at(-1), 'NOUN', 'PROPN', 'TIME', 'DATE') &&
+  !isFamily(current.at(-1)) &&
+  !current.some(isVerb);
 
 /** Cuts a sentence into clauses, asides last. */
 export function clausesOf(tokens: readonly Token[]): Clause[] {
@@ -157,6 +173,9 @@ export function clausesOf(tokens: readonly Token[]): Clause[] {
     } else if (splitsAt(tokens, index, current)) {
       close();
       link = token.word;
+    } else if (startsCommand(token, current)) {
+      close();
+      [link, current] = [';', [token]];
     } else current.push(token);
   }
   close();
@@ -164,7 +183,8 @@ export function clausesOf(tokens: readonly Token[]): Clause[] {
 }
 
 /** The clause tells of something that has already happened. */
-export function isPast({ tokens, verb }: Clause): boolean {
+export function isPast({ tokens, verb, link }: Clause): boolean {
+  if (verb < 0) return /^wh/.test(link) && tokens.some((token) => isVerb(token) && says(token, /ed$/));
   const word = tokens[verb]?.word ?? '';
   return !MODALS.has(word) && (BE.has(word) ? /^w/.test(word) : /[^e]ed$/.test(word) || PAST_FORMS.has(word));
 }

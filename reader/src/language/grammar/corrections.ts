@@ -1,83 +1,215 @@
 import type { Tag, Token } from './tokens.ts';
-import { ARTICLES, BE, FAMILY, MODALS, POSSESSIVES, words } from './vocabulary.ts';
+import { BE, FAMILY, MODALS, POSSESSIVES, words } from './vocabulary.ts';
 
 const OPEN_CLASS: Tag[] = ['NOUN', 'PROPN', 'VERB', 'ADJ', 'X', 'INTJ'];
-const SUBJECTS = words('we i you they he she ye');
+const SUBJECTS = words('we i they he she ye');
 const OBJECTS = words('us them it me him something');
 const COURTESIES = words('please kindly pls');
 const COMMANDS = words('bring wear send remember submit byo');
 /** Nouns as often as verbs, so they are commands only where a clause begins. */
 const LIKELY_COMMANDS = words('pack return pay come join meet arrive');
+const PARTICLES = words('in up off out along back as');
 const SCHEDULING =
-  /^(?:start|begin|end|finish|close|open|re-?open|resume|run|return|meet|leave|depart|visit|continue|fall|kick|need)(?:e?s)?$/;
+  /^(?:start|begin|end|finish|close|open|re-?open|resume|run|return|meet|leave|depart|continue|fall|kick|need|go)(?:e?s)?$/;
 
-const isNoun = (token?: Token): boolean =>
-  token !== undefined && ['NOUN', 'PROPN', 'WHO'].includes(token.tag);
-export const isCapitalised = (token?: Token): boolean => /^\p{Lu}/u.test(token?.text ?? '');
-
-/** What the words on either side prove about an open-class word, whatever the tagger thought. */
-function tagFromNeighbours(token: Token, before: Token[], next: Token | undefined): Tag {
-  const previous = before.findLast(({ tag, word }) => tag !== 'ADV' || COURTESIES.has(word));
-  const follows = previous?.word ?? '';
-  const startsClause =
-    !previous || previous.tag === 'PUNCT' || ['and', 'so', 'or', 'but', 'do'].includes(follows);
-  const takesObject = next !== undefined && (next.tag === 'DET' || OBJECTS.has(next.word));
-  const isBare = !/(?:ing|ed|[^s]s)$/.test(token.word);
-  if (COMMANDS.has(token.word) && !(token.word === 'wear' && !next)) return 'VERB';
-  if (COURTESIES.has(follows) || SUBJECTS.has(follows))
-    return token.tag === 'ADJ' && !takesObject ? 'ADJ' : 'VERB';
-  if (isBare && (MODALS.has(follows) || follows === "n't") && previous?.tag !== 'NOUN') return 'VERB';
-  if (
-    isBare &&
-    takesObject &&
-    (startsClause || follows === 'to') &&
-    !/^(this|that|each|every|all)$/.test(next.word)
-  )
-    return 'VERB';
-  if (startsClause && LIKELY_COMMANDS.has(token.word) && next && !isCapitalised(next)) return 'VERB';
-  if (previous && isCapitalised(token) && previous.tag !== 'PUNCT') return 'PROPN';
-  if (BE.has(follows) && /ing$/.test(token.word) && !/(?:morn|even|th)ing$/.test(token.word)) return 'VERB';
-  const endsSubject = isNoun(previous) && !before.some(({ tag }) => tag === 'VERB' || tag === 'AUX');
-  const agrees =
-    /s$/.test(token.word) !== (/s$|children/.test(follows) || previous?.tag === 'WHO') ||
-    previous?.tag === 'WHO';
-  const leadsOn = next !== undefined && ['DATE', 'TIME', 'ADP', 'DET'].includes(next.tag);
-  if (
-    endsSubject &&
-    agrees &&
-    ((leadsOn && SCHEDULING.test(token.word)) || (takesObject && FAMILY.has(follows)))
-  )
-    return 'VERB';
-  const isModified =
-    previous !== undefined &&
-    ['DET', 'NUM', 'ADJ'].includes(previous.tag) &&
-    !/^(this|that|each|all|both)$/.test(follows);
-  if (token.tag === 'VERB' && isModified && !FAMILY.has(follows)) return 'NOUN';
-  return token.tag === 'X' || token.tag === 'INTJ' ? 'NOUN' : token.tag;
+/** An open-class word and its neighbours. */
+interface Place {
+  token: Token;
+  word: string;
+  /** The word before, adverbs aside. */
+  previous: Token | undefined;
+  follows: string;
+  next: Token | undefined;
+  afterNext: Token | undefined;
+  /** A verb has come already, since the last comma or conjunction. */
+  hasVerb: boolean;
+  /** The text ends as a sentence does, and so has a verb somewhere. */
+  lacksVerb: boolean;
 }
 
+const hasTag = (token: Token | undefined, ...tags: Tag[]): boolean =>
+  token !== undefined && tags.includes(token.tag);
+export const isCapitalised = (token?: Token): boolean => /^\p{Lu}/u.test(token?.text ?? '');
+const isBare = (word: string): boolean => !/(?:\w{3}ing|[^e]ed|[^s]s)$/.test(word);
+const isPlural = (token?: Token): boolean =>
+  hasTag(token, 'WHO') || /[^s']s$|^(?:children|people|tamariki|staff)$/.test(token?.word ?? '');
+const isPeople = (token?: Token): boolean => hasTag(token, 'WHO') || FAMILY.has(token?.word ?? '');
+const opensObject = (token?: Token): boolean =>
+  (hasTag(token, 'DET') && !/^(?:this|that|each|every|all|no)$/.test(token?.word ?? '')) ||
+  OBJECTS.has(token?.word ?? '');
+const startsClause = ({ previous, follows }: Place): boolean =>
+  !previous || previous.tag === 'PUNCT' || /^(?:and|so|or|but|do|&|\+)$/.test(follows);
+const agrees = ({ word, previous }: Place): boolean =>
+  hasTag(previous, 'WHO') || isBare(word) === isPlural(previous);
+const followsNoun = ({ previous }: Place): boolean => hasTag(previous, 'NOUN', 'PROPN', 'WHO');
+
+/** What the neighbours of a word prove about it. The first rule that applies wins; if none does, the tagger was right. */
+const RULES: [Tag, (place: Place) => boolean][] = [
+  ['VERB', ({ word, next }) => COMMANDS.has(word) && next !== undefined],
+  // "Please pack", "we cook", "should dress"
+  [
+    'VERB',
+    ({ follows, token, next }) =>
+      (COURTESIES.has(follows) || SUBJECTS.has(follows)) && (token.tag !== 'ADJ' || !hasTag(next, 'NOUN')),
+  ],
+  [
+    'VERB',
+    ({ word, follows, previous }) =>
+      isBare(word) && hasTag(previous, 'AUX', 'PART') && (MODALS.has(follows) || follows === "n't"),
+  ],
+  // "Raid your cupboards", "Hand in your poster"
+  [
+    'VERB',
+    (place) =>
+      isBare(place.word) && (startsClause(place) || place.follows === 'to') && opensObject(place.next),
+  ],
+  [
+    'VERB',
+    (place) =>
+      /^(?:hand|turn|drop|dress|pop|sign|fill)$/.test(place.word) &&
+      startsClause(place) &&
+      PARTICLES.has(place.next?.word ?? '') &&
+      !isCapitalised(place.next) &&
+      hasTag(place.afterNext, 'DET', 'NOUN', 'ADJ', 'ADP', 'VERB') &&
+      !/^(?:at|from|is)$/.test(place.afterNext?.word ?? ''),
+  ],
+  [
+    'VERB',
+    (place) =>
+      startsClause(place) &&
+      LIKELY_COMMANDS.has(place.word) &&
+      place.next !== undefined &&
+      !isCapitalised(place.next),
+  ],
+  [
+    'PROPN',
+    ({ token, previous, next }) =>
+      isCapitalised(token) &&
+      (previous && previous.tag !== 'PUNCT'
+        ? true
+        : isCapitalised(next) &&
+          hasTag(next, ...OPEN_CLASS) &&
+          !/^(?:join|meet|visit|see|celebrate|support)$/.test(token.word)),
+  ],
+  ['VERB', ({ word, follows }) => BE.has(follows) && /ing$/.test(word) && !/(?:morn|even|th)ing$/.test(word)],
+  // "Picture retakes are", "Water play starts"
+  [
+    'NOUN',
+    (place) =>
+      place.token.tag === 'VERB' &&
+      !place.hasVerb &&
+      !/ed$/.test(place.word) &&
+      /^(?:is|are|will|must|should|has|starts|begins)$/.test(place.next?.word ?? '') &&
+      place.follows !== 'you',
+  ],
+  // "Ticket orders close Friday", "Our seniors head to", "help your child dig up"
+  [
+    'VERB',
+    (place) =>
+      followsNoun(place) &&
+      agrees(place) &&
+      !place.hasVerb &&
+      SCHEDULING.test(place.word) &&
+      hasTag(place.next, 'DATE', 'TIME', 'ADP', 'DET', 'ADV'),
+  ],
+  [
+    'VERB',
+    (place) =>
+      isPeople(place.previous) &&
+      !hasTag(place.previous, 'WHO') &&
+      (opensObject(place.next) ||
+        (PARTICLES.has(place.next?.word ?? '') && place.next?.word !== 'in' && opensObject(place.afterNext))),
+  ],
+  [
+    'VERB',
+    (place) =>
+      isPeople(place.previous) &&
+      agrees(place) &&
+      place.lacksVerb &&
+      !place.hasVerb &&
+      hasTag(place.next, 'ADP', 'DET', 'PART'),
+  ],
+  // "a wrap", "the permission slip", "send wrap towels"
+  [
+    'NOUN',
+    ({ token, previous, follows }) =>
+      token.tag === 'VERB' &&
+      hasTag(previous, 'DET', 'NUM', 'ADJ') &&
+      !/^(?:this|that|each|all|both|one|sure)$/.test(follows),
+  ],
+  [
+    'NOUN',
+    (place) =>
+      place.token.tag === 'VERB' &&
+      followsNoun(place) &&
+      !isPeople(place.previous) &&
+      !/ing$|ed$|en$/.test(place.word) &&
+      !opensObject(place.next) &&
+      (place.hasVerb ||
+        (!agrees(place) &&
+          !SCHEDULING.test(place.word) &&
+          !/^(?:went|came|took|sent|held|made|won|began)$/.test(place.word))),
+  ],
+  ['NOUN', ({ token }) => token.tag === 'X' || token.tag === 'INTJ'],
+];
+
 function tagOfSmallWord(
-  { word, tag }: Token,
+  { word, tag, text }: Token,
   previous: Token | undefined,
   next: Token | undefined,
-): Tag | null {
-  if (['DATE', 'TIME', 'WHO', 'MONEY'].includes(tag)) return tag;
+): Tag {
+  // "the August survey", "March Break"
+  if (tag === 'DATE')
+    return /^\p{L}+$/u.test(text) &&
+      !/^to[dmn]/.test(word) &&
+      hasTag(next, 'NOUN', 'PROPN') &&
+      !/^(?:morning|afternoon|evening|night|children|students|pupils)$/.test(next?.word ?? '') &&
+      !hasTag(previous, 'ADP')
+      ? 'PROPN'
+      : tag;
+  if (tag === 'TIME' || tag === 'WHO' || tag === 'MONEY') return tag;
   if (COURTESIES.has(word)) return 'ADV';
-  if (POSSESSIVES.has(word) || (ARTICLES.has(word) && /^(an?|the|some|any|every)$/.test(word))) return 'DET';
-  if (MODALS.has(word) && previous?.tag === 'DET') return 'NOUN';
+  if (
+    POSSESSIVES.has(word) ||
+    /^(?:an?|the|some|any|every)$/.test(word) ||
+    (word === 'half' && /^an?$/.test(next?.word ?? ''))
+  )
+    return 'DET';
+  if (
+    MODALS.has(word) &&
+    /^(?:an?|\d+|one|tin|empty|watering)$/.test(previous?.word ?? '') &&
+    !/^(?:be|have)$/.test(next?.word ?? '')
+  )
+    return 'NOUN';
   if (/\w's$|s'$/.test(word)) return 'NOUN';
-  if (word === 'due' && next?.word !== 'date') return 'ADJ';
-  return tag === 'SYM' ? 'PUNCT' : null;
+  if (word === 'due') return 'ADJ';
+  return tag === 'SYM' ? 'PUNCT' : tag;
 }
 
 /** Notices are full of commands and compound nouns, which a tagger trained on ordinary prose often mistakes. */
 export function correctTags(tokens: Token[]): Token[] {
+  tokens.forEach((token, index) => (token.tag = tagOfSmallWord(token, tokens[index - 1], tokens[index + 1])));
+  const lacksVerb = tokens.at(-1)?.text === '.' && !tokens.some(({ tag }) => tag === 'AUX');
+  let previous: Token | undefined;
+  let hasVerb = false;
   tokens.forEach((token, index) => {
-    token.tag = tagOfSmallWord(token, tokens[index - 1], tokens[index + 1]) ?? token.tag;
-  });
-  tokens.forEach((token, index) => {
-    if (!OPEN_CLASS.includes(token.tag) || token.word === 'due') return;
-    token.tag = tagFromNeighbours(token, tokens.slice(Math.max(0, index - 12), index), tokens[index + 1]);
+    const { word } = token;
+    const place = {
+      token,
+      word,
+      previous,
+      follows: previous?.word ?? '',
+      next: tokens[index + 1],
+      afterNext: tokens[index + 2],
+      hasVerb,
+      lacksVerb,
+    };
+    if (OPEN_CLASS.includes(token.tag) && word !== 'due')
+      token.tag = RULES.find(([, applies]) => applies(place))?.[0] ?? token.tag;
+    if (token.tag !== 'ADV' || COURTESIES.has(word)) previous = token;
+    hasVerb =
+      hasTag(token, 'VERB', 'AUX') ||
+      (hasVerb && !hasTag(token, 'PUNCT', 'CCONJ', 'SCONJ') && !/^(?:so|that|when|as)$/.test(word));
   });
   return tokens;
 }

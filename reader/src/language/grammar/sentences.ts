@@ -11,7 +11,7 @@ export interface Sentence extends Recognised {
 /** No sentence is this long; the limit keeps a page of unpunctuated noise quick to read. */
 const LONGEST = 600;
 const BREAK =
-  /\n|(?<=[.!?…]["')]?) +(?=["'(*※]?[\p{Lu}\d$£€])|(?<=[a-z]{3}[.!?])(?=[A-Z][a-z]+ )| (?=※|\*{2,})/gu;
+  /(?<![&,]|\b(?:and|or|an?|the|of|for))\n|(?<=!) (?=[a-z])|(?<=[.!?…]["')]?) +(?=["'(*※]?[\p{Lu}\d$£€])|(?<=[a-z]{3}[.!?])(?=[A-Z][a-z]+ )| (?=※|\*{2,})/gu;
 const ABBREVIATION =
   /\b(?:Mrs?|Ms|Mx|Dr|St|Mt|Jr|Sr|Rev|Prof|No|Vol|Gr|Yr|Rm|Tel|Ext|Co|Ave|Rd|approx|incl|vs?|pp|e\.g|i\.e|(?<![a-zA-Z]')[A-Z])\.$/;
 const SHORT_NAME = new RegExp(String.raw`(?:${MONTH}|${WEEKDAY})(?<=\.)$|\b[ap]\.m\.$|\d\.$`, 'i');

@@ -69,7 +69,7 @@ function plainWord({ word, tag }: Token): string {
     .at(-1)
     ?.replace(/[^a-z]/g, '');
   const plain =
-    STAND_INS[tag] ?? IN_FULL[word] ?? (word === 'i' ? 'I' : word.includes('-') ? 'thing' : letters);
+    STAND_INS[tag] ?? IN_FULL[word] ?? (word === 'i' ? 'I' : /\w-\w/.test(word) ? 'thing' : letters);
   return plain || (/[\p{L}\d]/u.test(word) ? 'thing' : /[.!?]/.test(word) ? '.' : ',');
 }
 

@@ -24,14 +24,14 @@ export const BE = words("be is are am was were been being 's 're 'm");
 export const MODALS = words("will 'll shall should must can could may might would 'd ought wo ca");
 export const NEGATIONS = words("not n't never no cannot nothing nobody none neither nor");
 export const POSSESSIVES = words('my your his her its our their');
-export const ARTICLES = words('a an the some any this that these those each every');
 
 /** The readers and their children. */
 export const FAMILY =
   nouns(`you ye they them he she child children kid kiddo student pupil learner son daughter baby toddler
   youngster tamariki boy girl grader class camper participant performer singer player swimmer dancer scholar senior junior
   everyone everybody anyone each all one those family parent carer caregiver guardian whānau whanau grown-up adult guest friend
-  grandparent mum mom dad sibling volunteer helper visitor people member group team choir`);
+  grandparent mum mom dad sibling volunteer helper visitor people member group team choir adventurer explorer scientist artist musician athlete graduate runner reader walker attendee littlies tot
+  treasurer chaperone driver lady gentleman`);
 /** The writers. */
 export const SCHOOL = nouns(
   'we i us me school staff teacher office kitchen nursery centre center pta pto academy preschool',

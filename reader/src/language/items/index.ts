@@ -1,7 +1,8 @@
 import { is, says, takeUntil } from '../grammar/phrases.ts';
 import { parse, splitSentences, type Sentence } from '../grammar/sentences.ts';
 import { MONEY, type Token } from '../grammar/tokens.ts';
-import { thingsAskedIn } from './requests.ts';
+import { needIn } from './needs.ts';
+import { requestsIn, type Request } from './requests.ts';
 import { labelOf, thingsFrom } from './things.ts';
 
 const NOT_A_LIST =
@@ -11,8 +12,20 @@ const QUALIFIES =
   /^(?:for|to|if|that|which|so|in|on|at|from|by|as|needed|required|please|daily|each|every|[-–—:.!])$/;
 const EVERY_DAY = /\b(?:daily|(?:each|every) (?:day|morning)|everyday|all week)\b/i;
 
+function requestsOf({ clauses, text }: Sentence): Request[] {
+  return clauses.flatMap((clause) => {
+    const requests = requestsIn(clause);
+    return requests.length > 0 ? requests : needIn(clause, /\b(?:not|no|cannot|unable)\b|n't\b/.test(text));
+  });
+}
+
 /** The things that a sentence asks for. */
-export const itemsAskedIn = (sentence: Sentence): string[] => sentence.clauses.flatMap(thingsAskedIn);
+export const itemsAskedIn = (sentence: Sentence): string[] =>
+  requestsOf(sentence).flatMap(({ things }) => things);
+
+/** It asks in so many words, and would mean the same anywhere in a letter. */
+export const asksPlainly = (sentence: Sentence): boolean =>
+  requestsOf(sentence).some(({ things, isPlain }) => isPlain && things.length > 0);
 
 export const isDaily = (text: string): boolean => EVERY_DAY.test(text);
 
@@ -25,7 +38,9 @@ function splitList(tokens: readonly Token[]): Token[][] {
       says(token, /^(?:and|&)$/) &&
       is(tokens[index - 1], 'ADJ') &&
       things.at(-1)?.length === 1 &&
-      is(tokens[index + 1], 'ADJ');
+      is(tokens[index + 1], 'ADJ', 'NOUN') &&
+      is(tokens[index + 2], 'NOUN') &&
+      !says(tokens[index - 1], /s$/);
     if (depth === 0 && says(token, ENDS_THING) && !joinsColours) things.push([]);
     else if (depth === 0) things.at(-1)?.push(token);
     depth = Math.max(0, depth - Number(token.text === ')'));
@@ -53,13 +68,14 @@ export function itemsListedIn(text: string): string[] {
     if (NOT_A_LIST.test(sentence.text)) return [];
     const asked = itemsAskedIn(sentence);
     const [main] = sentence.clauses;
+    if (/^something\b/i.test(sentence.text)) return listedThing(sentence.tokens, 0);
     const opensWithRequest = /^(?:please|bring|wear|send|come|dress|remember|don't|do not)\b/i.test(
       sentence.text,
     );
     const isProse =
       main !== undefined &&
       (is(main.tokens[main.verb], 'AUX') ||
-        main.subject.some((token) => is(token, 'PRON') && token.word !== 'something'));
+        main.subject.some((token) => says(token, /^(?:we|i|you|they|it)$/)));
     if (opensWithRequest || isProse || (asked.length > 0 && main?.verb !== -1)) return asked;
     return splitList(sentence.tokens).flatMap(listedThing);
   });
@@ -95,28 +111,27 @@ export const isPaperwork = (item: string): boolean => PAPERWORK.test(item);
 
 /** What "it" or "this" stands for in "Please return it by Friday": a thing that the sentences before were about. */
 export function itemsReferredTo(sentence: Sentence, earlier: readonly Sentence[]): string[] {
+  const own = itemsAskedIn(sentence);
   const refersBack = sentence.tokens.some(
     (token, index) =>
-      says(token, /^(?:it|them|this|these|they|one)$/) &&
-      !is(sentence.tokens[index + 1], 'NOUN', 'PROPN', 'ADJ', 'DATE'),
+      says(token, /^(?:it|them|this|these|they|one|yours)$/) &&
+      !is(sentence.tokens[index + 1], 'NOUN', 'PROPN', 'ADJ', 'DATE') &&
+      index < 8,
   );
-  if (!refersBack) return [];
-  const clauses = [sentence, ...earlier.toReversed()].flatMap((before) => before.clauses);
-  const own = new Set(itemsAskedIn(sentence));
-  const named = clauses
-    .flatMap((clause) => [...thingsAskedIn(clause), ...(clause.verb < 0 ? [] : thingsFrom(clause.subject))])
-    .filter((thing) => !own.has(thing));
-  const mentioned = clauses
-    .flatMap(({ tokens }) =>
-      tokens.flatMap((token, index) =>
-        is(token, 'DET', 'MONEY') ? thingsFrom(tokens.slice(index)).slice(0, 1) : [],
-      ),
-    )
-    .filter((thing) => !own.has(thing));
+  if (own.length > 0 && !(refersBack && says(sentence.tokens[0], /^(?:this|these)$/))) return [];
+  const nearestFirst = [sentence, ...earlier.toReversed()];
+  const mentioned = nearestFirst.flatMap(({ tokens }) =>
+    tokens.flatMap((token, index) =>
+      index === 0 || is(token, 'DET', 'MONEY') ? thingsFrom(tokens.slice(index)).slice(0, 1) : [],
+    ),
+  );
+  const subjects = earlier.flatMap(({ clauses: [main] }) =>
+    main && main.verb >= 0 ? thingsFrom(main.subject) : [],
+  );
+  const isOpen = refersBack || /^the (?:\w+ )?deadline is/i.test(sentence.text);
+  const others = (things: string[]): string[] => things.filter((thing) => !own.includes(thing));
   const thing =
-    named.find(isPaperwork) ??
-    mentioned.find(isPaperwork) ??
-    earlier.flatMap(({ clauses: [main] }) => thingsFrom(main?.subject ?? []))[0] ??
-    named[0];
-  return thing ? [thing] : [];
+    others(mentioned).find(isPaperwork) ??
+    (isOpen ? others([...earlier.flatMap(itemsAskedIn), ...subjects])[0] : undefined);
+  return thing && (isOpen || sentence.text.toLowerCase().includes(thing.toLowerCase())) ? [thing] : [];
 }

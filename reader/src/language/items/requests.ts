@@ -13,74 +13,88 @@ import type { Token } from '../grammar/tokens.ts';
 import { NEGATIONS, verbs } from '../grammar/vocabulary.ts';
 import { thingsFrom } from './things.ts';
 
+/** Things that are asked for. A request that is not `plain` counts only in the paragraph of its event. */
+export interface Request {
+  things: string[];
+  isPlain: boolean;
+}
+
 /** Whatever a family does these to is a thing to get ready. */
 const HANDS_OVER = verbs(
-  'bring wear pack send return submit pay donate byo remember forget need require supply contribute lend hand',
+  'bring wear pack send return submit pay donate byo remember forget need require contribute hand',
 );
+const CARRIES = verbs('supply lend carry want add');
 /** These hand something over only when they are asked for. */
 const MAY_HAND_OVER =
-  verbs(`have has take carry put pop tuck toss slip grab drop turn provide prepare choose pick find dig root
-  rustle save collect gather include add want apply complete sign fill get buy purchase share label decorate enclose`);
+  verbs(`have has take put pop tuck toss slip grab drop turn provide prepare choose pick find dig root rustle save
+  collect gather include apply complete sign fill buy purchase label decorate enclose spare`);
+/** A family may be asked to do these to something without having to bring it. */
+const HANDS_NOTHING =
+  verbs(`be call phone ring contact email text ask tell let see look watch read hear listen visit join attend enjoy meet
+  book reserve order register note check keep leave allow expect talk discuss practise practice learn try use follow give win receive earn
+  become support celebrate explore experience consider arrange plan set start play sing perform eat imagine mark come go do stay write spend`);
 /** After these, what matters follows "in" or "with": "come in wellies", "send your child with a hat". */
 const TURNS_UP = verbs(
-  'come arrive dress turn send sent put bundle wrap equip arm outfit provide entrust return attend be meet report show',
+  'come arrive dress turn send sent put bundle wrap equip arm outfit kit provide entrust return attend be meet report show',
 );
 const SCHOOL_WANTS =
-  /\b(?:need|require|(?:would|'d) (?:\w+ )?(?:love|like|appreciate|welcome)|(?:ask|asking|looking|appealing|grateful) for|requesting|request|collecting|accepting|short of|(?:must|to) (?:have|receive))$/;
+  /\b(?:needs?|requires?|(?:would|'d) (?:\w+ )?(?:love|like|appreciate|welcome)|(?:ask|asking|appealing|grateful) for|request(?:ing)?|collecting|accepting|(?:must|have to|need to|like to|grateful to) (?:have|receive))$/;
 const IS_ASKED =
-  /\b(?:please|kindly|should|must|ought|could|can|may|might|needs? to|(?:is|are|has|have) to|ask\w*|invite\w*|encourag\w*|request\w*|expect\w*|remind\w*|requir\w*|advis\w*|welcome to|(?:would|'d) (?:like|love|you)|hoping|sure|ensure|will want|'ll want)\b/;
-const IS_WANTED =
-  /^(?:(?:is|are|will|would|'ll|be|also|all|very|much|most|really|strongly|highly|greatly|definitely|still|now|always) )*(?:required|needed|necessary|essential|compulsory|mandatory|a must|recommended|advis(?:ed|able)|appreciated|encouraged|requested|useful|helpful|handy|best|ideal|a good idea|sensible|due|payable|outstanding|come in handy|they need|you need|the \w+ needs?)\b/;
-const IS_HANDED_OVER =
-  /^(?!(?:will|'ll) be (?:sent|brought|paid))(?:(?:should|must|needs?|has|have|is|are|can|may|will|to|also|all) )*(?:be )?(?:\w+ and )?(?:worn|brought|packed|sent(?! home| out)|returned|submitted|handed(?! out)|turned in|paid|completed|signed|received|posted in|dropped off|reach|come back|back|in by|with us)\b/;
-const FOR_THE_BAG =
-  /\b(?:bag|backpack|schoolbag|rucksack|along|from home|that (?:day|morning)|to (?:school|class)|with them)\b/;
+  /\b(?:please|kindly|should|must|ought|could|can|may|might|would|needs? to|(?:is|are|has|have) to|ask\w*|invite\w*|encourag\w*|request\w*|expect\w*|remind\w*|requir\w*|advis\w*|welcome to|'d (?:like|love)|hoping|sure|ensure|suggest|recommend)\b/;
+const IS_INDEFINITE = /^(?:an?|some|something|\d+|one|two|three|four|five|six)$/;
 
-const leadUp = (clause: Clause, end: number): string =>
-  `${clause.continues ? leadUp(clause.continues, clause.continues.verb + 3) : ''} ${wordsOf(clause.tokens.slice(0, end))}`;
+const NONE: Request = { things: [], isPlain: false };
+const plain = (things: string[]): Request => ({ things, isPlain: true });
+const implied = (things: string[]): Request => ({ things, isPlain: false });
+
+/** The words that set the mood of a verb, those of the clause that it carries on included. */
+const leadUp = ({ continues, tokens }: Clause, end: number): string =>
+  `${continues ? leadUp(continues, continues.verb + 4) : ''} ${wordsOf(tokens.slice(0, end))}`;
 
 function isNegated(clause: Clause, verb: number): boolean {
   const before = [
     ...(clause.link === 'or' ? (clause.continues?.tokens ?? []) : []),
-    ...clause.tokens.slice(0, verb),
+    ...clause.tokens.slice(0, verb + 1),
   ];
-  const forgets = before.some(({ word }) => word === 'forget') || says(clause.tokens[verb], /^forget$/);
-  return (
-    before.some(({ word }) => NEGATIONS.has(word) || /^(?:avoid|refrain|without|instead)$/.test(word)) !==
-    forgets
+  const isDenied = before.some(
+    ({ word }) => NEGATIONS.has(word) || /^(?:avoid|refrain|without|instead)$/.test(word),
   );
+  return isDenied !== (before.some(({ word }) => word === 'forget') || /\bwhy not\b/.test(wordsOf(before)));
 }
 
-/** Who does the verb: the last people named before it, or else the subject. */
-function doerOf({ tokens, subject, verb: finite }: Clause, verb: number): 'family' | 'school' | 'other' {
-  if (tokens.slice(Math.max(finite, 0), verb).some(isFamily) || subject.length === 0) return 'family';
+/** Whether the family does the verb: they are the last people named before it, or its subject, or it is a command. */
+function isFamilyDoing({ tokens, subject, verb: finite }: Clause, verb: number): boolean {
   const head = headOf(subject);
-  if (isFamily(head) || isFamily(subject[0])) return 'family';
-  if (isSchool(head)) return 'school';
+  if (subject.length === 0 || tokens.slice(Math.max(finite, 0), verb).some(isFamily)) return true;
+  if (isFamily(head) || isFamily(subject[0]) || isSchool(head)) return !isSchool(head);
   const isObliged =
     says(head, /s$/) &&
-    /^(?:should|must|(?:will )?need|are (?:asked|to|invited))/.test(wordsOf(tokens.slice(finite)));
-  return isObliged ||
-    /\b(?:so|remember|forget|sure|idea|essential|important) to$/.test(wordsOf(tokens.slice(0, verb)))
-    ? 'family'
-    : 'other';
+    /^(?:should|must|(?:will )?need (?!to be)|are (?:asked|to|invited))/.test(wordsOf(tokens.slice(finite)));
+  return (
+    isObliged ||
+    /\b(?:remember|forget|sure|idea|essential|important|helpful|wise|best) to$/.test(
+      wordsOf(tokens.slice(0, verb)),
+    )
+  );
 }
 
 /** Steps over "your child" and "to school" to the thing itself. */
 function afterPeopleAndPlaces(tokens: readonly Token[]): Token[] {
   let index = 0;
   for (;;) {
+    const [token, next] = [tokens[index], tokens[index + 1]];
     const isDetour =
-      says(tokens[index], /^(?:to|at|into|on)$/) ||
-      (says(tokens[index], /^with$/) && says(tokens[index + 1], /^(?:you|them)$/));
+      says(token, /^(?:to|at|into|on)$/) ||
+      (says(token, /^with$/) && says(next, /^(?:you|them)$/)) ||
+      (says(token, /^in(?:side)?$/) && says(next, /^the$/));
     const start = index + Number(isDetour);
     const end = Math.max(
       endOfNounPhrase(tokens, start),
       start + Number(is(tokens[start], 'PRON', 'DATE', 'TIME')),
     );
     if (
-      says(tokens[index], /^(?:up|along|dressed|prepared|ready|,)$/) ||
-      is(tokens[index], 'DATE', 'TIME', 'ADV')
+      says(token, /^(?:up|out|along|dressed|armed|equipped|prepared|ready|,)$/) ||
+      is(token, 'DATE', 'TIME', 'ADV')
     )
       index++;
     else if (end > start && (isDetour || isFamily(tokens[end - 1]))) index = end;
@@ -88,79 +102,61 @@ function afterPeopleAndPlaces(tokens: readonly Token[]): Token[] {
   }
 }
 
-function objectsOf(clause: Clause, verb: number): string[] {
-  const { word } = clause.tokens[verb] as Token;
+/** "Come in pyjamas", "arrive with a torch", "dress as a pirate". */
+function turnedUpIn(verb: string, rest: Token[], isAsked: boolean): string[] {
+  const [preposition, first] = rest;
+  if (says(preposition, /^as$/) && /^(?:dress|com|arriv)/.test(verb))
+    return thingsFrom(rest.slice(1), true)
+      .slice(0, 1)
+      .map((role) => `${role} costume`);
+  const isPlace = is(first, 'PROPN', 'WHO', 'TIME') || (says(first, /^the$/) && !/^dress/.test(verb));
+  const isWorn = says(preposition, /^in$/) && !isPlace && (isAsked || !/^(?:be|meet|return)/.test(verb));
+  const isCarried = says(preposition, /^with$/) && (isAsked || /^(?:com|arriv|arm|equip)/.test(verb));
+  return isWorn || isCarried ? thingsFrom(rest.slice(1)) : [];
+}
+
+function objectsOf(clause: Clause, verb: number): Request {
+  const word = clause.tokens[verb]?.word ?? '';
   const after = clause.tokens.slice(verb + 1);
-  const doer = doerOf(clause, verb);
-  if (isNegated(clause, verb) || /\b(?:at|stay|go|take) home\b/.test(wordsOf(after.slice(0, 1)))) return [];
-  if (doer !== 'family') {
-    const span = Number(says(after[0], /^(?:for|of)$/));
-    return doer === 'school' && SCHOOL_WANTS.test(wordsOf(clause.tokens.slice(0, verb + 1 + span)))
-      ? thingsFrom(after.slice(span))
-      : [];
+  if (isNegated(clause, verb) || (says(after[0], /^to$/) && isVerb(after[1]))) return NONE;
+  if (!isFamilyDoing(clause, verb)) {
+    const skip = Number(says(after[0], /^for$/));
+    const isWanted =
+      SCHOOL_WANTS.test(wordsOf(clause.tokens.slice(0, verb + 1 + skip))) && clause.subject.length > 0;
+    return isWanted ? implied(thingsFrom(after.slice(skip))) : NONE;
   }
-  const isCommand = clause.subject.length === 0 && clause.verb >= 0;
-  const isAsked = isCommand || IS_ASKED.test(leadUp(clause, verb + 1));
+  const isAsked =
+    (clause.subject.length === 0 && clause.verb >= 0) || IS_ASKED.test(leadUp(clause, verb + 1));
   const rest = afterPeopleAndPlaces(after);
-  const isWorn =
-    says(rest[0], /^in$/) &&
-    !says(rest[1], /^the$/) &&
-    !is(rest[1], 'PROPN') &&
-    /^(?:com|arriv|dress|send|sent|put|bundl|wrap|turn|attend)/.test(word);
-  const isCarried = says(rest[0], /^with$/) && (isAsked || /^(?:com|arriv|arm)/.test(word));
-  if (TURNS_UP.has(word) && (isWorn || isCarried)) return thingsFrom(rest.slice(1));
-  if (/^dress/.test(word) && says(rest[0], /^as$/))
-    return thingsFrom(rest.slice(1)).map((role) => `${role} costume`);
-  if (says(after[0], /^to$/) && isVerb(after[1])) return [];
+  const worn = TURNS_UP.has(word) ? turnedUpIn(word, rest, isAsked) : [];
+  if (worn.length > 0) return plain(worn);
   if (
-    /^(?:bring|send|take)/.test(word) &&
-    after
+    /(?<!from )\bhome\b(?! baking| reader| learning)/.test(wordsOf(after.slice(0, 5))) &&
+    /^(?:bring|send|tak)/.test(word)
+  )
+    return NONE;
+  if (HANDS_OVER.has(word)) return plain(thingsFrom(rest));
+  if (CARRIES.has(word) || (isAsked && MAY_HAND_OVER.has(word)))
+    return {
+      things: thingsFrom(rest),
+      isPlain: isAsked && /^(?:ha[sv]|provid|suppl|prepar|carr|pop|turn)/.test(word),
+    };
+  if (!isAsked || HANDS_NOTHING.has(word) || is(clause.tokens[verb], 'AUX')) return NONE;
+  const sought = rest.slice(
+    rest
       .slice(0, 5)
-      .some(
-        (token, at) =>
-          token.word === 'home' && !says(after[at - 1], /^from$/) && !is(after[at + 1], 'NOUN', 'VERB'),
-      )
-  )
-    return [];
-  if (HANDS_OVER.has(word) || (isAsked && MAY_HAND_OVER.has(word))) return thingsFrom(rest);
-  return isAsked && FOR_THE_BAG.test(wordsOf(after)) && says(after[0], /^(?:an?|some|one|two|\d+)$/)
-    ? thingsFrom(after)
-    : [];
-}
-
-/** "Wellies are essential", "Forms must be returned", "Packed lunch needed", "An old vest, please". */
-function wantedSubjects({ tokens, verb, subject }: Clause): string[] {
-  const start =
-    verb >= 0
-      ? verb
-      : tokens.findIndex(
-          (token, index) =>
-            index > 0 && says(token, /^(?:needed|required|essential|due|to|please|daily|recommended)$/),
-        );
-  if (start < 0) return [];
-  const things = verb >= 0 ? subject : tokens.slice(0, start);
-  const predicate = wordsOf(tokens.slice(start));
-  if (
-    /^all (?:\w+ ){1,3}needs?$/.test(wordsOf(tokens.slice(0, start + 1))) &&
-    says(tokens[start + 1], /^(?:is|are)$/)
-  )
-    return thingsFrom(tokens.slice(start + 2));
-  const isWanted =
-    IS_WANTED.test(predicate) ||
-    IS_HANDED_OVER.test(predicate) ||
-    (verb < 0 && /^(?:please|daily)$/.test(predicate));
-  const isExcuse = /\bdue to\b/.test(predicate) || things.some(({ word }) => NEGATIONS.has(word));
-  return isWanted && !isExcuse
-    ? thingsFrom(things.slice(Number(says(things[0], /^(?:this|these)$/) && says(things[1], /^and$/)) * 2))
-    : [];
-}
-
-/** What a clause asks a family to bring, wear, pay or hand in. */
-export function thingsAskedIn(clause: Clause): string[] {
-  if (isPast(clause) || /^(?:unless|because|although|who|when|whether)$/.test(clause.link)) return [];
-  if (clause.link === 'if' && !/\b(?:could|can|would)\b/.test(leadUp(clause, clause.verb + 1))) return [];
-  const objects = clause.tokens.flatMap((token, index) =>
-    isVerb(token) || says(token, /^(?:grateful|short)$/) ? objectsOf(clause, index) : [],
+      .findIndex((token, index) => token.word === 'for' && !says(rest[0], IS_INDEFINITE) && index > 0) + 1,
   );
-  return objects.length > 0 ? objects : wantedSubjects(clause);
+  return says(sought[0], IS_INDEFINITE) ? implied(thingsFrom(sought)) : NONE;
+}
+
+/** What a clause asks a family to bring, wear, pay or hand in, by a verb and its object. */
+export function requestsIn(clause: Clause): Request[] {
+  if (isPast(clause) || /^(?:unless|because|although|who|when|whether|than)$/.test(clause.link)) return [];
+  if (clause.link === 'if' && !/\b(?:could|can|would)\b/.test(leadUp(clause, clause.verb + 1))) return [];
+  return clause.tokens
+    .map((token, index) =>
+      isVerb(token) || says(token, /^(?:grateful|armed|equipped|dressed)$/) ? objectsOf(clause, index) : NONE,
+    )
+    .filter(({ things }) => things.length > 0);
 }

@@ -20,7 +20,7 @@ const INTANGIBLE =
   effort smile enthusiasm energy spirit appetite imagination voice patience cooperation co-operation understanding reminder
   rest go try say word chat problem concern difficulty allergy access experience school home work lot plenty everything anything
   nothing name number space response answer apology thank transport lift sleep arrangement teacher staff self yourself other more
-  below above table page love wish best`);
+  below above table page love wish best eye mind`);
 const PARTICLE =
   /^(?:in|back|along|off|up|out|over|on|with|only|also|just|either|both|about|around|at|least)$/;
 const SEPARATOR = /^(?:[,;&+/•·]|and|plus)$/;
@@ -32,15 +32,16 @@ const isNothing = (head: Token | undefined): boolean =>
   isFamily(head) ||
   INTANGIBLE.has(head.word) ||
   TIME_NOUNS.has(head.word) ||
-  is(head, 'NUM');
+  is(head, 'NUM') ||
+  says(head, /'s$/);
 
 /** A checklist label: no article, and no capital that is only there because a line began. */
 export function labelOf(tokens: readonly Token[]): string {
-  const isPadding = (token: Token, index: number): boolean =>
-    is(token, 'DET', 'PUNCT') ||
-    says(token, /^(?:own|child's|children's)$/) ||
-    (token.word === 'signed' && index < 0);
-  const first = tokens.findIndex((token, index) => !isPadding(token, index));
+  const first = tokens.findIndex(
+    (token) =>
+      (!is(token, 'DET', 'PUNCT') && !says(token, /^(?:own|child's|children's|attached|enclosed)$/)) ||
+      token.word === 'half',
+  );
   const kept = trim(
     tokens.slice(Math.max(0, first), first + MOST_WORDS + 1),
     () => false,
@@ -91,15 +92,18 @@ function endOfThing(tokens: readonly Token[], start: number): number {
   return end;
 }
 
-const isPairedBy = (tokens: readonly Token[], index: number): number =>
-  /^(?:as well as)/.test(wordsOf(tokens.slice(index, index + 3)))
-    ? 3
-    : /^(?:along|together) with/.test(wordsOf(tokens.slice(index, index + 2)))
-      ? 2
-      : 0;
+/** How many words join two things at `index`, as "along with" does. Plain "with" joins only paperwork. */
+function isPairedBy(tokens: readonly Token[], index: number): number {
+  const ahead = wordsOf(tokens.slice(index, index + 4));
+  const [joint] =
+    /^(?:as well as|(?:along|together) with|with(?= (?:the |your |full )?(?:payment|money|\w+ (?:slip|form)|[$£€])))/.exec(
+      ahead,
+    ) ?? [];
+  return joint?.split(' ').length ?? 0;
+}
 
 /** Reads "a hat, two pens for the quiz and some string" from its first word. */
-export function thingsFrom(tokens: readonly Token[]): string[] {
+export function thingsFrom(tokens: readonly Token[], allowsPeople = false): string[] {
   const things: string[] = [];
   let index = 0;
   let needsDeterminer = false;
@@ -112,14 +116,16 @@ export function thingsFrom(tokens: readonly Token[]): string[] {
         ? index
         : endOfThing(tokens, index);
     const phrase = tokens.slice(index, end);
-    const head = phrase[endOfNounPhrase(phrase, 0) - 1] ?? phrase[0];
+    const counted = phrase.slice(says(phrase[1], /^or$/) && is(phrase[0], 'NUM') ? 2 : 0);
+    const head = counted[endOfNounPhrase(counted, 0) - 1] ?? counted[0];
     const isQuantity =
       phrase.some(({ word }) => word === 'of') &&
       !isNothing(phrase.at(-1)) &&
       says(head, /^(?:plenty|lots?|items?|one|\d+)$/);
     const isRemark =
       things.length > 0 && (says(phrase[0], /^any$/) || (phrase.length === 1 && says(head, /ed$/)));
-    if (phrase.length > 0 && !isRemark && (isQuantity || !isNothing(head))) things.push(labelOf(phrase));
+    if (phrase.length > 0 && !isRemark && (isQuantity || allowsPeople || !isNothing(head)))
+      things.push(labelOf(phrase));
     else if (things.length === 0 && phrase.length === 0) break;
     const skipped = takeUntil(
       tokens.slice(end),
@@ -128,7 +134,8 @@ export function thingsFrom(tokens: readonly Token[]): string[] {
     index = end + skipped.length;
     needsDeterminer =
       (skipped.length > 0 || phrase.length === 0) &&
-      (!says(tokens[index], /^[,;]$/) || skipped.some(isVerb) || phrase.length === 0);
+      (!says(tokens[index], /^[,;]$/) || skipped.some(isVerb) || phrase.length === 0) &&
+      isPairedBy(tokens, index) !== 1;
     while (says(tokens[index], SEPARATOR) || isPairedBy(tokens, index) > 0)
       index += isPairedBy(tokens, index) || 1;
   }

@@ -1,4 +1,5 @@
 import type { Clause } from '../grammar/clauses.ts';
+import { isCapitalised } from '../grammar/corrections.ts';
 import {
   endOfNounPhrase,
   is,
@@ -6,7 +7,6 @@ import {
   isNamedPerson,
   isSchool,
   isVerb,
-  print,
   says,
   takeUntil,
 } from '../grammar/phrases.ts';
@@ -14,34 +14,46 @@ import type { Token } from '../grammar/tokens.ts';
 import { BE, nouns, TIME_NOUNS, verbs } from '../grammar/vocabulary.ts';
 import { titleFrom, type Title } from './title.ts';
 
-/** Verbs that only lead up to the event: "we would like to invite you to join us for ...". */
+/** The object of these is the event. */
+const HOSTS =
+  verbs(`have has had hold held host plan organise organize run arrange book schedule celebrate begin start launch finish end
+  enjoy attend participate kick announce present stage throw conduct lead conclude miss cancel postpone move reschedule invite join embark`);
+/** These only lead up to it: "we would like to remind you that ...". */
 const LEADS_UP =
-  verbs(`have has had hold held host plan organise organize run arrange book schedule invite join come celebrate
-  begin start finish end enjoy attend participate welcome like love hope want look continue do try get help give offer present kick
-  announce remind note mark save forget remember see introduce gather meet agree promise expect ask need tell let know inform
-  show put take stage throw conduct confirm decide write wish miss wait support lead set teach use spend experience conclude round wrap excite delight please thrill`);
-const GOES = verbs('go head travel walk wander leave depart set ride return visit off');
-const NO_EVENT = nouns(
-  'part place forward calendar diary pleasure opportunity chance turn reminder note help rest details information luck way lot fun treat',
+  verbs(`come welcome like love hope want look continue do try get help give offer remind note mark save forget remember see
+  introduce gather meet agree promise expect ask need tell let know inform show put take confirm decide write wish wait support set teach use
+  spend experience round wrap excite delight please thrill go head travel treat made`);
+const GOES = verbs(
+  'go head travel walk wander leave depart ride return visit join gather meet come be off back',
 );
+const NO_EVENT =
+  nouns(`part place forward calendar diary pleasure opportunity chance turn reminder note help rest detail information luck way lot fun
+  treat arrangement home school advance`);
 const STOPS =
-  /^(?:[,;:!.?]|[-–—]|so|as|because|when|where|which|who|that|if|starting|beginning|leaving|departing|led|run|followed|instead|again|together|from)$/;
+  /^(?:[,;:!.?]|[-–—]|so|as|because|when|where|which|who|that|if|starting|beginning|leaving|departing|led|run|followed|instead|again|together|from|please)$/;
+const JOINS_NAME = /^(?:of|and|&|the|with|in|for|or|to|a)$/;
 
-const isPeople = (phrase: readonly Token[]): boolean =>
-  isNamedPerson(phrase) || ((isFamily(phrase.at(-1)) || isSchool(phrase.at(-1))) && !namesLesson(phrase));
 /** "A Baby Signs class" is an event, where "our class" is people. */
 const namesLesson = (phrase: readonly Token[]): boolean =>
   says(phrase.at(-1), /^(?:class|school)$/) && phrase.length > 2 && says(phrase[0], /^an?$/);
-const isEventLike = (phrase: readonly Token[]): boolean => {
-  const content = phrase.filter((token) => !is(token, 'DET', 'NUM', 'ADJ'));
-  const head = phrase.at(-1)?.word ?? '';
-  return (
-    phrase.length > 0 &&
-    !isPeople(phrase) &&
-    !NO_EVENT.has(head) &&
-    content.length > Number(TIME_NOUNS.has(head) && !is(phrase.at(-2), 'ADJ'))
+export const isPeople = (phrase: readonly Token[]): boolean =>
+  isNamedPerson(phrase) || ((isFamily(phrase.at(-1)) || isSchool(phrase.at(-1))) && !namesLesson(phrase));
+
+function isEventLike(phrase: readonly Token[]): boolean {
+  const head = phrase.at(-1);
+  const content = phrase.filter(
+    (token) =>
+      !is(token, 'DET', 'NUM', 'MONEY') && !says(token, /^(?:last|first|next|same|whole|long|busy)$/),
   );
-};
+  const isPeriod = TIME_NOUNS.has(head?.text ?? '') && content.length < 2;
+  return (
+    content.some((token) => !is(token, 'ADJ')) &&
+    !isPeople(phrase) &&
+    !isPeriod &&
+    !NO_EVENT.has(head?.word ?? '') &&
+    !phrase.some((token) => is(token, 'MONEY'))
+  );
+}
 
 const phraseAt = (tokens: readonly Token[], start: number): Token[] =>
   tokens.slice(start, endOfNounPhrase(tokens, start));
@@ -49,63 +61,100 @@ const phraseAt = (tokens: readonly Token[], start: number): Token[] =>
 /** The words from `start` for as long as they describe one thing. */
 function stretchFrom(tokens: readonly Token[], start: number): Token[] {
   const stretch = takeUntil(tokens.slice(start), (token, index) => {
+    const after = tokens[start + index + 1];
     const next = phraseAt(tokens, start + index + 1);
-    const turnsAside =
-      says(token, /^(?:with|for|by)$/) && (isPeople(next) || is(tokens[start + index + 1], 'PRON'));
-    const isPlace = says(token, /^(?:in|on|at)$/) && index > 1 && says(next[0], /^(?:the|our)$/);
-    const isPurpose = says(token, /^to$/) && index > 1 && isVerb(tokens[start + index + 1]);
+    const turnsAside = says(token, /^(?:with|for|by)$/) && (isPeople(next) || is(after, 'PRON'));
+    const isPlace =
+      says(token, /^(?:in|on|at|around)$/) &&
+      index > 1 &&
+      says(next[0], /^(?:the|our|school)$/) &&
+      !next.some(isCapitalised);
+    const listsVerbs = token.word === ',' && says(after, /ing$/) && says(tokens[start + index - 1], /ing$/);
     return (
       index > 0 &&
-      (says(token, STOPS) || is(token, 'DATE', 'TIME', 'AUX') || turnsAside || isPlace || isPurpose)
+      !listsVerbs &&
+      (says(token, STOPS) || is(token, 'DATE', 'TIME', 'AUX') || turnsAside || isPlace)
     );
   });
-  return stretch.filter((token) => !says(token, /^(?:us|them|you|also|own)$/));
+  return stretch.filter((token) => !says(token, /^(?:us|them|you|also|own|very)$/));
+}
+
+/** A run of capitals that is no person and no place: "Historical Halloween", "Day of Peace". */
+export function properNameIn(tokens: readonly Token[]): Title | null {
+  for (let start = 0; start < tokens.length; start++) {
+    const isPart = (token: Token | undefined): boolean =>
+      isCapitalised(token) && is(token, 'PROPN', 'NOUN', 'ADJ');
+    if (!isPart(tokens[start])) continue;
+    const run = takeUntil(
+      tokens.slice(start),
+      (token, index) => !isPart(token) && !(says(token, JOINS_NAME) && isPart(tokens[start + index + 1])),
+    );
+    const lead = tokens
+      .slice(0, start)
+      .findLast((token) => !is(token, 'ADJ', 'NUM', 'WHO') && token.text !== '"');
+    const isIntroduced =
+      says(lead, /^(?:our|an?|is|be|for)$/) ||
+      (says(lead, /^the$/) &&
+        says(tokens[tokens.indexOf(lead as Token) - 1], /^(?:for|is|be|hold\w*|host\w*)$/));
+    const whole = tokens.slice(start, Math.max(start + run.length, endOfNounPhrase(tokens, start)));
+    if (run.length > 1 && isIntroduced && !isPeople(whole)) return titleFrom(whole, 'name');
+    start += run.length;
+  }
+  return null;
 }
 
 /** "... for a fossil hunt", "... on our stroller parade": the occasion that people gather or travel for. */
 function occasionAfter(tokens: readonly Token[], start: number): number {
   return tokens.findIndex((token, index) => {
     const phrase = phraseAt(tokens, index + 1);
+    const isOwn = says(phrase[0], /^(?:an?|our|their)$/);
     const introduces =
-      token.word === 'for' || (says(token, /^(?:on|with)$/) && says(phrase[0], /^(?:an?|our|their)$/));
-    return index > start && introduces && isEventLike(phrase) && !TIME_NOUNS.has(phrase.at(-1)?.text ?? '');
+      (token.word === 'for' && !says(tokens[index - 1], /^(?:look|search|hunt|exchange|ready)/)) ||
+      (token.word === 'on' && isOwn);
+    return index > start && introduces && isEventLike(phrase);
   });
 }
 
 /** What the people in a clause will do, as a title. */
 export function activityIn({ tokens, verb }: Clause): Title | null {
-  let travels = false;
+  let lastVerb = '';
   for (let index = Math.max(0, verb); index < tokens.length; index++) {
     const token = tokens[index] as Token;
-    const phrase = isVerb(token) ? [] : phraseAt(tokens, index);
-    const isMotion = GOES.has(token.word) && is(token, 'VERB', 'ADP', 'ADV') && !isVerb(tokens[index + 2]);
     const occasion =
-      isMotion || says(token, /^(?:join|gather|meet|back|come)/) ? occasionAfter(tokens, index) : -1;
+      GOES.has(token.word) && !is(token, 'NOUN', 'PROPN', 'AUX') && !isVerb(tokens[index + 2])
+        ? occasionAfter(tokens, index)
+        : -1;
     if (occasion > 0) return titleFrom(stretchFrom(tokens, occasion + 1), 'name');
-    if (
-      is(token, 'VERB') &&
-      !BE.has(token.word) &&
-      !LEADS_UP.has(token.word) &&
-      !/^(?:go|head|travel)/.test(token.word)
-    ) {
+    if (is(token, 'VERB') && !BE.has(token.word) && !HOSTS.has(token.word) && !LEADS_UP.has(token.word)) {
       const stretch = stretchFrom(tokens, index);
       const saysWhat =
-        stretch.some((word, at) => at > 0 && !is(word, 'PRON', 'ADP', 'ADV', 'DET')) || says(token, /ing$/);
-      return titleFrom(
-        stretch,
-        saysWhat && !stretch.some(({ word }) => word === 'it') ? 'activity' : 'vague',
+        stretch.some((word, at) => at > 0 && is(word, 'NOUN', 'PROPN', 'VERB')) || says(token, /ing$/);
+      const means = tokens.findIndex(
+        (word, at) => at > index && word.word === 'with' && isEventLike(phraseAt(tokens, at + 1)),
       );
+      if (says(tokens[index + 1], /^it$/))
+        return means > 0 ? titleFrom(stretchFrom(tokens, means + 1), 'name') : null;
+      return titleFrom(stretch, saysWhat ? 'activity' : 'vague');
     }
-    travels ||= /^(?:go|head|travel|off$)/.test(token.word);
-    if (
-      (isEventLike(phrase) && !says(tokens[index - 1], /^(?:in|at|by|from)$/)) ||
-      (isEventLike(phrase) && says(tokens[index - 2], /^(?:part|participat)/))
-    ) {
+    if (isVerb(token) || says(token, /^(?:off|part)$/)) lastVerb = token.word;
+    const phrase = isVerb(token) ? [] : phraseAt(tokens, index);
+    const before = tokens[index - 1];
+    const isPlace =
+      says(before, /^(?:in|at|by|from|on|of)$/) &&
+      !/^(?:part|participat|embark)/.test(lastVerb) &&
+      !(before?.word === 'on' && !says(token, /^the$/));
+    if (isEventLike(phrase) && !isPlace) {
       const stretch = stretchFrom(tokens, index);
-      const isDestination = travels && says(tokens[index - 1], /^to$/);
-      return isDestination
-        ? { text: `Trip to ${print(stretch)}`, kind: 'activity' }
-        : titleFrom(stretch, 'name');
+      if (/^(?:go|head|travel|off$)/.test(lastVerb) && says(before, /^to$/))
+        return titleFrom(stretch, 'activity', 'Trip to');
+      // "We start the week with a parade": the object only says when.
+      const means = stretch.findIndex(({ word }) => word === 'with');
+      const isOpening =
+        means > 0 &&
+        /^(?:begin|start|launch|finish|end|kick|round|wrap|celebrat|conclud|mark)/.test(lastVerb) &&
+        says(stretch[means + 1], /^(?:an?|our)$/);
+      const isNamed = HOSTS.has(lastVerb) || lastVerb === 'part' || BE.has(lastVerb);
+      return titleFrom(isOpening ? stretch.slice(means + 1) : stretch, isNamed ? 'name' : 'activity');
     }
     index += Math.max(0, phrase.length - 1);
   }

@@ -13,7 +13,7 @@ const MOST_WORDS = 9;
 const STANDS_FOR_EVENT =
   nouns(`event day date time session activity occasion celebration ceremony programme program fun week evening
   night morning afternoon one lesson class visit trip outing excursion meeting show performance workshop deadline door gate coach bus
-  first next last final new big special main actual whole exact second third following detail thing`);
+  first next last final new big special main actual whole exact second third following detail thing bus buses reminder arrangement start`);
 
 const isLeadingFiller = (token: Token): boolean =>
   (is(token, 'PUNCT', 'CCONJ') && token.text !== '"') ||
@@ -43,7 +43,9 @@ export const capitalise = (text: string): string =>
   /^[a-z][A-Z]/.test(text) ? text : text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Cuts a long title at the last joint that leaves it short enough. */
-function shorten(tokens: Token[]): Token[] {
+function shorten(all: Token[]): Token[] {
+  const tokens =
+    all.length > MOST_WORDS ? all.filter(({ text }) => !/^(?:the|an?|our|their)$/.test(text)) : all;
   let count = 0;
   const overflow = tokens.findIndex(
     (token) => (count += is(token, 'PUNCT') ? 0 : token.text.split(' ').length) > MOST_WORDS,
@@ -59,7 +61,7 @@ function shorten(tokens: Token[]): Token[] {
   return tokens.slice(0, joint < 0 ? overflow : joint);
 }
 
-export function titleFrom(tokens: readonly Token[], kind: Title['kind']): Title | null {
+export function titleFrom(tokens: readonly Token[], kind: Title['kind'], lead = ''): Title | null {
   const kept = trim(
     shorten(trim(tokens, isLeadingFiller, isTrailingFiller)),
     isLeadingFiller,
@@ -72,5 +74,12 @@ export function titleFrom(tokens: readonly Token[], kind: Title['kind']): Title 
   const isVague = kept.every(
     (token) => STANDS_FOR_EVENT.has(token.word) || is(token, 'DET', 'PRON', 'ADP', 'NUM', 'PUNCT'),
   );
-  return { text: capitalise(calm(text)), kind: isVague ? 'vague' : kind };
+  return { text: capitalise(calm(`${lead} ${text}`.trim())), kind: isVague ? 'vague' : kind };
+}
+
+/** "Sound lab: building guitars", if that is short enough. */
+export function joinTitles(first: Title, second: Title, joint = ':'): Title | null {
+  const rest = second.text.replace(/^[A-Z](?=[a-z-]+(?: [a-z]|$))/, (letter) => letter.toLowerCase());
+  const text = `${first.text}${joint} ${rest}`;
+  return text.split(' ').length <= MOST_WORDS ? { text, kind: joint === ':' ? 'name' : first.kind } : null;
 }

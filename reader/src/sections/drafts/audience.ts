@@ -1,38 +1,13 @@
 import type { Band } from '@newsletter/shared';
-import {
-  recognise,
-  recogniseWho,
-  textAt,
-  textBefore,
-  type AudienceMention,
-  type Recognised,
-} from '../../language/index.ts';
+import { classesIn, recognise, recogniseWho, type Recognised } from '../../language/index.ts';
 import { unique } from '../../layout/collections.ts';
 import { textOf } from '../../layout/passage.ts';
 import type { Notice } from '../notice.ts';
 import type { Statement } from '../statement.ts';
 import type { Said } from './draft.ts';
 
-/** The classes that a text is for. Not the school by its name, nor a class that only hosts or is left out. */
-export function classesIn({ text, audiences }: Recognised, notice: Notice): AudienceMention[] {
-  return audiences.filter((mention) => {
-    const isSchool =
-      mention.loose &&
-      (notice.letterhead.includes(textAt(text, mention).toLowerCase()) ||
-        /^ (?:is |will be )?(?:closed|shut|re-?opens?|closes)/i.test(text.slice(mention.end)));
-    const isBystander =
-      /\b(?:by|except(?: for)?|apart from|not|than|at|into) (?:the |our )?$/i.test(
-        textBefore(text, mention),
-      ) ||
-      /^ (?:playground|classroom|gate|entrance|door|teachers?|staff|building|hall|corridor)/i.test(
-        text.slice(mention.end),
-      );
-    return mention.bands.length > 0 && !isSchool && !isBystander;
-  });
-}
-
 function bandsIn(read: Recognised, notice: Notice): Band[] | null {
-  const classes = classesIn(read, notice);
+  const classes = classesIn(read, notice.letterhead);
   if (read.audiences.some(({ bands, loose }) => bands.length === 0 && !loose)) return [];
   return classes.length > 0 ? unique(classes.flatMap(({ bands }) => bands)) : null;
 }
@@ -54,7 +29,8 @@ export function targetsOf(said: Said[], { inherited, prose }: Statement, notice:
       : own && !prose && said[main]?.read.audiences.length
         ? own
         : [];
-  const opensWithClass = ({ read }: Said): boolean => (classesIn(read, notice)[0]?.start ?? Infinity) < 12;
+  const opensWithClass = ({ read }: Said): boolean =>
+    (classesIn(read, notice.letterhead)[0]?.start ?? Infinity) < 12;
   const leadIn = prose ? said.slice(0, Math.max(0, main)).findLast(opensWithClass) : undefined;
   const restricted = said.find(
     ({ part, read }) =>
@@ -63,7 +39,7 @@ export function targetsOf(said: Said[], { inherited, prose }: Statement, notice:
       (/\bonly\b|^(?:for|open to)\b/i.test(read.text) || (read.rest === '' && read.times.length === 0)),
   );
   const near = [restricted, leadIn].map((each) => each && bandsIn(each.read, notice)).find(Boolean);
-  const headed = [prose?.topic ?? '', ...inherited.map(textOf)].map((text) => {
+  const headed = [prose?.sequelTo ?? '', prose?.topic ?? '', ...inherited.map(textOf)].map((text) => {
     const read = recognise(text);
     return read.audiences.some(({ bands }) => bands.length === 0) ? [] : bandsIn(read, notice);
   });

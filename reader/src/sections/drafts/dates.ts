@@ -62,13 +62,11 @@ function printedDates(said: Said[], { inherited, prose }: Statement): Printed[] 
     .slice(0, 2)
     .flatMap((passage) => {
       const { text, dates } = recognise(textOf(passage));
-      return dates
-        .filter(isExact)
-        .map((mention): Printed => ({
-          mention,
-          text: textAt(text, mention),
-          part: { role: 'when', text, passage },
-        }));
+      return dates.filter(isExact).map((mention): Printed => ({
+        mention,
+        text: textAt(text, mention),
+        part: { role: 'when', text, passage },
+      }));
     })
     .slice(0, 1);
 }

@@ -1,5 +1,7 @@
 import {
+  classesIn,
   isDaily,
+  isPaperwork,
   itemsAskedIn,
   itemsIfBareList,
   itemsListedIn,
@@ -11,6 +13,7 @@ import {
   splitSentences,
   standingOf,
   startTimesIn,
+  tellsOfStart,
   textAt,
   UNTITLED_ENTRY,
   type TimeMention,
@@ -19,7 +22,7 @@ import { doubtBetween, doubtsAboutPrint, doubtsAboutTime, printScore } from '../
 import type { Notice } from '../notice.ts';
 import type { Part, Statement } from '../statement.ts';
 import type { Day } from '../when/days.ts';
-import { classesIn, targetsOf } from './audience.ts';
+import { targetsOf } from './audience.ts';
 import { datingOf } from './dates.ts';
 import type { Draft, Said } from './draft.ts';
 import { titleFor } from './title.ts';
@@ -61,7 +64,8 @@ function timeOf(said: Said[], isDeadline: boolean): Pick<Draft, 'time' | 'doubts
   const ranked = ['when', 'what', 'note', 'bring', 'who'].flatMap((role) =>
     said.filter(({ part }) => part.role === role),
   );
-  const source = ranked.find((each) => timesOf(each).length > 0);
+  const timed = ranked.filter((each) => timesOf(each).length > 0);
+  const source = timed.find(({ part, read }) => part.role !== 'note' || tellsOfStart(read.text)) ?? timed[0];
   const [found] = source ? timesOf(source) : [];
   if (!source || !found) return { time: null, doubts: [] };
   const printed = textAt(source.read.text, found);
@@ -81,7 +85,7 @@ function groupsIn(
 ): (Pick<Draft, 'targets' | 'time' | 'items'> & { from: Said })[] {
   const groups = said.flatMap((from) => {
     const { read, part } = from;
-    const classes = part.role === 'who' ? [] : classesIn(read, notice);
+    const classes = part.role === 'who' ? [] : classesIn(read, notice.letterhead);
     const isPaired = classes.length === read.times.length;
     if (classes.length > 1 && isPaired)
       return classes.map(({ bands }, index) => ({
@@ -156,7 +160,12 @@ export function draftsOf(statement: Statement, notice: Notice, previous: Day | u
   const asked = (some: Said[]): string[] => some.flatMap((each) => itemsIn(each, statement, notice));
   const earlier = said.slice(0, main ? said.indexOf(main) : 0).map(({ read }) => read);
   const owed = isDeadline && main ? [...itemsReferredTo(main.read, earlier), ...asked([main])] : [];
-  const items = statement.prose && owed.length > 0 ? owed : [...owed, ...asked(common)];
+  const items = [
+    ...owed,
+    ...asked(common).filter(
+      (item) => !owed.includes(item) && (!statement.prose || owed.length === 0 || isPaperwork(item)),
+    ),
+  ];
   const title = titleFor(said, statement, isDeadline ? items : [], notice);
   const time = timeOf(groups.some((group) => group.time) ? common : said, isDeadline);
   const isUndated = occurrences.length === 0;
@@ -186,6 +195,7 @@ export function draftsOf(statement: Statement, notice: Notice, previous: Day | u
         ...(isUnconfirmed ? [doubtBetween('unconfirmed', REASONS.unconfirmed)] : []),
         ...doubts,
         ...time.doubts,
+        ...(main?.part.guessed ? [doubtBetween('unclear-meaning', REASONS.split)] : []),
         ...(title.text === UNTITLED_ENTRY ? [doubtBetween('unclear-meaning', REASONS.noTitle)] : []),
       ],
       evidence: evidence * (title.kind === 'name' ? 1 : 0.8),

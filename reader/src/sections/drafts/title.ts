@@ -2,6 +2,7 @@ import {
   isContactLine,
   isGenericHeading,
   isName,
+  joinTitles,
   keywordsOf,
   mend,
   parse,
@@ -19,11 +20,6 @@ import type { Notice } from '../notice.ts';
 import type { Statement } from '../statement.ts';
 import type { Said } from './draft.ts';
 
-const MOST_WORDS = 9;
-
-const titleOf = (read: Sentence): Title | null =>
-  isName(read) ? titleOfLine(read) : (titleOfSentence(read) ?? null);
-
 function titleOfHeading(heading: string, notice: Notice): Title | null {
   const read = parse(subjectOf(withoutMarker(mend(heading))));
   const isLetterhead = notice.letterhead.includes(read.text.toLowerCase()) || isContactLine(heading);
@@ -35,25 +31,18 @@ function titleOfHeading(heading: string, notice: Notice): Title | null {
       /room|class|^$/i.test(read.rest))
   )
     return null;
-  const title = titleOf(read);
-  return title && !isName(read) && read.dates.length === 0 && title.kind === 'name'
-    ? { ...title, kind: 'activity' }
-    : title;
+  const title = titleOfSentence(read);
+  const isSlogan = !isName(read) || /[!?]$/.test(heading) || read.clauses.some(({ verb }) => verb === 0);
+  return title && isSlogan && title.kind === 'name' ? { ...title, kind: 'activity' } : title;
 }
 
-/** An activity is clearer under its heading, as in "Sound lab: building guitars". */
+/** A name needs no heading. An activity is clearer under one, as in "Sound lab: building guitars". */
 function headed(title: Title, topic: Title | null): Title {
   if (title.kind === 'name' || !topic || topic.kind === 'vague') return title;
   const own = keywordsOf(title.text);
   const overlaps = [...keywordsOf(topic.text)].some((word) => own.has(word));
-  if (title.kind === 'vague' || (overlaps && topic.kind === 'name'))
-    return overlaps || own.size === 0 ? topic : (joined(topic, title) ?? topic);
-  return overlaps || topic.kind !== 'name' ? title : (joined(topic, title) ?? title);
-}
-
-function joined(topic: Title, title: Title): Title | null {
-  const text = `${topic.text}: ${title.text.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase())}`;
-  return text.split(' ').length <= MOST_WORDS ? { text, kind: 'name' } : null;
+  if (topic.kind !== 'name' && title.kind !== 'vague') return title;
+  return overlaps || own.size === 0 ? topic : (joinTitles(topic, title) ?? topic);
 }
 
 /** A statement's title: from its own words where they name something, or else from what stands before and above it. */
@@ -69,13 +58,22 @@ export function titleFor(
     !prose &&
     read.clauses.every(({ subject }) => subject.every(({ tag }) => tag !== 'PRON')) &&
     read.rest.split(' ').length <= 14;
-  const own = whats.map((read) => (isCell(read) ? titleOfLine(read) : titleOf(read))).find(Boolean);
+  const own = whats.map((read) => (isCell(read) ? titleOfLine(read) : titleOfSentence(read))).find(Boolean);
+  const dueLabel = said.map(({ part }) => /^(.+) due$/i.exec(part.label ?? '')?.[1]).find(Boolean);
   if (
     owed.length > 0 &&
     !(own && whats[0] && (!prose || (isName(whats[0]) && !/\b(?:by|before)\b/i.test(whats[0].text))))
   )
-    return titleOfDeadline(owed);
-  if (own && !prose) return { ...own, kind: 'name' };
+    return titleOfDeadline(prose || !dueLabel ? owed : [dueLabel]);
+  // A cell such as "Fourth of July" names a day and nothing else.
+  const cell = own?.text ?? whats.find(({ text, dates }) => dates.length > 0 && !/\d/.test(text))?.text;
+  const cause =
+    /^(?:\w+ )?(?:closed|no school)$/i.test(cell ?? '') &&
+    whats[1] &&
+    isName(whats[1]) &&
+    titleOfLine(whats[1]);
+  if (!prose && cell)
+    return (cause && joinTitles({ text: cell, kind: 'name' }, cause)) || { text: cell, kind: 'name' };
   const topic = prose?.topic ? titleOfHeading(prose.topic, notice) : null;
   const title = own ? headed(own, topic) : topic;
   if (title && title.kind !== 'vague') return title;
@@ -85,11 +83,11 @@ export function titleFor(
     ...notes.filter((note) => said.indexOf(note) > main).slice(0, 1),
   ];
   const labels = said.flatMap(({ part }) =>
-    part.role === 'when' && part.label && part.label.includes(' ')
+    part.role === 'when' && part.label && /\w (?:dates?|days?)$/i.test(part.label)
       ? [part.label.replace(/\s+(?:dates?|days?|times?)$/i, '')]
       : [],
   );
-  const spoken = nearby.map(({ read }) => titleOf(read));
+  const spoken = nearby.map(({ read }) => titleOfSentence(read));
   const above = [...inherited.map(textOf), notice.title].map((text) => titleOfHeading(text, notice));
   const named = labels.map((text) => titleOfHeading(text, notice));
   const candidates =

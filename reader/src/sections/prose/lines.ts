@@ -68,8 +68,7 @@ function lineOf(passage: Passage, block: Block): Line {
       ? { label: printed.replace(/\?$/, ''), value: '' }
       : undefined);
   const introduces =
-    split &&
-    (split.value || level < PLAIN_LEVEL || /^(?:what|things|items)\b|:$/i.test(printed) || /:$/.test(printed))
+    split && (split.value || level < PLAIN_LEVEL || /^(?:what|things|items)\b|[:?]$/i.test(printed))
       ? labelOf(split.label)
       : undefined;
   const label =

@@ -27,6 +27,8 @@ export interface Remark {
   /** It dates something, or says that a date is to come, and so opens a statement. */
   opens: boolean;
   isDeadline: boolean;
+  /** It tells of something that is over, which nothing else can be about. */
+  isHistory?: boolean;
   /** A name from the start of its paragraph or sentence. */
   topic?: string;
 }

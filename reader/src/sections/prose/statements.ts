@@ -1,15 +1,21 @@
+import { occurrencesOf } from '../when/occurrences.ts';
 import {
+  asksPlainly,
+  eventDatesIn,
   isExact,
   isGenericHeading,
   isPaperwork,
   itemsAskedIn,
   keywordsOf,
+  mend,
+  standingOf,
   startTimesIn,
   tellsOfStart,
   titleOfSentence,
 } from '../../language/index.ts';
 import { textOf } from '../../layout/passage.ts';
 import type { Passage } from '../../layout/types.ts';
+import type { Notice } from '../notice.ts';
 import type { Statement } from '../statement.ts';
 import type { Line } from './lines.ts';
 import { remarksOf, type Remark } from './remarks.ts';
@@ -21,7 +27,7 @@ const itemsOf = ({ part, read }: Remark): string[] =>
 const isPractical = (remark: Remark): boolean =>
   remark.part.role !== 'note' ||
   remark.part.label !== undefined ||
-  itemsOf(remark).length > 0 ||
+  asksPlainly(remark.read) ||
   (startTimesIn(remark.read).length > 0 &&
     (tellsOfStart(remark.read.text) || remark.read.clauses.every(({ verb }) => verb < 0)));
 
@@ -49,7 +55,7 @@ function repeatsDate(remark: Remark, others: Remark[]): boolean {
 /** The dated remark that an undated one is about. */
 function ownerOf(remark: Remark, remarks: Remark[]): Remark | undefined {
   const index = remarks.indexOf(remark);
-  const openers = (some: Remark[]): Remark[] => some.filter(({ opens }) => opens);
+  const openers = (some: Remark[]): Remark[] => some.filter(({ opens, isHistory }) => opens && !isHistory);
   const nearestFirst = [...openers(remarks.slice(0, index)).reverse(), ...openers(remarks.slice(index + 1))];
   const beside = nearestFirst.filter(({ line }) => line === remark.line);
   const items = itemsOf(remark);
@@ -60,11 +66,15 @@ function ownerOf(remark: Remark, remarks: Remark[]): Remark | undefined {
     const name = [...keywordsOf(titleOfSentence(opener.read)?.text ?? '')];
     return !opener.isDeadline && name.length > 0 && name.every((word) => words.has(word));
   };
-  if (!isPractical(remark))
-    return (
-      beside[0] ??
-      (remark.line.text.length < 160 && remarks[index - 1]?.line.day ? nearestFirst[0] : undefined)
-    );
+  if (beside.length === 0 && !isPractical(remark))
+    return remark.line.text.length < 160 && remarks[index - 1]?.line.day ? nearestFirst[0] : undefined;
+  if (
+    items.length === 0 &&
+    remark.read.times.length === 0 &&
+    remark.part.role === 'note' &&
+    beside.length > 0
+  )
+    return beside[0];
   const named = nearestFirst.find(isNamed);
   if (named) return named;
   if (beside.length > 0) return beside.find(suits) ?? beside[0];
@@ -77,8 +87,21 @@ function ownerOf(remark: Remark, remarks: Remark[]): Remark | undefined {
  * What the lines under one heading say: a statement for each date, holding the sentences that are about it.
  * Requests with no date near them become undated statements, for an event named elsewhere.
  */
-export function proseStatements(lines: Line[], inherited: Passage[]): Statement[] {
+export function proseStatements(
+  lines: Line[],
+  inherited: Passage[],
+  { setting, title }: Notice,
+): Statement[] {
   const remarks = remarksOf(lines);
+  for (const remark of remarks) {
+    const days = eventDatesIn(remark.read).flatMap((date) =>
+      occurrencesOf(date, { ...setting, looksBack: standingOf(remark.read).isPast }),
+    );
+    remark.isHistory =
+      days.length > 0 && days.every(({ day, lastDay }) => (lastDay ?? day ?? Infinity) < setting.now);
+  }
+  if (remarks.every(({ opens, isHistory }) => isHistory === true || !opens))
+    remarks.forEach((remark) => (remark.isHistory &&= standingOf(remark.read).isPast));
   for (const remark of remarks.filter(
     (each) => each.opens && each.part.role === 'what' && repeatsDate(each, remarks),
   )) {
@@ -87,13 +110,20 @@ export function proseStatements(lines: Line[], inherited: Passage[]): Statement[
   const owners = new Map(remarks.map((remark) => [remark, remark.opens ? remark : ownerOf(remark, remarks)]));
   const openers = remarks.filter(({ opens }) => opens);
   const heading = inherited[0] && textOf(inherited[0]);
-  const main = openers.find(({ isDeadline }) => !isDeadline) ?? openers[0];
+  const events = openers.filter(({ isDeadline, isHistory }) => !isDeadline && !isHistory);
+  // The title of a letter with several events in it is the name of none of them.
+  const main =
+    events.length > 1 && heading && title.endsWith(mend(heading)) ? undefined : (events[0] ?? openers[0]);
   const dated = openers.map((opener): Statement => {
     const parts = remarks.filter((remark) => owners.get(remark) === opener).map(({ part }) => part);
     const isHeaded = opener.part.role === 'when' || (opener === main && !opener.line.day);
     const topic =
       opener.topic && !isGenericHeading(opener.topic) ? opener.topic : isHeaded ? heading : undefined;
-    return { parts: opener.line.day ? [opener.line.day, ...parts] : parts, inherited, prose: { topic } };
+    const before = openers[openers.indexOf(opener) - 1];
+    const goesOn =
+      before?.line === opener.line && (opener.isDeadline || /^(?:\w+ ){0,4}they\b/i.test(opener.read.text));
+    const prose = { topic, sequelTo: goesOn ? before.part.text : undefined };
+    return { parts: opener.line.day ? [opener.line.day, ...parts] : parts, inherited, prose };
   });
   const strays = remarks.filter((remark) => !owners.get(remark) && isPractical(remark));
   const listed = strays.filter(({ part }) => part.role !== 'note');

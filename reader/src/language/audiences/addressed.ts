@@ -1,0 +1,23 @@
+import type { Recognised } from '../recognise.ts';
+import { textAfter, textAt, textBefore } from '../spans.ts';
+import type { AudienceMention } from './index.ts';
+
+const SPEAKS_OF_SCHOOL =
+  /^ (?:is |will be |will )?(?:closed?|shut|re-?opens?|closes)|^ (?:nursery|school|academy|cent)/i;
+const LEAVES_OUT = /\b(?:by|except(?: for)?|apart from|not|than|at|into|help of) (?:the |our )?$/i;
+const OWNS_SOMETHING =
+  /^ (?:playground|classroom|gate|entrance|door|teachers?|staff|building|hall|corridor|buddies)/i;
+
+/** The classes that a text is for. Not the school by its name, nor a class that only hosts or is left out. */
+export const classesIn = ({ text, audiences }: Recognised, letterhead: string): AudienceMention[] =>
+  audiences.filter((mention) => {
+    const [before, name, after] = [
+      textBefore(text, mention),
+      textAt(text, mention),
+      textAfter(text, mention),
+    ];
+    const isPlace = /^[a-z]/.test(name) && /\b(?:to|from|in) (?:the )?$/.test(before);
+    const isSchool =
+      mention.loose && (letterhead.includes(name.toLowerCase()) || isPlace || SPEAKS_OF_SCHOOL.test(after));
+    return mention.bands.length > 0 && !isSchool && !LEAVES_OUT.test(before) && !OWNS_SOMETHING.test(after);
+  });

@@ -1,0 +1,63 @@
+import { is, says, takeUntil } from '../grammar/phrases.ts';
+import type { Sentence } from '../grammar/sentences.ts';
+import type { Token } from '../grammar/tokens.ts';
+import { titleFrom, type Title } from './title.ts';
+
+const INTRODUCES = /^(?:on|at|from|by|between|until|starting|beginning|@|for|of|,|[-–—])$/;
+const OPENS_REMARK =
+  /^(?:please|bring|wear|send|remember|see|come|dress|don't|do|byo|weather|date|if|details|more|all|parents|families)$/;
+
+/** The tokens without the dates and times, and the small words that bring those in. */
+export function withoutWhen(tokens: readonly Token[]): Token[] {
+  const kept: Token[] = [];
+  tokens.forEach((token, index) => {
+    const namesThing =
+      is(token, 'DATE') &&
+      !/\d/.test(token.text) &&
+      (is(tokens[index + 1], 'NOUN', 'PROPN') || is(tokens[index - 1], 'PROPN', 'ADJ'));
+    if (!is(token, 'DATE', 'TIME') || namesThing) kept.push(token);
+    else while (says(kept.at(-1), INTRODUCES)) kept.pop();
+  });
+  return kept;
+}
+
+/** A line that is a name already: "Pantomime trip (Years 3-4), 9.15am, bring a packed lunch". */
+export function titleOfLine({ tokens }: Sentence): Title | null {
+  const all = withoutWhen(tokens.filter((token) => !says(token, /^(?:[*★※†]|tb[acd])$/)));
+  const words = all.slice(all.findIndex((token) => !is(token, 'PUNCT') || token.text === '"'));
+  const name = takeUntil(words, (token, index) => {
+    const next = words[index + 1];
+    const aside = token.text === '(' ? takeUntil(words.slice(index + 1), ({ text }) => text === ')') : [];
+    const isRemark =
+      aside.length > 3 ||
+      aside.some(
+        (word) => is(word, 'WHO', 'VERB', 'MONEY') || (/^[a-z]/.test(word.text) && aside.length > 2),
+      );
+    const asks = /^(?:please|bring|wear)$/.test(token.text) && !is(words[index - 1], 'PART', 'CCONJ');
+    return (
+      index > 0 &&
+      (isRemark ||
+        asks ||
+        token.text === ';' ||
+        (is(token, 'PUNCT') && says(next, OPENS_REMARK) && !is(words[index + 2], 'PROPN')))
+    );
+  });
+  return titleFrom(name, 'name');
+}
+
+/** The line names something, where a sentence would say something about it. */
+export function isName({ text, tokens, clauses, rest }: Sentence): boolean {
+  const main = clauses.find((clause) => withoutWhen(clause.tokens).some((token) => !is(token, 'PUNCT')));
+  const asks = /^(?:please|bring|wear|send|remember|don't|do not|no (?!school|class))\b/i.test(text);
+  if (!main || asks || rest === '' || rest.split(' ').length > 14) return false;
+  const speaks =
+    main.tokens.some((token) => says(token, /^(?:we|i|you|they|it|there)$/)) ||
+    is(main.tokens[main.verb], 'AUX');
+  const isFronted = is(tokens[0], 'ADP', 'PART', 'SCONJ', 'ADV') && clauses.length > 1;
+  return (
+    !speaks &&
+    !isFronted &&
+    !says(tokens[0], /^(?:on|in|at|by|from|for)$/) &&
+    (main.verb < 0 || !/\.$/.test(text))
+  );
+}
