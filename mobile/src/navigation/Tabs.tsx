@@ -8,6 +8,7 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { NoticesScreen } from '../screens/notices/NoticesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { themedStyles } from '../theme';
+import { TAB_BACK_BEHAVIOR } from './place';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -57,7 +58,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      backBehavior="history"
+      backBehavior={TAB_BACK_BEHAVIOR}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
