@@ -1,0 +1,3 @@
+import { readCommand } from './command.ts';
+
+process.exitCode = await readCommand(process.argv.slice(2));

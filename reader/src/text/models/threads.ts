@@ -1,0 +1,73 @@
+import { availableParallelism } from 'node:os';
+import { Worker } from 'node:worker_threads';
+import { prepareNetworks, type NetworkName } from './networks.ts';
+
+export interface Job {
+  network: NetworkName;
+  pixels: Float32Array<ArrayBuffer>;
+  width: number;
+  height: number;
+}
+
+interface Waiting {
+  job: Job;
+  resolve: (output: Float32Array) => void;
+  reject: (error: unknown) => void;
+}
+
+interface Thread {
+  worker: Worker;
+  jobs: Waiting[];
+}
+
+const MOST_THREADS = Math.min(4, availableParallelism());
+
+const threads: Thread[] = [];
+const queue: Waiting[] = [];
+let networks: ReturnType<typeof prepareNetworks> | undefined;
+
+function spawnWorker(): Worker {
+  process.env.ORT_DISABLE_TELEMETRY = '1';
+  const options = { workerData: (networks ??= prepareNetworks()), execArgv: [] };
+  if (!import.meta.url.endsWith('.ts'))
+    return new Worker(new URL('inference.worker.js', import.meta.url), options);
+  // Run from source, a thread has to load TypeScript for itself.
+  const [loader, source] = [import.meta.resolve('tsx/esm/api'), import.meta.resolve('./inference.worker.ts')];
+  const program = `import(${JSON.stringify(loader)}).then((tsx) => (tsx.register(), import(${JSON.stringify(source)})))`;
+  return new Worker(program, { ...options, eval: true });
+}
+
+function startThread(): Thread {
+  const thread: Thread = { worker: spawnWorker(), jobs: [] };
+  thread.worker.on('message', (output: Float32Array) => {
+    thread.jobs.shift()!.resolve(output);
+    dispatch();
+  });
+  thread.worker.on('error', (error) => {
+    threads.splice(threads.indexOf(thread), 1);
+    for (const { reject } of [...thread.jobs, ...queue.splice(0)]) reject(error);
+  });
+  threads.push(thread);
+  return thread;
+}
+
+function dispatch(): void {
+  while (queue.length) {
+    const thread =
+      threads.find(({ jobs }) => !jobs.length) ??
+      (threads.length < MOST_THREADS ? startThread() : threads.find(({ jobs }) => jobs.length < 2));
+    if (!thread) break;
+    const waiting = queue.shift()!;
+    thread.jobs.push(waiting);
+    thread.worker.postMessage(waiting.job, [waiting.job.pixels.buffer]);
+  }
+  for (const { worker, jobs } of threads) worker[jobs.length ? 'ref' : 'unref']();
+}
+
+/** Runs a network on the next free thread. Threads start on demand, and keep no process alive when idle. */
+export function infer(job: Job): Promise<Float32Array> {
+  return new Promise((resolve, reject) => {
+    queue.push({ job, resolve, reject });
+    dispatch();
+  });
+}

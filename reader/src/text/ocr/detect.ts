@@ -1,0 +1,136 @@
+import { heightOf, widthOf, type Box } from '../../geometry.ts';
+import { turning, type Point } from '../../pages/points.ts';
+import { toRaster, toSharp, type Raster } from '../../pages/raster.ts';
+import { regionsOf } from '../../pages/regions.ts';
+import { mean } from '../../pages/statistics.ts';
+import type { TextLine } from '../../pages/textLine.ts';
+import { infer } from '../models/threads.ts';
+
+/** The detector marks the core of each line of print: the line's box, shrunk on every side. */
+interface Core {
+  points: Point[];
+  angle: number;
+  elongation: number;
+}
+
+const MARKED = 0.3;
+const LEAST_MEAN_SCORE = 0.5;
+const FEWEST_PIXELS = 6;
+/** A core this elongated has a direction of its own. */
+const DIRECTED = 3.5;
+/** The network halves its input five times. */
+const GRID = 32;
+/** It runs on bands of about this many pixels, which spreads a page over threads and keeps each one small. */
+const BAND_PIXELS = 160_000;
+const BAND_OVERLAP = 16;
+
+async function likelihoods({ data, width, height }: Raster): Promise<Float32Array> {
+  const count = Math.ceil((width * height) / BAND_PIXELS);
+  const rows = Math.min(height, Math.ceil((height + 2 * BAND_OVERLAP * (count - 1)) / count / GRID) * GRID);
+  const tops = Array.from({ length: count }, (_, band) =>
+    Math.round((band * (height - rows)) / Math.max(1, count - 1)),
+  );
+  const bands = await Promise.all(
+    tops.map((top) => {
+      const pixels = new Float32Array(rows * width);
+      for (let index = 0; index < pixels.length; index++)
+        pixels[index] = (data[top * width + index]! - 114.5) / 57.6;
+      return infer({ network: 'detector', pixels, width, height: rows });
+    }),
+  );
+  const whole = new Float32Array(width * height);
+  tops.forEach((top, band) => {
+    const skipped = band ? (tops[band - 1]! + rows - top) >> 1 : 0;
+    whole.set(bands[band]!.subarray(skipped * width), (top + skipped) * width);
+  });
+  return whole;
+}
+
+function toCore(points: Point[]): Core {
+  const [x0, y0] = [mean(points.map(({ x }) => x)), mean(points.map(({ y }) => y))];
+  let [xx, xy, yy] = [0, 0, 0];
+  for (const { x, y } of points) {
+    xx += (x - x0) ** 2;
+    xy += (x - x0) * (y - y0);
+    yy += (y - y0) ** 2;
+  }
+  const spread = Math.hypot(xx - yy, 2 * xy);
+  const elongation = Math.sqrt((xx + yy + spread) / Math.max(xx + yy - spread, points.length));
+  return { points, angle: Math.atan2(2 * xy, xx - yy) / 2, elongation };
+}
+
+/** The direction that most of the print runs in, give or take half a turn. */
+function prevailingAngle(cores: Core[]): number {
+  const directed = cores.filter(({ elongation }) => elongation > DIRECTED);
+  const total = (part: (angle: number) => number): number =>
+    directed.reduce((sum, { angle, elongation }) => sum + elongation * part(2 * angle), 0);
+  return Math.atan2(total(Math.sin), total(Math.cos)) / 2;
+}
+
+function toLine(core: Core, prevailing: number, pixel: number): TextLine {
+  const own = core.elongation > DIRECTED ? core.angle : prevailing;
+  const angle = Math.cos(own - prevailing) < 0 ? own + Math.PI : own;
+  const points = core.points.map(turning(-angle));
+  let [from, to] = [Infinity, -Infinity];
+  for (const { x } of points) {
+    from = Math.min(from, x - pixel / 2);
+    to = Math.max(to, x + pixel / 2);
+  }
+  const length = to - from;
+  const thickness = (points.length * pixel ** 2) / length + pixel / 2;
+  // How far the detector shrank the line's box.
+  const inset = (0.9 * length * thickness) / (length + thickness);
+  const em = 0.86 * (thickness + 2 * inset);
+
+  const slices = Math.max(1, Math.round(length / (4 * em)));
+  const [totals, counts] = [new Float64Array(slices), new Float64Array(slices)];
+  for (const { x, y } of points) {
+    const slice = Math.floor(((x - from) / length) * slices);
+    totals[slice]! += y;
+    counts[slice]!++;
+  }
+  const middles = totals.map((total, slice) => total / counts[slice]!);
+  const middleAt = (x: number): number => {
+    const position = ((x - from) / length) * slices - 0.5;
+    const slice = Math.max(0, Math.min(slices - 2, Math.floor(position)));
+    return middles[slice]! + ((middles[slice + 1] ?? middles[slice]!) - middles[slice]!) * (position - slice);
+  };
+  const overhang = 0.6 * inset;
+  const spine = Array.from({ length: slices + 1 }, (_, index) => {
+    const x = from - overhang + ((length + 2 * overhang) * index) / slices;
+    return turning(angle)({ x, y: middleAt(x) });
+  });
+  return { spine, em };
+}
+
+/** Finds the lines of print in an area of a picture, looked at under the given scale. */
+export async function detectLines(
+  picture: Raster,
+  area: Box,
+  scale: number,
+): Promise<{ lines: TextLine[]; angle: number }> {
+  const [left, top] = [Math.floor(area.left), Math.floor(area.top)];
+  const part = { left, top, width: Math.floor(widthOf(area)), height: Math.floor(heightOf(area)) };
+  const [width, height] = [part.width, part.height].map(
+    (side) => Math.max(1, Math.round((side * scale) / GRID)) * GRID,
+  ) as [number, number];
+  const scores = await likelihoods(
+    await toRaster(toSharp(picture).extract(part).resize(width, height, { fit: 'fill' }), 1),
+  );
+  const marked = new Uint8Array(scores.length);
+  for (let index = 0; index < scores.length; index++) if (scores[index]! > MARKED) marked[index] = 1;
+
+  const [stepX, stepY] = [part.width / width, part.height / height];
+  const toPoint = (index: number): Point => ({
+    x: left + ((index % width) + 0.5) * stepX,
+    y: top + (Math.floor(index / width) + 0.5) * stepY,
+  });
+  const cores = regionsOf(marked, width)
+    .filter(
+      (region) =>
+        region.length >= FEWEST_PIXELS && mean(region.map((index) => scores[index]!)) >= LEAST_MEAN_SCORE,
+    )
+    .map((region) => toCore(region.map(toPoint)));
+  const angle = prevailingAngle(cores);
+  return { lines: cores.map((core) => toLine(core, angle, Math.sqrt(stepX * stepY))), angle };
+}

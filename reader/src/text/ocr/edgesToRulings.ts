@@ -1,0 +1,104 @@
+import type { Box } from '../../geometry.ts';
+import { coverageOf } from '../../pages/coverage.ts';
+import { STRIP, type Edge, type EdgePoint } from '../../pages/edges.ts';
+import { grown, transposed, type Point } from '../../pages/points.ts';
+import { mean, median, quantile } from '../../pages/statistics.ts';
+import type { FlatView } from '../../pages/straighten/index.ts';
+import type { Ruling } from '../types.ts';
+
+interface Stroke extends Ruling {
+  contrast: number;
+}
+
+/** Pixels. */
+const SAME_LINE = 7;
+const WIDEST_BREAK = 3 * STRIP;
+const RIM = 22;
+/** The most that a crease darkens the paper by. */
+const FOLD_CONTRAST = 0.15;
+
+const lengthOf = ({ from, to }: Ruling): number => to - from;
+
+const pointOn = ({ direction }: Ruling, along: number, across: number): Point =>
+  direction === 'horizontal' ? { x: along, y: across } : { x: across, y: along };
+
+/** Keeps an edge that is straight and, unlike the flank of a letter or the foot of a word, mostly clear of text. */
+function toStroke({ direction, points }: Edge, inText: (point: Point) => boolean): Stroke[] {
+  const clear = points.filter((point) => !inText(point));
+  const strength = (part: EdgePoint[]): number => median(part.map(({ contrast }) => Math.abs(contrast)));
+  if (clear.length < Math.max(4, (direction === 'horizontal' ? 0.6 : 0.35) * points.length)) return [];
+  // Letters that happen to line up are linked only by the noise between them.
+  if (strength(clear) < 0.5 * strength(points.filter(inText))) return [];
+  const level = direction === 'horizontal' ? points : points.map(transposed);
+  const [from, to] = [level[0]!.x - STRIP / 2, level.at(-1)!.x + STRIP / 2];
+  const across = level.map(({ y }) => y);
+  if (quantile(across, 0.9) - quantile(across, 0.1) > 2.5 + 0.02 * (to - from)) return [];
+  return [{ direction, at: mean(across), from, to, contrast: strength(clear) }];
+}
+
+/** Joins a line's two sides, and the pieces that crossings and glare break it into. */
+function joinStrokes(strokes: Stroke[]): Stroke[] {
+  const lines: Stroke[] = [];
+  for (const stroke of strokes.toSorted((a, b) => a.from - b.from)) {
+    const line = lines.find(
+      ({ direction, at, to }) =>
+        direction === stroke.direction &&
+        Math.abs(at - stroke.at) <= SAME_LINE &&
+        stroke.from - to <= WIDEST_BREAK,
+    );
+    if (!line) {
+      lines.push({ ...stroke });
+      continue;
+    }
+    const share = lengthOf(stroke) / (lengthOf(stroke) + lengthOf(line));
+    line.at += (stroke.at - line.at) * share;
+    line.contrast += (stroke.contrast - line.contrast) * share;
+    line.to = Math.max(line.to, stroke.to);
+  }
+  return lines;
+}
+
+function isSheetEdge(stroke: Stroke, view: FlatView): boolean {
+  const outside = [0.2, 0.5, 0.8].filter((share) =>
+    [-RIM, RIM].some(
+      (offset) =>
+        view.ground(pointOn(stroke, stroke.from + share * lengthOf(stroke), stroke.at + offset)) !== 'paper',
+    ),
+  );
+  return outside.length > 1;
+}
+
+/** Print keeps inside the margins, but a crease runs off the sheet. Every faint piece in line with it is more of it. */
+function withoutFolds(strokes: Stroke[], view: FlatView): Stroke[] {
+  const faint = strokes.filter(({ contrast }) => contrast < FOLD_CONTRAST);
+  const creases = faint.filter((stroke) =>
+    [stroke.from - RIM, stroke.to + RIM].some(
+      (along) => view.ground(pointOn(stroke, along, stroke.at)) === 'surroundings',
+    ),
+  );
+  const isFold = (stroke: Stroke): boolean =>
+    faint.includes(stroke) &&
+    creases.some(
+      ({ direction, at }) => direction === stroke.direction && Math.abs(at - stroke.at) <= 1.5 * SAME_LINE,
+    );
+  return strokes.filter((stroke) => !isFold(stroke));
+}
+
+/** The printed lines and edges of shading among a flat page's edges. */
+export function edgesToRulings(edges: Edge[], text: Box[], em: number, view: FlatView): Ruling[] {
+  const inText = {
+    horizontal: coverageOf(
+      text.map((box) => grown(box, STRIP, 1)),
+      view,
+    ),
+    vertical: coverageOf(
+      text.map((box) => grown(box, 2, STRIP / 2)),
+      view,
+    ),
+  };
+  const strokes = joinStrokes(edges.flatMap((edge) => toStroke(edge, inText[edge.direction])));
+  const onSheet = strokes.filter((stroke) => !isSheetEdge(stroke, view));
+  return withoutFolds(onSheet, view)
+    .filter((stroke) => lengthOf(stroke) > (stroke.contrast < 0.04 ? 4 : 2) * em)
+    .map(({ direction, at, from, to }) => ({ direction, at, from, to }));
+}

@@ -1,0 +1,88 @@
+import { heightOf, type Box } from '../../geometry.ts';
+import { coverageOf } from '../../pages/coverage.ts';
+import { traceEdges } from '../../pages/edges.ts';
+import { areaOf, grown, middleOf } from '../../pages/points.ts';
+import { frameOf, toGrey, warped, type Raster } from '../../pages/raster.ts';
+import { median, quantile } from '../../pages/statistics.ts';
+import { straighten, unchanged, type FlatView } from '../../pages/straighten/index.ts';
+import { stretchesOf } from '../../pages/textLine.ts';
+import type { SheetText } from '../sheetText.ts';
+import { detectLines } from './detect.ts';
+import { edgesToRulings } from './edgesToRulings.ts';
+import { problemWith } from './legibility.ts';
+import { findBlots } from './looseInk.ts';
+import { marksAmong, readBlots } from './readBlots.ts';
+import { readLine } from './readLine.ts';
+import { splitAtRulings } from './splitLines.ts';
+import { survey } from './survey.ts';
+import { styleWords } from './typeStyles.ts';
+
+type Findings = Pick<SheetText, 'words' | 'rulings' | 'problem'>;
+
+/** The detector is shown the page at a scale that makes its smaller print this many pixels high. */
+const DETECTED_EM = Number(process.env.DE ?? 14);
+const DETECTOR_PIXELS = { least: 250_000, most: 2_500_000 };
+/** Ten points on a rendered page. */
+const SMALL_PRINT = 24;
+/** A line that reads worse than this is a drawing or a smudge. */
+const LEAST_SCORE = 0.55;
+
+async function readFlat(photo: Raster, view: FlatView, smallEm: number, known: Box[]): Promise<Findings> {
+  const source = { photo, toPhoto: view.toPhoto };
+  const flat = warped(photo, view, view.toPhoto);
+  const area = frameOf(view);
+  const [least, most] = [DETECTOR_PIXELS.least, DETECTOR_PIXELS.most].map((pixels) =>
+    Math.sqrt(pixels / areaOf(area)),
+  );
+  const { lines } = await detectLines(flat, area, Math.min(most!, Math.max(least!, DETECTED_EM / smallEm)));
+  const edges = [...traceEdges(flat, 'horizontal'), ...traceEdges(flat, 'vertical')];
+  const firstRulings = edgesToRulings(edges, lines.flatMap(stretchesOf), smallEm, view);
+  const isKnown = coverageOf(
+    known.map((box) => grown(box, heightOf(box) / 3, 0)),
+    view,
+  );
+  const pieces = lines
+    .flatMap((line) => splitAtRulings(line, firstRulings))
+    .filter((line) => !stretchesOf(line).map(middleOf).every(isKnown));
+  const read = await Promise.all(pieces.map((line) => readLine(source, line)));
+
+  const legible = read.filter(({ score }) => score >= LEAST_SCORE);
+  const boxes = styleWords(legible.map(({ words }) => words)).map(({ box }) => box);
+  const em = median(boxes.map(heightOf)) || smallEm;
+  const blots = (await findBlots(flat, [...boxes, ...known], firstRulings, em)).filter(
+    ({ box }) => view.ground({ x: box.left, y: box.top }) === 'paper',
+  );
+  const words = styleWords([...legible, ...(await readBlots(source, blots, em))].map((line) => line.words));
+  return {
+    words: [...words, ...marksAmong(blots, words, firstRulings, em)].filter(
+      ({ box }) => !isKnown(middleOf(box)),
+    ),
+    rulings: edgesToRulings(edges, [...words.map(({ box }) => box), ...known], em, view),
+    problem: problemWith(read),
+  };
+}
+
+/** Reads a photo or a scan: a first look to lay it flat, then a close one for its words and rulings. */
+export async function readPicture(picture: Raster, inColour: () => Promise<Raster>): Promise<SheetText> {
+  const photo = await toGrey(picture);
+  const { lines, angle } = await survey(photo);
+  const { width, height } = photo;
+  if (!lines.length) return { width, height, words: [], rulings: [], problem: 'no-text', draw: inColour };
+  const view = await straighten(photo, lines, angle);
+  const smallEm =
+    quantile(
+      lines.map(({ em }) => em),
+      0.25,
+    ) * view.scale;
+  return {
+    width: view.width,
+    height: view.height,
+    ...(await readFlat(photo, view, smallEm, [])),
+    draw: async () => warped(await inColour(), view, view.toPhoto),
+  };
+}
+
+/** Reads what a rendered page shows beyond the words that are already known. */
+export async function readRemainder(page: Raster, known: Box[]): Promise<Findings> {
+  return readFlat(await toGrey(page), unchanged(page), SMALL_PRINT, known);
+}
