@@ -1,5 +1,5 @@
 import { type Box, enclose, heightOf, widthOf } from '../../geometry.ts';
-import { type DatePoint, recognise, recogniseWhen } from '../../language/index.ts';
+import { type DatePoint, recognise, type Recognised, recogniseWhen } from '../../language/index.ts';
 import {
   givesAnOrder,
   isBlank,
@@ -14,7 +14,7 @@ import {
 import { groupBy, range, splitBefore, unique } from '../../layout/collections.ts';
 import { boxAround, endsEarly, linesOf, lineText, runOf, startsInLowerCase } from '../../layout/lines.ts';
 import { passageOf, runsOf, textOf } from '../../layout/passage.ts';
-import type { Passage, Table } from '../../layout/types.ts';
+import type { Cell, Passage, Table } from '../../layout/types.ts';
 import type { TextRun } from '../../text/types.ts';
 
 /** What a cell holds, judged by its own text. */
@@ -26,6 +26,8 @@ export interface Field {
   text: string;
   passage: Passage;
   frame: Box;
+  /** The dates, times and audiences in it. */
+  said: Recognised;
   content: Content;
   /** What it would say of other cells, if it is a header. */
   topic?: Topic;
@@ -55,29 +57,40 @@ export const grainOf = ({ point }: Field): 'day' | 'weekday' | 'month' | undefin
 export const transpose = (matrix: Matrix): Matrix =>
   (matrix[0] ?? []).map((_, column) => matrix.map((row) => row[column]!));
 
-function contentOf(text: string): Pick<Field, 'content' | 'point'> {
+const hasDay = ({ dates }: Recognised): boolean =>
+  dates.some(({ form, points }) => form !== 'week' && points[0]?.day !== undefined);
+
+/** Holds a day as well as other words, or nothing but a day. */
+export const namesADay = ({ said }: Field): boolean => hasDay(said);
+
+function contentOf(text: string, said: Recognised): Pick<Field, 'content' | 'point'> {
   if (isDitto(text)) return { content: 'ditto' };
   if (isTick(text)) return { content: 'tick' };
   if (isCross(text)) return { content: 'cross' };
   if (isBlank(text)) return { content: 'nothing' };
-  const { dates, times, audiences, rest } = recogniseWhen(text);
-  const outsideBrackets = text.includes('(') ? recogniseWhen(text.replace(/\(.*\)/s, ' ')).rest : rest;
-  const saysOnlyWhen = audiences.length === 0 && saysNothingMore(outsideBrackets);
-  if (dates.length > 0 && saysOnlyWhen) return { content: 'date', point: dates[0]!.points[0] };
+  const outsideBrackets = text.includes('(') ? recognise(text.replace(/\(.*\)/s, ' ')) : said;
+  if (said.audiences.length === 0 && (text.length <= 2 || saysNothingMore(outsideBrackets.rest))) {
+    const {
+      dates: [date],
+      times,
+    } = recogniseWhen(text);
+    if (date) return { content: 'date', point: date.points[0] };
+    if (times.length > 0) return { content: 'time' };
+  }
   if (standsForADate(text)) return { content: 'date' };
-  if (times.length > 0 && saysOnlyWhen) return { content: 'time' };
-  const plain = recognise(text);
   const isWho =
-    plain.audiences.length > 0 &&
-    plain.times.length === 0 &&
-    !namesADay({ text }) &&
-    wordCount(plain.rest) <= 2;
+    said.audiences.length > 0 && said.times.length === 0 && !hasDay(said) && wordCount(said.rest) <= 2;
   return { content: isWho ? 'who' : 'text' };
 }
 
-/** Holds a day as well as other words, or nothing but a day. */
-export const namesADay = ({ text }: Pick<Field, 'text'>): boolean =>
-  recognise(text).dates.some(({ form, points }) => form !== 'week' && points[0]?.day !== undefined);
+/** Whether two dates are one school day apart. */
+export function isDayAfter({ point: later }: Field, { point: earlier }: Field): boolean {
+  if (later?.day === undefined || earlier?.day === undefined)
+    return later?.weekday === (earlier?.weekday ?? NaN) + 1;
+  const isMonday = later.weekday === 1 && earlier.weekday === 5;
+  const step = later.day - earlier.day;
+  return step === 1 || (isMonday && step === 3) || (later.day === 1 && earlier.day >= 28);
+}
 
 /** Whether the writer broke the line here; otherwise it ran out of room. */
 export function breaksBetween(line: TextRun, next: TextRun, frame: Box): boolean {
@@ -90,7 +103,8 @@ export function breaksBetween(line: TextRun, next: TextRun, frame: Box): boolean
 }
 
 export function fieldOf(passage: Passage, frame: Box, text = writtenText(passage, frame)): Field {
-  return { text, passage, frame, topic: topicOf(text), ...contentOf(text) };
+  const said = recognise(text);
+  return { text, passage, frame, said, topic: topicOf(text), ...contentOf(text, said) };
 }
 
 function writtenText(passage: Passage, frame: Box): string {
@@ -113,7 +127,12 @@ export function mergeFields(fields: Field[]): Field {
   return fieldOf({ ...passageOf(lines, page), box }, enclose(printed.map(({ frame }) => frame)));
 }
 
+/** A table is read twice: to see whether it is one, and then under its headings. */
+const matrices = new WeakMap<Cell[], Matrix>();
+
 export function tableToMatrix({ rowCount, cells }: Table): Matrix {
+  const known = matrices.get(cells);
+  if (known) return known;
   const matrix: Matrix = range(0, rowCount).map(() => []);
   for (const { row, column, rowSpan, columnSpan, passage, frame } of cells) {
     const field = fieldOf(passage, frame);
@@ -121,5 +140,6 @@ export function tableToMatrix({ rowCount, cells }: Table): Matrix {
       for (const x of range(column, column + columnSpan)) matrix[y]![x] = field;
     }
   }
+  matrices.set(cells, matrix);
   return matrix;
 }

@@ -1,4 +1,3 @@
-import { recognise } from '../../language/index.ts';
 import { headsAMemo } from '../../language/tables/index.ts';
 import { shareOf } from '../../layout/collections.ts';
 import { type Column, hasUse } from './columns/column.ts';
@@ -13,7 +12,7 @@ export function isProseRow(row: Field[]): boolean {
   const isProse = (field: Field): boolean => {
     const { text } = field;
     const spansTable = row.filter((other) => other === field).length > Math.max(1, 0.6 * row.length);
-    const isSentence = wordCount(text) > 12 && (text.endsWith('.') || recognise(text).dates.length > 0);
+    const isSentence = wordCount(text) > 12 && (text.endsWith('.') || field.said.dates.length > 0);
     return spansTable && (isSentence || wordCount(text) > LONGEST_CELL);
   };
   return !row.some(isDate) && filledIn(row).some(isProse);
@@ -46,6 +45,6 @@ export function isSchedule(panel: Panel, columns: Column[]): boolean {
 
   const isDatedEvent = (field: Field): boolean => namesADay(field) && wordCount(field.text) < LONGEST_EVENT;
   const isDated = (row: Field[]): boolean =>
-    head.length > 0 ? row.some(isDatedEvent) : recognise(row[0]!.text).dates[0]?.start === 0;
+    head.length > 0 ? row.some(isDatedEvent) : row[0]!.said.dates[0]?.start === 0;
   return body.length > 1 && (hasUse(columns, 'time') || shareOf(body, isDated) > 0.6);
 }

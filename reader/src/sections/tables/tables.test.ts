@@ -143,6 +143,69 @@ test('makes one range of an event that is merged down several days', () => {
   assert.deepEqual(read(page), ['when: 3 May - 4 May; what: Camp', 'when: 7 May; what: Fair']);
 });
 
+test('keeps the days apart when a merged event is on days that do not follow one another', () => {
+  const page = `
+    +--------+------+
+    | 3 May  | Swim |
+    +--------+      |
+    | 10 May |      |
+    +--------+------+
+    | 11 May | Fair |
+    +--------+------+`;
+  assert.deepEqual(read(page), [
+    'when: 3 May; what: Swim',
+    'when: 10 May; what: Swim',
+    'when: 11 May; what: Fair',
+  ]);
+});
+
+test('counts a term planner on across the end of a month', () => {
+  const planner = ruled(
+    'Wk | Mon | Tue | Wed | Thu | Fri',
+    '1 | 19 July | 20 | 21 | 22 | 23 / Assembly',
+    '2 | 26 | 27 | 28 | 29 | 30',
+    '3 | 2 | 3 / Camp | 4 | 5 | 6',
+  );
+  assert.deepEqual(read(planner), [
+    'when: Friday 23 July; what: Assembly',
+    'when: Tuesday 3 August; what: Camp',
+  ]);
+});
+
+test('reads two lists that share a frame, and a table whose headers change part way', () => {
+  assert.deepEqual(read(ruled('3 May | Choir | 7 June | Fair', '5 May | Hike | 9 June | Play')), [
+    'when: 3 May; what: Choir',
+    'when: 5 May; what: Hike',
+    'when: 7 June; what: Fair',
+    'when: 9 June; what: Play',
+  ]);
+  assert.deepEqual(read(ruled('Date | Event', '3 May | Choir', 'Event | Date', 'Fair | 7 June')), [
+    'when: 3 May; what: Choir',
+    'what: Fair; when: 7 June',
+  ]);
+});
+
+test('makes a range of a start and an end, and an entry of a second date that is a deadline', () => {
+  assert.deepEqual(
+    read(
+      ruled('Trip | From | To | Forms due', 'Camp | 3 May | 5 May | 20 April', 'Hike | 7 June | 8 June | '),
+    ),
+    [
+      'what: Camp; when: 3 May - 5 May; note: 20 April',
+      'when: 20 April; what: Forms due; note: Camp',
+      'what: Hike; when: 7 June - 8 June',
+    ],
+  );
+});
+
+test('reads a tick as its header, and a footnote as part of the row that carries its mark', () => {
+  const table = ruled('Date | Event | Packed lunch?', '3 May | Hike† | Yes', '5 May | Swim | No');
+  assert.deepEqual(read(`${table}\n\n† Leaves at 8am.`), [
+    'when: 3 May; what: Hike†; bring: Packed lunch; note: † Leaves at 8am.',
+    'when: 5 May; what: Swim',
+  ]);
+});
+
 test('passes a month down to the bare days under it', () => {
   const statements = statementsOf(ruled('March | ', '8 | Choir', '22-23 | Camp', 'April | ', '5 | Fair'));
   assert.deepEqual(

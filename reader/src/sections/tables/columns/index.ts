@@ -1,4 +1,3 @@
-import { recognise } from '../../../language/index.ts';
 import { groupBy, shareOf, unique } from '../../../layout/collections.ts';
 import { type Field, filledIn, isDate, transpose, valuesIn } from '../fields.ts';
 import type { Panel } from '../panels/upright.ts';
@@ -10,10 +9,10 @@ import { withOpenColumnsTold, withStandInForEvent } from './textColumns.ts';
 /** Each sees the columns together, as the steps before it left them. */
 const STEPS = [withStandInForEvent, withoutCounters, withEndDates, withOtherDatesTold, withSumsOwed];
 
-const isQualifier = ({ topic, content, text }: Field): boolean =>
+const isQualifier = ({ topic, content, said }: Field): boolean =>
   topic === 'part-of-day' ||
   ['who', 'time', 'date'].includes(content) ||
-  recognise(text).audiences.some(({ loose }) => !loose);
+  said.audiences.some(({ loose }) => !loose);
 
 /** The headers of an upper tier that each stand over the same labels, as two trips over "Date" and "Time". */
 function groupHeadersIn(tier: Field[], labels: Field[]): Field[] {

@@ -1,4 +1,3 @@
-import { recognise } from '../../../language/index.ts';
 import type { Topic } from '../../../language/tables/index.ts';
 import { shareOf } from '../../../layout/collections.ts';
 import { type Content, type Field, namesADay, wordCount } from '../fields.ts';
@@ -21,7 +20,7 @@ const USE_BY_TOPIC: Partial<Record<Topic, Use>> = {
 /** "3", "2nd" or "9.30", which could be a day, a class, a week or a time. */
 const isFigure = ({ point, text }: Field): boolean => !/\p{L}{3}|\d\/\d/u.test(text) && !point?.year;
 
-const isDatedEvent = (field: Field): boolean => namesADay(field) && wordCount(recognise(field.text).rest) > 1;
+const isDatedEvent = (field: Field): boolean => namesADay(field) && wordCount(field.said.rest) > 1;
 
 /** A column's use by itself: its contents decide where they are plain, and its header where they are not. */
 export function plainUse(column: Column): Use {
@@ -29,8 +28,7 @@ export function plainUse(column: Column): Use {
   const labelled = topic && USE_BY_TOPIC[topic];
   const holds = (...contents: Content[]): boolean =>
     mostly(column, ({ content }) => contents.includes(content));
-  const mentions = (kind: 'dates' | 'times'): boolean =>
-    mostly(column, ({ text }) => recognise(text)[kind].length > 0);
+  const mentions = (kind: 'dates' | 'times'): boolean => mostly(column, ({ said }) => said[kind].length > 0);
 
   if (body.length === 0 || (topic === 'week' && mostly(column, isFigure))) return 'unused';
   if (isShared(column) && headers.length > 0 && holds('tick', 'cross')) {

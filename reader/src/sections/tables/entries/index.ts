@@ -1,10 +1,10 @@
-import { recognise } from '../../../language/index.ts';
 import { addsToEvent, isRoutine } from '../../../language/tables/index.ts';
-import type { Column, Use } from '../columns/column.ts';
+import type { Column } from '../columns/column.ts';
 import { type Entry, type Value, valuesFor } from './entry.ts';
 import { splitEvents, splitLeadingDays, splitLines, startsWithDays } from './events.ts';
 import { type Field, filledIn, grainOf, isDate, isFilled, type Matrix, namesADay } from '../fields.ts';
 import { rowToEntries } from './lanes.ts';
+import { mergeSpanning } from './spanning.ts';
 import { filledFromAbove, withCentredDates } from '../rows/blanks.ts';
 import { splitStackedEntries } from '../rows/stacked.ts';
 import { withWrappedRowsJoined } from '../rows/wrapped.ts';
@@ -23,42 +23,10 @@ function captionIn(row: Field[], columns: Column[]): Field | undefined {
 }
 
 /** A caption lasts until the next of its kind. */
-function kindOfCaption({ content, text }: Field): string {
-  const [date] = recognise(text).dates;
+function kindOfCaption({ content, said }: Field): string {
+  const [date] = said.dates;
   if (!date) return content;
   return date.points[0]?.day === undefined && date.points[0]?.weekday === undefined ? 'month' : date.form;
-}
-
-const newTo = (entry: Entry, values: Value[]): Value[] =>
-  values.filter(
-    ({ field }) =>
-      !entry.values.some((known) => known.field.passage === field.passage && known.field.text === field.text),
-  );
-
-/** An event that is merged down several rows is one entry, over their days or for their classes. */
-function mergeSpanning(entries: Entry[]): Entry[] {
-  const merged: Entry[] = [];
-  for (const entry of entries) {
-    const adds = (other: Entry, ...uses: Use[]): boolean =>
-      newTo(other, valuesFor(entry, ...uses)).length > 0;
-    const earlier = merged.findLast(
-      (other) =>
-        valuesFor(entry, 'what').length > 0 &&
-        !adds(other, 'what', 'bring', 'note', 'time') &&
-        !(adds(other, 'date') && adds(other, 'who')),
-    );
-    if (!earlier) {
-      merged.push({ ...entry });
-      continue;
-    }
-    const ends = newTo(earlier, valuesFor(entry, 'date')).map((value): Value => ({
-      ...value,
-      use: 'end-date',
-    }));
-    const kept = earlier.values.filter(({ use }) => use !== 'end-date' || ends.length === 0);
-    earlier.values = [...kept, ...newTo(earlier, valuesFor(entry, 'who')), ...ends];
-  }
-  return merged;
 }
 
 /** One entry for each event that its cell names; under a month, an event may bring its own day. */

@@ -1,9 +1,8 @@
-import { recognise, recogniseWhen } from '../../../language/index.ts';
 import { isRoutine, writeWeek } from '../../../language/tables/index.ts';
-import { groupBy, unique } from '../../../layout/collections.ts';
+import { groupBy, neighbours, unique } from '../../../layout/collections.ts';
 import type { Column, Use } from '../columns/column.ts';
 import type { Entry, Value } from './entry.ts';
-import { type Field, grainOf, isDate, isFilled } from '../fields.ts';
+import { type Field, grainOf, isDate, isDayAfter, isFilled } from '../fields.ts';
 
 interface Slot {
   column: Column;
@@ -11,18 +10,25 @@ interface Slot {
 }
 
 /** What a qualifying header says of the cells under it, if it says who or when. */
-function useOfHeader({ content, text }: Field): Use | undefined {
+function useOfHeader({ content, said }: Field): Use | undefined {
   if (content === 'date' || content === 'time') return content;
-  return recognise(text).audiences.length > 0 ? 'who' : undefined;
+  return said.audiences.length > 0 ? 'who' : undefined;
 }
 
 /** "Year 3" and "Year 3 kit" are one lane. */
 const laneOf = ({ column }: Slot): string =>
   column.qualifiers
-    .map(({ text, topic }) => {
-      const [audience] = recognise(text).audiences;
-      return topic && audience ? text.slice(audience.start, audience.end) : text;
-    })
+    .map(
+      ({
+        said: {
+          text,
+          audiences: [audience],
+        },
+        topic,
+      }) => {
+        return topic && audience ? text.slice(audience.start, audience.end) : text;
+      },
+    )
     .join('\n');
 
 function valuesOf(slots: Slot[]): Value[] {
@@ -53,7 +59,7 @@ function withWeeksNamed(own: Value[], headers: Value[]): Value[] {
     values.map((value) => {
       const { field, use } = value;
       const isDay = use === 'date' && field.point?.month !== undefined && grainOf(field) === 'day';
-      return isDay && recogniseWhen(field.text).dates[0]?.form === 'days'
+      return isDay && field.said.dates[0]?.form === 'days'
         ? { ...value, field: { ...field, text: writeWeek(field.text) } }
         : value;
     });
@@ -61,12 +67,13 @@ function withWeeksNamed(own: Value[], headers: Value[]): Value[] {
   return hasWeekday(own) ? [...own, ...named(headers)] : [...named(own), ...headers];
 }
 
-/** A cell that is merged across several days runs from the first to the last. */
+/** A cell that is merged across days in a row runs from the first to the last. */
 function withDaysAsRange(headers: Value[]): Value[] {
-  const [first, ...later] = headers.filter(({ use }) => use === 'date');
-  const days = later.filter(({ field }) => grainOf(field) === grainOf(first!.field));
-  const others = headers.filter((value) => !days.includes(value));
-  return days.length > 0 ? [...others, { ...days.at(-1)!, use: 'end-date' }] : headers;
+  const dates = headers.filter(({ use }) => use === 'date');
+  const days = dates.filter(({ field }) => grainOf(field) === grainOf(dates[0]!.field));
+  if (days.length < 2 || !neighbours(days).every(([day, next]) => isDayAfter(next.field, day.field)))
+    return headers;
+  return [...headers.filter((value) => !days.slice(1).includes(value)), { ...days.at(-1)!, use: 'end-date' }];
 }
 
 /** An entry for each lane of the row that has something in it, or for the row if it has no lanes. */
