@@ -6,13 +6,14 @@ import {
   endDateAfterMove,
   type EntryFields,
   type GradeDoubt,
+  isUndated,
   withoutDoubts,
 } from '@newsletter/shared';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useChildren } from '../../store/records';
 import { radius, spacing, themedStyles, TOUCH, wash } from '../../theme';
-import { MomentPicker } from '../form/MomentPicker';
+import { DateField } from '../form/momentFields';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -27,6 +28,8 @@ interface Answer {
   label: string;
   give: () => void;
 }
+
+const isAboutTheDate = ({ kind }: Doubt): boolean => kind === 'no-date' || kind === 'unconfirmed';
 
 /** Why an entry needs a check, each reason with the answers that settle it in one tap. */
 export function DoubtList<T extends EntryFields>({
@@ -57,14 +60,15 @@ export function DoubtList<T extends EntryFields>({
       label: fix.label,
       give: () => onChange(applyFix(entry, doubt, fix)),
     }));
-    // Dismissing "no date" would pass the day of the scan off as the event's.
-    return fixes.length > 0 || doubt.kind === 'no-date' ? fixes : [{ label: 'Looks right', give: dismiss }];
+    // Only a date answers these: dismissing them would pass the day of the scan off as the event's.
+    if (fixes.length > 0 || (isUndated(entry) && isAboutTheDate(doubt))) return fixes;
+    return [{ label: doubt.kind === 'unconfirmed' ? 'It is confirmed now' : 'Looks right', give: dismiss }];
   };
 
-  const setDate = (doubt: Doubt, date: string | null): void => {
-    if (date === null || !daySchema.safeParse(date).success) return;
+  const setDate = (date: string): void => {
+    if (!daySchema.safeParse(date).success) return;
     const dated = editEntry(entry, { date, endDate: endDateAfterMove(entry, date) } as Partial<T>);
-    onChange(withoutDoubts(dated, (other) => other === doubt));
+    onChange(withoutDoubts(dated, isAboutTheDate));
   };
 
   return (
@@ -77,7 +81,9 @@ export function DoubtList<T extends EntryFields>({
               {doubt.reason}
             </Text>
           </View>
-          <View style={styles.answers}>
+          <View
+            style={[styles.answers, answersTo(doubt).length === 0 && doubt.kind !== 'no-date' && styles.none]}
+          >
             {answersTo(doubt).map(({ label, give }, at) => (
               <Tappable key={at} onPress={give} style={styles.answer}>
                 <Text variant="row" weight="600" center>
@@ -86,14 +92,9 @@ export function DoubtList<T extends EntryFields>({
               </Tappable>
             ))}
             {doubt.kind === 'no-date' && (
-              <MomentPicker
-                mode="date"
-                label="Choose a date"
-                placeholder="Choose a date"
-                value={null}
-                suggestion={entry.date}
-                onChange={(date) => setDate(doubt, date)}
-              />
+              <View style={[styles.answer, styles.picker]}>
+                <DateField label="Give it a date" value={null} suggestion={entry.date} onChange={setDate} />
+              </View>
             )}
           </View>
         </View>
@@ -108,6 +109,8 @@ const useStyles = themedStyles(({ colors }) => ({
   reason: { flexDirection: 'row', gap: spacing.sm },
   words: { flex: 1 },
   answers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  none: { display: 'none' },
+  picker: { paddingHorizontal: 0, paddingVertical: 0 },
   answer: {
     flexGrow: 1,
     maxWidth: '100%',

@@ -1,4 +1,4 @@
-import { dayOf, type Notice } from '@newsletter/shared';
+import type { Notice } from '@newsletter/shared';
 import { useMemo } from 'react';
 import { useNotices } from '../../store/records';
 import { oldestFirst, type Scan, scans } from './scan/scans';
@@ -13,7 +13,7 @@ export interface ListedNotice {
   stage: NoticeStage;
 }
 
-export const UNTITLED = 'New notice';
+const UNTITLED = 'New notice';
 
 const SERVER_STAGES = {
   queued: 'reading',
@@ -24,17 +24,17 @@ const SERVER_STAGES = {
 const DEVICE_STAGES = { draft: 'refused', queued: 'unsent', sent: 'reading' } as const;
 
 /** Newest first: those that only this device has, then the family's. */
-export function listNotices(notices: readonly Notice[], held: readonly Scan[]): ListedNotice[] {
+function listNotices(notices: readonly Notice[], held: readonly Scan[]): ListedNotice[] {
   const onDevice = held
     .filter(
       ({ id, state, refusal }) =>
         (state !== 'draft' || refusal) && notices.every((notice) => notice.id !== id),
     )
     .sort((a, b) => oldestFirst(b, a))
-    .map(({ id, scannedOn, startedAt, pages, state }) => ({
+    .map(({ id, scannedOn, pages, state }) => ({
       id,
       title: UNTITLED,
-      scannedOn: scannedOn ?? dayOf(new Date(startedAt)),
+      scannedOn,
       pageCount: pages.length,
       stage: DEVICE_STAGES[state],
     }));

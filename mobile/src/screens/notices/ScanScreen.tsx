@@ -1,5 +1,5 @@
 import { LIMITS } from '@newsletter/shared';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   askToConfirm,
@@ -20,6 +20,7 @@ import { camera } from '../../lib/notices/device/camera';
 import { pickFiles } from '../../lib/notices/device/documents';
 import { pickPhotos } from '../../lib/notices/device/photos';
 import { roomIn } from '../../lib/notices/scan/pages';
+import { dropUnusedRetake } from '../../lib/notices/scan/retake';
 import { pickSample } from '../../lib/notices/scan/sample';
 import { forgetScan, oldestFirst, type Scan, scans } from '../../lib/notices/scan/scans';
 import { queueScan } from '../../lib/notices/scan/uploads';
@@ -57,6 +58,11 @@ function ScanDraft({ navigation, route }: StackProps<'Scan'>): ReactElement {
   const { pick, busy, problems, cameraDenied, cameraRefused } = usePicking(scanId);
   const room = roomIn(scan);
   const retaken = scan ? scan.pages.findIndex(({ id }) => id === scan.retake?.pageId) + 1 : 0;
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => void dropUnusedRetake(scanId)),
+    [navigation, scanId],
+  );
 
   const analyse = (): void => {
     queueScan(scanId).catch(() =>
@@ -111,7 +117,10 @@ function ScanDraft({ navigation, route }: StackProps<'Scan'>): ReactElement {
       )}
       {problems.length > 0 && <Banner tone="danger" message={problems.join('\n')} />}
       {retaken > 0 && (
-        <Banner icon="camera-reverse-outline" message={`The next photo you add replaces page ${retaken}.`} />
+        <Banner
+          icon="camera-reverse-outline"
+          message={`The next photo you add replaces page ${retaken}. The notice is then read afresh.`}
+        />
       )}
       {scan ? (
         <View style={styles.pages}>

@@ -21,6 +21,7 @@ async function removeAll(doomed: string[]): Promise<void> {
 export const files: FileStore = {
   async keep(key, fromUri) {
     const bytes = await (await fetch(fromUri)).arrayBuffer();
+    URL.revokeObjectURL(fromUri);
     await set(key, bytes, store);
     return bytes.byteLength;
   },

@@ -1,4 +1,5 @@
-import { household, LEO, MIA } from '../test/household';
+import { entrySchema } from '@newsletter/shared';
+import { household, idOf, LEO, MIA } from '../test/household';
 import { EMPTY_DRAFT } from './draft';
 import { likeness } from './wording';
 
@@ -39,6 +40,22 @@ test.each([
 
 test('a similar entry is dropped when the parent says that it is the same', () => {
   expect(after([{}], [{ title: 'School Sports Day' }], 'same')).toMatchObject([{ title: 'Sports Day' }]);
+});
+
+test('a time that the parent typed is not overwritten unasked', () => {
+  const family = household();
+  family.apply(
+    'put-entry',
+    idOf('own'),
+    entrySchema.parse({
+      title: 'Sports Day',
+      date: '2027-03-12',
+      time: '15:20',
+      updatedAt: '2027-03-01T00:00:00Z',
+    }),
+  );
+  family.scan([{ time: '13:00' }]).confirm();
+  expect(family.entries().map(({ time }) => time)).toEqual(['15:20', '13:00']);
 });
 
 test('a move keeps the ticks and the length of a range', () => {

@@ -88,7 +88,10 @@ function repeatOf({ proposal, entry, link, isSameTitle, cancels }: Pairing, cale
   const differences = differencesBetween(proposal, entry, calendar.labelsOf(entry.id));
   // One child's new time or kit may not be her brother's.
   const reachesOthers = differences.length > 0 && childrenLeftOut(value, entry).length > 0;
-  return { entry, differences, sure: sure && !reachesOthers };
+  // The time that a parent typed may be their own slot in what the notice announces.
+  const isOwnTime =
+    entry.kind === 'user_added' && entry.time !== null && link === 'same-day' && value.time !== null;
+  return { entry, differences, sure: sure && !reachesOthers && !isOwnTime };
 }
 
 const rank = ({ link, isSameTitle }: Pairing): number =>

@@ -26,7 +26,7 @@ async function readyToSend(picked: Picked): Promise<Picked> {
   }
 }
 
-export function unusedName(name: string, pages: readonly ScanPage[]): string {
+function unusedName(name: string, pages: readonly ScanPage[]): string {
   for (let copy = 1; ; copy++) {
     const candidate = copy === 1 ? name : name.replace(/(\.\w+)?$/, ` ${copy}$1`);
     if (pages.every((page) => page.name !== candidate)) return candidate;
@@ -54,7 +54,11 @@ async function addPage(scanId: string, picked: Picked): Promise<void> {
   const pages = replaced
     ? scan.pages.map((held) => (held === replaced ? page : held))
     : [...scan.pages, page];
-  await scans.put(scanId, { ...scan, pages, retake: scan.retake && { ...scan.retake, pageId: null } });
+  await scans.put(scanId, {
+    ...scan,
+    pages,
+    retake: scan.retake && { ...scan.retake, pageId: null, hasNewPage: true },
+  });
   if (replaced) await files.remove(pageKey(scanId, replaced));
 }
 

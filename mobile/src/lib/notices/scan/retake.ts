@@ -2,7 +2,7 @@ import type { Notice, PageSummary } from '@newsletter/shared';
 import { newId } from '../../ids';
 import { noticeCalls } from '../calls';
 import { files } from '../device/files';
-import { blankScan, pageKey, type ScanPage, scans } from './scans';
+import { blankScan, forgetScan, pageKey, type ScanPage, scans } from './scans';
 
 /** A page inside a longer PDF cannot be swapped, so its new photo joins the notice instead. */
 function fileToReplace(pages: readonly PageSummary[], page: number): number | undefined {
@@ -31,6 +31,12 @@ export async function startRetake(
     }),
   );
   const file = page && fileToReplace(summaries, page);
-  const retake = { noticeId: notice.id, pageId: (file && pages[file - 1]?.id) || null };
+  const retake = { noticeId: notice.id, pageId: (file && pages[file - 1]?.id) || null, hasNewPage: false };
   await scans.put(scan.id, { ...scan, pages, scannedOn: notice.scannedOn, retake });
+}
+
+/** A retake that was left before any new picture holds nothing that the server lacks. */
+export async function dropUnusedRetake(scanId: string): Promise<void> {
+  const scan = scans.get(scanId);
+  if (scan?.state === 'draft' && scan.retake?.hasNewPage === false) await forgetScan(scanId);
 }

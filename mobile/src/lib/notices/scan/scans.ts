@@ -1,5 +1,5 @@
 /** A notice on this device, from its first page until the server has it. One record, so no step can lose it. */
-import { type NoticeUpload } from '@newsletter/shared';
+import { dayOf } from '@newsletter/shared';
 import { storageScope } from '../../../store/session';
 import { files } from '../device/files';
 import { createShelf } from '../shelf';
@@ -17,10 +17,10 @@ export interface Scan {
   state: 'draft' | 'queued' | 'sent';
   pages: ScanPage[];
   startedAt: string;
-  /** Set by Analyse, and kept by a retake: "tomorrow" counts from this day. */
-  scannedOn: NoticeUpload['scannedOn'] | null;
+  /** The day of its first page, which a retake keeps: "tomorrow" counts from it. */
+  scannedOn: string;
   /** The notice that this one retakes, and the page that the next picture replaces. */
-  retake: { noticeId: string; pageId: string | null } | null;
+  retake: { noticeId: string; pageId: string | null; hasNewPage: boolean } | null;
   refusal: { message: string; fileName?: string } | null;
 }
 
@@ -31,7 +31,7 @@ export const blankScan = (id: string): Scan => ({
   state: 'draft',
   pages: [],
   startedAt: new Date().toISOString(),
-  scannedOn: null,
+  scannedOn: dayOf(new Date()),
   retake: null,
   refusal: null,
 });

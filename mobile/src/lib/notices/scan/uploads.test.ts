@@ -44,7 +44,8 @@ async function queue(id = 'one') {
 let families = 0;
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(2027, 2, 2, 12) });
-  jest.resetAllMocks();
+  jest.clearAllMocks();
+  noticeCalls.upload.mockReset();
   await signInTo(`family-${++families}/`);
 });
 afterEach(stopUploads);

@@ -1,5 +1,5 @@
 /** Sends queued notices, oldest first, in a lane of their own so that a slow upload never holds up a tick. */
-import { dayOf } from '@newsletter/shared';
+
 import { create } from 'zustand';
 import { errorMessage, failureOf, serverError } from '../../../api';
 import { activeEngine } from '../../../store/copy';
@@ -58,7 +58,7 @@ async function send(scan: Scan): Promise<void> {
   const scope = storageScope();
   const form = new FormData();
   form.append('id', scan.id);
-  form.append('scannedOn', scan.scannedOn ?? dayOf(new Date()));
+  form.append('scannedOn', scan.scannedOn);
   form.append('locale', deviceLocale);
   for (const page of scan.pages) {
     if (await files.attach(form, 'pages', pageKey(scan.id, page), page)) continue;
@@ -119,8 +119,8 @@ export function stopUploads(): void {
 export async function queueScan(id: string): Promise<void> {
   const scan = scans.get(id);
   if (!scan) return;
-  const scannedOn = scan.scannedOn ?? dayOf(new Date());
-  await scans.put(id, { ...scan, state: 'queued', scannedOn, refusal: null }).finally(sendQueued);
+
+  await scans.put(id, { ...scan, state: 'queued', refusal: null }).finally(sendQueued);
 }
 
 /** Deletes a notice wherever it has got to. The server may have one whose reply never arrived. */

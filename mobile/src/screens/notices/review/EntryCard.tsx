@@ -98,7 +98,6 @@ export const EntryCard = memo(function EntryCard({
       {isOpen ? (
         <>
           {strip}
-          {doubts}
           <EntryEditor
             value={value}
             onChange={change}
@@ -106,6 +105,7 @@ export const EntryCard = memo(function EntryCard({
             autoFocus={isBlank(card)}
           />
           <DailySwitch value={value} onChange={change} />
+          {doubts}
           <View style={styles.buttons}>
             <Button compact danger variant="plain" label="Remove" onPress={remove} />
             <Button

@@ -52,7 +52,7 @@ export function GroupHeading({ notice, group, outcomes, unfolded, onFold }: Grou
         <ListHeading title={`${notice.confirmedAt ? 'On the calendar' : 'Ready to add'} · ${cards.length}`} />
       );
     case 'known':
-      return <ListHeading title={`Not added twice · ${cards.length}`} />;
+      return <ListHeading title={`Nothing new · ${cards.length}`} />;
     case 'added':
       return <ListHeading title="Added by you" />;
     case 'unmatched':
@@ -60,7 +60,6 @@ export function GroupHeading({ notice, group, outcomes, unfolded, onFold }: Grou
         <Card flush style={styles.fold}>
           <Row
             icon="people-outline"
-            tone="muted"
             label={`${countOf(cards.length, 'entry', 'entries')} for other ages`}
             detail="None of your children matches. Kept in orange, without reminders."
             trailing={<Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={18} />}

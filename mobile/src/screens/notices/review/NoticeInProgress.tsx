@@ -30,6 +30,7 @@ function stepOf(scan: Scan | undefined, notice: Notice | undefined, uploaded: nu
   }
   if (notice || scan?.state === 'sent') return { label: 'Waiting to be read', share: UPLOAD_SHARE };
   if (!scan) return { label: 'Opening the notice', share: 0 };
+  if (uploaded === 1) return { label: 'Checking the pages', share: UPLOAD_SHARE };
   return { label: `Uploading, ${Math.round(uploaded * 100)}%`, share: UPLOAD_SHARE * uploaded };
 }
 

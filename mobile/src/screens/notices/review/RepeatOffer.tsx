@@ -37,7 +37,7 @@ function sentenceFor(
     case 'items':
       return `Also bring: ${difference.labels.join(', ')}`;
     case 'details':
-      return `New details: ${difference.text}`;
+      return 'Adds the details above';
   }
 }
 
