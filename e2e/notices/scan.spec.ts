@@ -1,0 +1,253 @@
+import { expect } from '@playwright/test';
+import sharp from 'sharp';
+import {
+  analyse,
+  button,
+  card,
+  confirm,
+  letter,
+  openTab,
+  photo,
+  pick,
+  reviewOpens,
+  savedEntries,
+  scan,
+  shown,
+  test,
+} from './steps.ts';
+
+const PICNIC = letter('<b>Class Picnic</b> is on Friday, March 12 at 11:00 AM. Please bring a blanket.');
+
+async function picture(name, width = 300, height = 400) {
+  const buffer = await sharp({ create: { width, height, channels: 3, background: 'white' } })
+    .jpeg()
+    .toBuffer();
+  return { name, mimeType: 'image/jpeg', buffer };
+}
+
+const tiles = (page) => page.getByRole('group', { name: /^Page \d+:/ });
+const order = (page) => tiles(page).evaluateAll((all) => all.map((tile) => tile.ariaLabel.split(': ')[1]));
+const openScan = (page) => button(page, /^Scan/).click();
+
+test('a clean notice reaches the calendar in four taps and the picking', async ({ stage }) => {
+  const { page, crashes } = await stage.parent();
+  const file = await stage.pdf(PICNIC);
+  await button(page, /^Scan/).tap();
+  await pick(page, 'Choose a PDF', file);
+  await button(page, 'Analyse').tap();
+  await button(page, 'Confirm').tap({ timeout: 120_000 });
+  await expect(button(page, /Class Picnic/)).toBeVisible();
+  expect(crashes).toEqual([]);
+});
+
+test('the sample notice is fetched only when asked for, and ends in a tick on Home', async ({ stage }) => {
+  const { page } = await stage.parent();
+  await openScan(page);
+  const fetched = () =>
+    page.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .map(({ name }) => name)
+        .join(),
+    );
+  expect(await fetched()).not.toContain('class-note');
+  await button(page, 'Try a sample notice').click();
+  await button(page, 'Analyse').click();
+  await reviewOpens(page);
+  await confirm(page);
+  await openTab(page, 'Home');
+  const shoes = page.getByRole('region', { name: 'Today' }).getByRole('checkbox', { name: /gym shoes/i });
+  await shoes.click();
+  await expect(shoes).toBeChecked();
+  await openScan(page);
+  await expect(button(page, 'Choose photos')).toBeVisible();
+  await expect(button(page, 'Try a sample notice')).toBeHidden();
+});
+
+test('pages are reordered by buttons and by dragging, opened, removed, and survive a restart', async ({
+  stage,
+}) => {
+  const { page, crashes } = await stage.parent();
+  await openScan(page);
+  await pick(
+    page,
+    'Choose photos',
+    await Promise.all(['a.jpg', 'b.jpg', 'c.jpg'].map((name) => picture(name))),
+  );
+  await expect(tiles(page)).toHaveCount(3);
+  await button(page, 'Move page 1 later').click();
+  await expect.poll(() => order(page)).toEqual(['b.jpg', 'a.jpg', 'c.jpg']);
+
+  await expect(async () => {
+    const handleOf = (name) => page.getByRole('group', { name }).getByTestId('drag-handle');
+    await handleOf('c.jpg').hover();
+    const to = await page.getByRole('group', { name: 'Page 1:' }).getByTestId('drag-handle').boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(to.x + to.width / 2, to.y + to.height / 2, { steps: 12 });
+    await page.mouse.up();
+    await expect.poll(() => order(page), { timeout: 2000 }).toEqual(['c.jpg', 'b.jpg', 'a.jpg']);
+  }).toPass();
+
+  await button(page, 'Open page 2').click();
+  await expect(page.getByRole('img', { name: 'Page 2 of 3' }).first()).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Remove page 2').click();
+  await expect.poll(() => order(page)).toEqual(['c.jpg', 'a.jpg']);
+  await page.reload();
+  await expect.poll(() => order(page)).toEqual(['c.jpg', 'a.jpg']);
+  expect(crashes).toEqual([]);
+});
+
+test('pictures shrink to a 2000 px long edge and are never enlarged', async ({ stage }) => {
+  const { page } = await stage.parent();
+  await openScan(page);
+  await pick(page, 'Choose photos', [
+    await picture('big.jpg', 3000, 4000),
+    await picture('small.jpg', 600, 400),
+  ]);
+  const sizes = () =>
+    tiles(page)
+      .locator('img')
+      .evaluateAll((all) => all.map((img) => [img.naturalWidth, img.naturalHeight]));
+  await expect.poll(sizes).toEqual([
+    [1500, 2000],
+    [600, 400],
+  ]);
+});
+
+test('an unreadable file, a large one and an eleventh page are refused by name, and the rest stay', async ({
+  stage,
+}) => {
+  const { page } = await stage.parent();
+  await openScan(page);
+  await pick(page, 'Choose a PDF', [
+    { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a picture') },
+    { name: 'huge.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(8 * 1024 * 1024) },
+    ...(await Promise.all(Array.from({ length: 11 }, (_, at) => picture(`page-${at + 1}.jpg`)))),
+  ]);
+  const alert = page.getByRole('alert');
+  await expect(alert).toContainText('“notes.jpg” is not a picture or a PDF');
+  await expect(alert).toContainText('“huge.pdf” is too large');
+  await expect(alert).toContainText('“page-11.jpg” was left out');
+  await expect(tiles(page)).toHaveCount(10);
+});
+
+test('a file that the server refuses returns to Scan by name, with the other pages', async ({ stage }) => {
+  const { page } = await stage.parent();
+  const broken = {
+    name: 'broken.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.4 and no more'),
+  };
+  await analyse(page, [await stage.pdf(PICNIC), broken]);
+  await expect(page.getByRole('alert')).toContainText('“broken.pdf”');
+  await expect.poll(() => order(page)).toEqual(['notice.pdf', 'broken.pdf']);
+  await button(page, 'Remove page 2').click();
+  await button(page, 'Analyse').click();
+  await reviewOpens(page);
+  await expect(card(page, 'Class Picnic')).toBeVisible();
+});
+
+test('acceptance check 9: a notice scanned offline is queued, and processed when the connection returns', async ({
+  stage,
+}) => {
+  const parent = await stage.parent();
+  const { page, context } = parent;
+  const file = await stage.pdf(PICNIC);
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await context.setOffline(true);
+  await analyse(page, file);
+  await expect(shown(page, 'Saved and queued')).toBeVisible();
+  await button(page, 'Back to Home').click();
+  await page.reload();
+  await openTab(page, 'Notices');
+  await expect(button(page, /Queued/)).toBeVisible();
+  await openTab(page, 'Home');
+
+  await context.setOffline(false);
+  await button(page, /1 notice ready to review/).click({ timeout: 120_000 });
+  await expect(card(page, 'Class Picnic')).toBeVisible();
+  expect((await parent.saved()).notices).toMatchObject([{ status: 'ready', failures: 0 }]);
+});
+
+test('a notice whose reply is lost is still stored once', async ({ stage }) => {
+  const parent = await stage.parent({ phone: { serviceWorkers: 'block' } });
+  await parent.page.evaluate(() => {
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      if (body instanceof FormData) {
+        XMLHttpRequest.prototype.send = send;
+        this.onloadend = () => this.onerror(new Event('error'));
+      }
+      send.call(this, body);
+    };
+  });
+  let uploads = 0;
+  parent.page.on('response', (reply) => (uploads += Number(reply.url().endsWith('/notices'))));
+  await scan(parent.page, await stage.pdf(PICNIC));
+  await expect.poll(() => uploads).toBe(2);
+  expect((await parent.saved()).notices).toHaveLength(1);
+});
+
+test('acceptance check 11: with the camera denied, Scan explains it and file picking works', async ({
+  stage,
+}) => {
+  const { page } = await stage.parent({ phone: { permissions: [] } });
+  await openScan(page);
+  await expect(shown(page, 'Camera access is off')).toBeVisible();
+  await expect(button(page, 'Take photo')).toBeHidden();
+  await pick(page, 'Choose a PDF', await stage.pdf(PICNIC));
+  await button(page, 'Analyse').click();
+  await reviewOpens(page);
+  await expect(card(page, 'Class Picnic')).toBeVisible();
+});
+
+test('a failure keeps the pages and offers Retry, and after three, manual entry', async ({ stage }) => {
+  const parent = await stage.parent();
+  const { page } = parent;
+  await openScan(page);
+  await pick(page, 'Take photo', await picture('blank.jpg'));
+  await button(page, 'Analyse').click();
+  await expect(shown(page, 'This notice could not be read')).toBeVisible({ timeout: 120_000 });
+  await button(page, 'View pages').click();
+  await expect(page.getByRole('img', { name: 'Page 1 of 1' }).first()).toBeVisible();
+  await button(page, 'Close').click();
+  for (const tries of [2, 3]) {
+    await expect(button(page, 'Add entries manually')).toBeHidden();
+    await button(page, 'Retry').click();
+    await expect(shown(page, `tried ${tries} times`)).toBeVisible({ timeout: 120_000 });
+  }
+  await button(page, 'Add entries manually').click();
+  await page.getByLabel('Title', { exact: true }).fill('Bake sale');
+  await confirm(page);
+  expect(await savedEntries(parent)).toMatchObject([{ title: 'Bake sale', kind: 'user_added' }]);
+});
+
+test('a blurred page is named, and Retake replaces that page alone', async ({ stage }) => {
+  const parent = await stage.parent();
+  const { page } = parent;
+  const asFile = async (name, image) => ({ name, mimeType: 'image/jpeg', buffer: await image.toBuffer() });
+  await scan(page, [
+    await asFile('one.jpg', sharp(photo('two-page-table-1'))),
+    await asFile('two.jpg', sharp(photo('two-page-table-2')).blur(4)),
+  ]);
+  await expect(shown(page, 'Page 2 is blurred')).toBeVisible();
+  await button(page, 'Retake').click();
+  await expect(shown(page, 'The next photo you add replaces page 2.')).toBeVisible();
+  await pick(page, 'Take photo', photo('two-page-table-2'));
+  await expect.poll(() => order(page)).toEqual(['File 1', 'Photo.jpg']);
+  await button(page, 'Analyse').click();
+  await reviewOpens(page);
+  await expect(shown(page, 'is blurred')).toBeHidden();
+  await expect.poll(async () => (await parent.saved()).notices).toMatchObject([{ pageCount: 2 }]);
+});
+
+test('a notice with no dates says so and offers manual entry', async ({ stage }) => {
+  const { page } = await stage.parent();
+  const thanks =
+    '<h1>Thank You</h1><p>Dear families, we are so grateful for your kindness and your support.</p>';
+  await scan(page, await stage.pdf(thanks));
+  await expect(shown(page, 'No dates found')).toBeVisible();
+  await button(page, 'Add entries manually').click();
+  await expect(page.getByLabel('Title', { exact: true })).toBeFocused();
+});
