@@ -7,26 +7,26 @@ import {
   isDate,
   isFilled,
   type Matrix,
+  namesADay,
   partOf,
   transpose,
 } from '../fields.ts';
 
-/** Parts a box into the day on its first line and what follows. */
-function splitBox(field: Field): [day: Field, rest: Field] | undefined {
+const boxesIn = (fields: Field[]): Field[] =>
+  filledIn(fields).filter((field) => grainOf(field) !== 'weekday');
+const startsWithDay = (field: Field): boolean => namesADay(field) && field.said.dates[0]?.start === 0;
+
+/** Parts a box into the day on its first line, if it has one there, and what follows. */
+function splitBox(field: Field): [day: Field, rest: Field] {
   const lines = runsOf(field.passage);
   const [day, rest] = [partOf(field, lines.slice(0, 1)), partOf(field, lines.slice(1))];
-  return isDate(day) && grainOf(day) === 'day' && !isDate(rest) ? [day, rest] : undefined;
+  return isDate(day) && grainOf(day) === 'day' && !isDate(rest) ? [day, rest] : [partOf(field, []), field];
 }
 
 /** Rewrites a grid whose every box starts with its own date as a list of dates and events. */
 export function datedBoxesToList(matrix: Matrix): Matrix | undefined {
-  const isDated = (column: Field[]): boolean =>
-    shareOf(
-      filledIn(column).filter((field) => grainOf(field) !== 'weekday'),
-      (field) => !!splitBox(field),
-    ) > 0.7;
-  const boxes = filledIn(matrix.flat()).filter((field) => grainOf(field) !== 'weekday');
-  const withEvents = boxes.filter((field) => isFilled(splitBox(field)?.[1] ?? partOf(field, [])));
-  if (withEvents.length < 2 || shareOf(transpose(matrix), isDated) < 0.8) return undefined;
-  return boxes.map((field) => splitBox(field) ?? [partOf(field, []), field]);
+  const isDated = (column: Field[]): boolean => shareOf(boxesIn(column), startsWithDay) > 0.7;
+  if (shareOf(transpose(matrix), isDated) < 0.8) return undefined;
+  const list = boxesIn(matrix.flat()).map(splitBox);
+  return list.filter((row) => row.every(isFilled)).length > 1 ? list : undefined;
 }
