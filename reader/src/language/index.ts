@@ -5,6 +5,7 @@ export { isEnglish } from './english.ts';
 export { eventDatesIn, isExact, splitByDate } from './events.ts';
 export { parse, splitSentences, type Sentence } from './grammar/sentences.ts';
 export {
+  withoutRepeatedPayment,
   asksPlainly,
   isDaily,
   itemsAskedIn,

@@ -11,7 +11,7 @@ const FORM =
 const CONTACT = /\b(?:tel|phone|ph|fax)\b\W*\d|\w@\w|\bwww\.|\d{3,5}[- ]\d{3}[- ]?\d{3,4}\b/i;
 /** Capitalised words that end in a word for a school. "Mrs Lee's Kindergarten" is a class. */
 const SCHOOL_NAME =
-  /(?:\p{Lu}[\p{L}.'&-]*(?<!\b(?:Mrs?|Ms|Miss)\.? \w+'s|Dear|Forest(?= School)|Outdoor|Summer|No|NO) (?:(?:of|and|&|de) )?){1,6}(?:School|Academy|Elementary|Primary|Nursery|Kindergarten|Kinder|Kindy|Pre-?school|Cent(?:re|er)|College|Daycare|Montessori|District|Infants|SCHOOL|ACADEMY|ELEMENTARY|NURSERY|KINDER(?:GARTEN)?|PRESCHOOL|CENT(?:RE|ER))\b|\b(?:Scoil|Ysgol|[EÉ]cole)(?: \p{Lu}\p{L}+)+/gu;
+  /(?:\p{Lu}[\p{L}.'&-]*(?<!\b(?:Mrs?|Ms|Miss)\.? \w+'s|Dear|Forest(?= School)|Outdoor|Summer|No|NO) (?:(?:of|and|&|de) )?){1,6}(?:School|Academy|Elementary|Primary|Nursery|Kindergarten|Kinder|Kindy|Pre-?school|Cent(?:re|er)|College|Daycare|Montessori|District|Infants|Juniors|SCHOOL|ACADEMY|ELEMENTARY|NURSERY|KINDER(?:GARTEN)?|PRESCHOOL|CENT(?:RE|ER))\b|\b(?:Scoil|Ysgol|[EÉ]cole)(?: \p{Lu}\p{L}+)+/gu;
 const ISSUED = /\b(?:date|dated|issued|printed|sent(?: home)?|published|updated|week ending)(?: on)?\W*$/i;
 const HEADING_FILLER = new Set(
   `a an the of for your our from to and & in at on this next is are s what what's whats up coming upcoming important key date dates diary
@@ -19,7 +19,7 @@ const HEADING_FILLER = new Set(
   announcement announcements update updates look looking ahead glance week month term year happening happenings schedule newsletter bulletin letter
   please following few quick friendly things thing more also finally lastly principal principal's head headteacher headteacher's director
   director's desk message office school class classroom home families parents all everyone autumn fall winter spring summer weekly monthly don't forget
-  heads new re subject guide attachment overview plan planner list sometime soon p.s ps nb n.b help wanted needed request big`.split(
+  family heads new re subject guide attachment overview plan planner list sometime soon p.s ps nb n.b help wanted needed request big`.split(
     /\s+/,
   ),
 );
@@ -45,6 +45,7 @@ export const putsItemsInBrackets = (text: string): boolean =>
 /** A heading such as "Dates for your diary", which could stand over anything. */
 export const isGenericHeading = (text: string): boolean =>
   NAMES_NEWSLETTER.test(text) ||
+  /^(?:hosted|presented|sponsored|organi[sz]ed|brought to you) by\b|\bpresents$/i.test(text) ||
   (text.toLowerCase().match(/\p{L}[\p{L}'.]*/gu) ?? []).every((word) =>
     HEADING_FILLER.has(word.replace(/\.$/, '')),
   );
@@ -121,5 +122,6 @@ export function splitLabel(line: string): { label: string; value: string } | und
 /** A line without the number, letter or symbol that lists it. */
 export const withoutMarker = (line: string): string =>
   line
+    .replace(/^\[\w+\] /, '')
     .replace(/^(?:(?:\(?(?:\d{1,2}|[a-h])[.)](?= (?!\d+\.))|[^\p{L}\d\s"'($£€@]+)\s*)+/u, '')
     .replace(/\s[-–*★]+$/, '');

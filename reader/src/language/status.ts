@@ -6,7 +6,7 @@ import { textAfter, textBefore } from './spans.ts';
 const UNCONFIRMED =
   /\bT\.?B\.?[ACD]\b|\bto be (?:confirmed|announced|determined|decided|advised|arranged|scheduled|finali[sz]ed)\b|\b(?:provisional|tentative)(?:ly)?\b|\bpencill?ed in\b|\bsubject to confirmation\b/i;
 const DATE_TO_COME =
-  /\b(?:date|day)s?\b[^.]{0,30}\b(?:to follow|to come|coming soon|(?:will|to) be (?:\w+ )?(?:informed|announced|confirmed|shared|sent|notified|given|set|communicated|advised|fixed)|will follow|not (?:yet )?(?:been )?(?:set|fixed|known|decided|confirmed)|yet to be|pending)|\b(?:n't|not|yet to|still to|waiting|awaiting|once we|when we|as soon as we|let you know|will (?:confirm|announce|send|share|advise))\b[^.]{0,25}\b(?:a|the|new|exact|firm) (?:date|day\b(?= yet))|n't[^.]{0,25}\ba (?:date|day) yet|\bno date (?:yet|has)\b/i;
+  /\b(?:date|day)s?\b[^.]{0,30}\b(?:to follow|to come|coming soon|(?:will|to) be (?:\w+ )?(?:informed|announced|confirmed|shared|sent|notified|given|set|communicated|advised|fixed)|will follow|not (?:yet )?(?:been )?(?:set|fixed|known|decided|confirmed)|yet to be|pending|undecided)|\b(?:n't|not|yet to|still to|waiting|awaiting|once we|when we|as soon as we|let you know|will (?:confirm|announce|send|share|advise))\b[^.]{0,25}\b(?:a|the|new|exact|firm) (?:date|day\b(?= yet))|n't[^.]{0,25}\ba (?:date|day) yet|\bno date (?:yet|has)\b/i;
 const MOVES =
   /\b(?:moved?|moving|re-?schedul\w+|re-?arranged|postponed|changed?|brought forward|put back|pushed back|switched|delayed|shifted|now)\b/i;
 const POSTPONED = /\b(?:postponed|put off|will be re-?(?:scheduled|arranged))\b/i;
@@ -17,7 +17,7 @@ const FORMER =
 const FALLBACK =
   /\b(?:rain|snow|reserve|back-?up|postponement|alternat(?:e|ive)|contingency|wet[- ]weather|fall-?back|rain-?out)[- ](?:date|day)\b(?! make)|\bin (?:the )?(?:case|event) of\b|\b(?:if|should) (?:it|the (?:weather|field|ground)|wet|rain\w*|there is (?:rain|snow)|we (?:have|need) to)\b/i;
 const DEADLINE_LEAD =
-  /\b(?:by|before|no later than|not later than|due(?: back| in)?(?: on)?|deadline\b[^.]{0,25}|closing date\b[^.]{0,25}|until)(?: the)?(?: (?:end of (?:the )?(?:school )?day|morning of|noon|[\d.:]+ ?[ap]\.?m\.?),?(?: on)?)?\W*$/i;
+  /\b(?:by|(?<!\b(?:day|night|week) )before|no later than|not later than|due(?: back| in)?(?: on)?|deadline\b[^.]{0,25}|closing date\b[^.]{0,25}|until)(?: the)?(?: (?:end of (?:the )?(?:school )?day|morning of|noon|[\d.:]+ ?[ap]\.?m\.?),?(?: on)?)?\W*$/i;
 const DEADLINE_WORD =
   /\b(?:due(?! to)|deadline|closing date|payable|to be (?:returned|handed in|paid|submitted)|(?:be|please) (?:return|submit|hand|turn)(?:ed|ted)?)\b/i;
 const BACKGROUND =
@@ -25,7 +25,7 @@ const BACKGROUND =
 const NOT_THE_START =
   /\b(?:back|return\w*|finish\w*|end\w*|until|till|over|collect\w*|pick(?:ed)?[- ]?up|home|clos\w+|dismiss\w*)\b[^,;.]{0,28}$/i;
 const STARTS =
-  /\b(?:arriv|leav|depart|start|begin|commenc|open|meet|drop|kick|gather|assembl|board|set(?:ting|s)? off|be (?:at|in)|underway|register|bus|coach|load|call time|curtain|kick)/i;
+  /\b(?:arriv|leav|depart|start|begin|commenc|open|meet|drop|kick|gather|assembl|board|set(?:ting|s)? off|be (?:at|in)|underway|register|bus|coach|load|call time|curtain|here at)/i;
 
 /** The notice says that the date is not settled. */
 export const isUnconfirmed = (text: string): boolean => UNCONFIRMED.test(text) || DATE_TO_COME.test(text);
@@ -119,5 +119,8 @@ export function standingOf(sentence: Sentence): Standing {
 }
 
 /** The times in a sentence that are not the end of something. */
-export const startTimesIn = ({ text, times }: Sentence): Sentence['times'] =>
-  times.filter((time) => !NOT_THE_START.test(textBefore(text, time)));
+export function startTimesIn({ text, times }: Sentence): Sentence['times'] {
+  const starts = times.filter((time) => !NOT_THE_START.test(textBefore(text, time)));
+  const cued = starts.filter((time) => STARTS.test(textBefore(text, time).slice(-25)));
+  return [...new Set([...cued, ...starts])];
+}

@@ -148,7 +148,10 @@ export function mergeDrafts(drafts: Draft[], notice: Notice): Draft[] {
   for (const addition of drafts.filter(({ kind }) => kind === 'addition')) {
     const hosts = eventsFor(addition, events, notice);
     const isRow = !isProse(addition);
-    if (hosts.length === 0 && (isRow || (events.length === 0 && addition.items.length > 0)))
+    if (
+      hosts.length === 0 &&
+      (isRow || (events.length === 0 && addition.items.length > 0 && addition.title.kind === 'name'))
+    )
       homeless.push(addition);
     const isForGroup = (host: Draft): boolean =>
       Boolean(addition.targets?.length) && isRow && String(host.targets) !== String(addition.targets);

@@ -1,7 +1,15 @@
 import { createHash } from 'node:crypto';
 import { LIMITS, type Section, type Source, type UnusedLine } from '@newsletter/shared';
 import { enclose } from '../geometry.ts';
-import { eventDatesIn, isExact, isFormLine, keywordsOf, parse, splitSentences } from '../language/index.ts';
+import {
+  eventDatesIn,
+  isExact,
+  isFormLine,
+  keywordsOf,
+  parse,
+  splitSentences,
+  withoutRepeatedPayment,
+} from '../language/index.ts';
 import { unique } from '../layout/collections.ts';
 import { passagesOf, textOf, wordsOf } from '../layout/passage.ts';
 import type { Block, Passage } from '../layout/types.ts';
@@ -36,7 +44,7 @@ function sourceOf(passages: Passage[], pages: PageText[]): Source {
 
 /** "Hat" and "sun hat" from two mentions are one thing to tick; the fuller label stays. */
 function distinctItems(items: string[]): string[] {
-  const labels = unique(items);
+  const labels = withoutRepeatedPayment(unique(items));
   const keys = labels.map((label) => [...keywordsOf(label)]);
   const covers = (a: number, b: number): boolean =>
     keys[b]?.length !== 0 &&

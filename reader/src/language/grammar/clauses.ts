@@ -57,6 +57,8 @@ function splitsAt(tokens: readonly Token[], index: number, current: readonly Tok
   if (says(token, ALWAYS_SPLITS)) return true;
   if (!says(token, MAY_SPLIT)) return false;
   const hasVerb = firstFinite(current) >= 0;
+  if (says(token, /^that$/) && says(current.at(-1), /^all$/)) return false;
+  if (says(token, /^as$/) && !hasVerb) return false;
   if (says(token, /^(?:so|that|:|[-–—]+)$/) && startsWithSubject(tokens, index + 1)) return true;
   const endsAside =
     says(token, /^,$/) &&
@@ -104,6 +106,7 @@ function subjectBefore(tokens: readonly Token[], verb: number): Token[] {
   const front = before.slice(label + 1);
   const pronoun = front.findLastIndex((token) => says(token, /^(?:we|i|you|they|it|there)$/));
   if (pronoun >= 0) return front.slice(pronoun, pronoun + 1);
+  if (is(front[0], 'WHO') && front[1]?.word === ',') return front.slice(0, 1);
   if (front.length < 2 || !(is(front[0], 'ADP', 'DATE', 'SCONJ', 'PART') || front[1]?.word === ','))
     return front;
   const lastBreak = front.findLastIndex(

@@ -66,7 +66,7 @@ const RULES: [Tag, (place: Place) => boolean][] = [
   [
     'VERB',
     (place) =>
-      /^(?:hand|turn|drop|dress|pop|sign|fill)$/.test(place.word) &&
+      /^(?:hand|turn|drop|dress|pop|sign|fill|load)$/.test(place.word) &&
       startsClause(place) &&
       PARTICLES.has(place.next?.word ?? '') &&
       !isCapitalised(place.next) &&
@@ -92,6 +92,14 @@ const RULES: [Tag, (place: Place) => boolean][] = [
           !/^(?:join|meet|visit|see|celebrate|support)$/.test(token.word)),
   ],
   ['VERB', ({ word, follows }) => BE.has(follows) && /ing$/.test(word) && !/(?:morn|even|th)ing$/.test(word)],
+  // "Hats, bottles and ...", "a hat and runners"
+  [
+    'NOUN',
+    (place) =>
+      place.token.tag === 'VERB' &&
+      /[^s]s$/.test(place.word) &&
+      (!place.previous || (startsClause(place) && (!place.next || hasTag(place.next, 'PUNCT')))),
+  ],
   // "Picture retakes are", "Water play starts"
   [
     'NOUN',
@@ -168,7 +176,7 @@ function tagOfSmallWord(
       ? 'PROPN'
       : tag;
   if (tag === 'TIME' || tag === 'WHO' || tag === 'MONEY') return tag;
-  if (COURTESIES.has(word)) return 'ADV';
+  if (COURTESIES.has(word) || word === 'online') return 'ADV';
   if (
     POSSESSIVES.has(word) ||
     /^(?:an?|the|some|any|every)$/.test(word) ||

@@ -42,6 +42,7 @@ export function endOfNounPhrase(tokens: readonly Token[], start: number): number
       is(tokens[end + 2], 'NOUN', 'ADJ');
     const isQuote = says(token, /^["']$/) && (is(next, 'PROPN', 'NOUN', 'ADJ') || end > first);
     if (says(token, /^(?:due|next|last)$/) && end > first) break;
+    if (isNamedPerson(tokens.slice(end)) && end > first) break;
     if (!(is(token, ...IN_NOUN_PHRASE) || isModifier || isDegree || joinsAdjectives || isQuote)) break;
   }
   return end === first ? start : end;

@@ -97,7 +97,12 @@ export function itemsIfBareList({ clauses, tokens, audiences }: Sentence): strin
     )
   )
     return [];
-  const isList = things.length > 1 || says(tokens[0], /^(?:an?|own|your|\d|one|two|three)$/);
+  const isList =
+    things.length > 1 ||
+    says(
+      tokens[0],
+      /^(?:an?|own|your|\d|one|two|three|old|spare|empty|small|large|named|packed|warm|clean|white|pe)$/,
+    );
   return isList && things.every((thing) => thingsFrom(thing).length > 0) ? things.flatMap(listedThing) : [];
 }
 
@@ -115,8 +120,7 @@ export function itemsReferredTo(sentence: Sentence, earlier: readonly Sentence[]
   const refersBack = sentence.tokens.some(
     (token, index) =>
       says(token, /^(?:it|them|this|these|they|one|yours)$/) &&
-      !is(sentence.tokens[index + 1], 'NOUN', 'PROPN', 'ADJ', 'DATE') &&
-      index < 8,
+      !is(sentence.tokens[index + 1], 'NOUN', 'PROPN', 'ADJ', 'DATE'),
   );
   if (own.length > 0 && !(refersBack && says(sentence.tokens[0], /^(?:this|these)$/))) return [];
   const nearestFirst = [sentence, ...earlier.toReversed()];
@@ -133,5 +137,15 @@ export function itemsReferredTo(sentence: Sentence, earlier: readonly Sentence[]
   const thing =
     others(mentioned).find(isPaperwork) ??
     (isOpen ? others([...earlier.flatMap(itemsAskedIn), ...subjects])[0] : undefined);
-  return thing && (isOpen || sentence.text.toLowerCase().includes(thing.toLowerCase())) ? [thing] : [];
+  if (thing && isOpen) return [thing];
+  // With no verb of asking, as in "Photo orders to Sue by Friday", the thing is what the sentence opens with.
+  const [main] = sentence.clauses;
+  const closes = /\b(?:clos|end|open|start|begin|rsvp|arriv|registration|last day)/i.test(sentence.text);
+  return main && !closes && own.length === 0 ? thingsFrom(main.verb < 0 ? main.tokens : main.subject) : [];
+}
+
+/** "Payment" says nothing more where another item gives the sum. */
+export function withoutRepeatedPayment(items: string[]): string[] {
+  const hasSum = items.some((item) => new RegExp(MONEY, 'u').test(item));
+  return items.filter((item) => !(hasSum && /^(?:payment|money|cost)$/.test(item)));
 }

@@ -6,15 +6,15 @@ import { thingsFrom } from './things.ts';
 
 const HEDGES = String.raw`(?:(?:is|are|will|would|'ll|might|may|be|also|all|very|much|most|the|really|strongly|highly|greatly|gratefully|definitely|still|now|always|both|therefore|absolutely) )*`;
 const IS_NEEDED = new RegExp(
-  String.raw`^${HEDGES}(?:required|needed|necessary|essential|compulsory|mandatory|a must|recommended|advis(?:ed|able)|requested|due(?! to)|payable|outstanding|(?:\w+ ){1,2}needs?$)`,
+  String.raw`^${HEDGES}(?:required|needed|wanted|necessary|essential|compulsory|mandatory|a must|recommended|advis(?:ed|able)|requested|due(?! to)|payable|outstanding|(?:\w+ ){1,2}needs?$)`,
 );
 const IS_WELCOME = new RegExp(
-  String.raw`^${HEDGES}(?:appreciated|encouraged|useful|helpful|handy|best|ideal|perfect|a good idea|a help|sensible|wise|suggested|preferred|received|come in (?:handy|useful))\b`,
+  String.raw`^${HEDGES}(?:appreciated|encouraged|useful|helpful|handy|best|ideal|perfect|a good idea|a help|sensible|wise|great|lovely|wonderful|fine|the order of the day|the way to go|suggested|preferred|received|come in (?:handy|useful))\b`,
 );
 const IS_HANDED_OVER =
-  /^(?:(?:should|must|needs?|has|have|is|are|can|may|to|also|all) )+(?:be )?(?:\w+ and )?(?:worn|brought|packed|sent(?! home| out)|returned|submitted|handed(?! out)|turned in|paid|deposited|transferred|completed|signed|posted in|dropped off|reach|come (?:back|in)|(?<=be )(?:back|in|with|received))\b|^to be (?:returned|paid|handed|worn)/;
+  /^(?:(?:should|must|needs?|has|have|is|are|can|may|to|also|all) )+(?:be )?(?:\w+ and )?(?:worn|brought|packed|sent(?! home| out)|returned|submitted|handed(?! out)|turned in|paid|deposited|transferred|completed|signed|posted in|dropped off|delivered|reach|come (?:back|in)|(?<=be )(?:back|in|with|received|on file))\b|^needs? (?:returning|handing|paying)|^(?:falls?|becomes?) due|^(?:come|go)e?s? back\b|^to be (?:returned|paid|handed|worn)/;
 const SAYS_WHAT_TO_BRING =
-  /^all (?:\w+ ){1,4}(?:needs?|bring)$|\b(?:attire|dress code|dress|uniform|outfit|kit|admission|entry|entry fee|price of \w+|only thing(?: \w+){1,4})$/;
+  /^all (?:\S+ ){1,5}(?:needs?|requires?|bring)$|\b(?:attire|belongings|supplies|materials|preparations|things to bring|dress code|dress|uniform|outfit|kit|admission|entry|entry fee|price of \w+|only thing(?: \w+){1,4})$/;
 
 /** A clause whose subject is the thing: "Wellies are essential", "Forms must be returned", "An old vest, please". */
 export function needIn(clause: Clause, isDenied: boolean): Request[] {
@@ -37,7 +37,9 @@ export function needIn(clause: Clause, isDenied: boolean): Request[] {
       ? verb
       : tokens.findIndex(
           (token, index) =>
-            index > 0 && says(token, /^(?:needed|required|essential|recommended|due|to|please|daily)$/),
+            (index > 0 &&
+              says(token, /^(?:wanted|needed|required|essential|recommended|due|please|daily)$/)) ||
+            (token.word === 'to' && tokens[index + 1]?.word === 'be'),
         );
   const named = verb >= 0 ? subject : tokens.slice(0, Math.max(0, start));
   if (isPast(clause) || named.length === 0 || named.some(({ word }) => NEGATIONS.has(word))) return [];
@@ -46,7 +48,7 @@ export function needIn(clause: Clause, isDenied: boolean): Request[] {
       !is(token, 'DATE', 'TIME', 'PUNCT', 'CCONJ') &&
       !(index === 0 && says(token, /^(?:this|these)$/) && says(named[1], /^and$/)),
   );
-  const things = thingsFrom(named.slice(first));
+  const things = thingsFrom(named.slice(first)).filter((thing) => !/^\w+ing$/.test(thing));
   const predicate = wordsOf(tokens.slice(start));
   if (IS_NEEDED.test(predicate) || IS_HANDED_OVER.test(predicate) || /^(?:please|daily)$/.test(predicate))
     return [{ things, isPlain: true }];

@@ -38,7 +38,7 @@ const TURNS_UP = verbs(
   'come arrive dress turn send sent put bundle wrap equip arm outfit kit provide entrust return attend be meet report show',
 );
 const SCHOOL_WANTS =
-  /\b(?:needs?|requires?|(?:would|'d) (?:\w+ )?(?:love|like|appreciate|welcome)|(?:ask|asking|appealing|grateful) for|request(?:ing)?|collecting|accepting|(?:must|have to|need to|like to|grateful to) (?:have|receive))$/;
+  /\b(?:needs?|requires?|(?:would|'d) (?:\w+ )?(?:love|like|appreciate|welcome)|(?:ask|asking|appealing|grateful) for|request(?:ing)?|collect(?:ing)?|accepting|short of|(?:must|have to|need to|like to|grateful to) (?:have|receive))$/;
 const IS_ASKED =
   /\b(?:please|kindly|should|must|ought|could|can|may|might|would|needs? to|(?:is|are|has|have) to|ask\w*|invite\w*|encourag\w*|request\w*|expect\w*|remind\w*|requir\w*|advis\w*|welcome to|'d (?:like|love)|hoping|sure|ensure|suggest|recommend)\b/;
 const IS_INDEFINITE = /^(?:an?|some|something|\d+|one|two|three|four|five|six)$/;
@@ -118,17 +118,22 @@ function turnedUpIn(verb: string, rest: Token[], isAsked: boolean): string[] {
 function objectsOf(clause: Clause, verb: number): Request {
   const word = clause.tokens[verb]?.word ?? '';
   const after = clause.tokens.slice(verb + 1);
-  if (isNegated(clause, verb) || (says(after[0], /^to$/) && isVerb(after[1]))) return NONE;
-  if (!isFamilyDoing(clause, verb)) {
-    const skip = Number(says(after[0], /^for$/));
+  const isAside =
+    clause.subject.length === 0 && clause.verb < 0 && /ing$/.test(word) && !/^(?:wear|bring)/.test(word);
+  if (isAside || isNegated(clause, verb) || (says(after[0], /^to$/) && isVerb(after[1]))) return NONE;
+  if (!isFamilyDoing(clause, verb) || (word === 'be' && !isFamily(headOf(clause.subject)))) {
+    const skip = Number(says(after[0], /^(?:for|of)$/));
     const isWanted =
       SCHOOL_WANTS.test(wordsOf(clause.tokens.slice(0, verb + 1 + skip))) && clause.subject.length > 0;
     return isWanted ? implied(thingsFrom(after.slice(skip))) : NONE;
   }
   const isAsked =
     (clause.subject.length === 0 && clause.verb >= 0) || IS_ASKED.test(leadUp(clause, verb + 1));
-  const rest = afterPeopleAndPlaces(after);
-  const worn = TURNS_UP.has(word) ? turnedUpIn(word, rest, isAsked) : [];
+  const rest = afterPeopleAndPlaces(
+    after.slice(Number(/^(?:hand|turn)/.test(word) && says(after[0], /^in$/))),
+  );
+  const worn =
+    TURNS_UP.has(word) && !/^(?:wrapping|showing)$/.test(word) ? turnedUpIn(word, rest, isAsked) : [];
   if (worn.length > 0) return plain(worn);
   if (
     /(?<!from )\bhome\b(?! baking| reader| learning)/.test(wordsOf(after.slice(0, 5))) &&
@@ -136,27 +141,42 @@ function objectsOf(clause: Clause, verb: number): Request {
   )
     return NONE;
   if (HANDS_OVER.has(word)) return plain(thingsFrom(rest));
+  const isBare =
+    !/ing$/.test(word) ||
+    /\b(?:mind|by|start|be)\b/.test(wordsOf(clause.tokens.slice(Math.max(0, verb - 1), verb)));
+  if (!isBare) return NONE;
   if (CARRIES.has(word) || (isAsked && MAY_HAND_OVER.has(word)))
     return {
       things: thingsFrom(rest),
-      isPlain: isAsked && /^(?:ha[sv]|provid|suppl|prepar|carr|pop|turn)/.test(word),
+      isPlain:
+        (isAsked || CARRIES.has(word)) &&
+        (/\b(?:please|should|must|ought|to)\b/.test(wordsOf(clause.tokens.slice(0, verb))) ||
+          clause.subject.length === 0) &&
+        /^(?:ha[sv]|provid|suppl|prepar|carr|pop|turn)/.test(word),
     };
   if (!isAsked || HANDS_NOTHING.has(word) || is(clause.tokens[verb], 'AUX')) return NONE;
-  const sought = rest.slice(
-    rest
-      .slice(0, 5)
-      .findIndex((token, index) => token.word === 'for' && !says(rest[0], IS_INDEFINITE) && index > 0) + 1,
-  );
+  // "Raid the cupboard for a pan", "load the car with a bike"
+  const isHeld = (token: Token, index: number): boolean =>
+    index > 0 && says(token, /^(?:for|with)$/) && !says(rest[0], IS_INDEFINITE);
+  const sought = rest.slice(rest.slice(0, 5).findIndex(isHeld) + 1);
   return says(sought[0], IS_INDEFINITE) ? implied(thingsFrom(sought)) : NONE;
 }
 
 /** What a clause asks a family to bring, wear, pay or hand in, by a verb and its object. */
 export function requestsIn(clause: Clause): Request[] {
   if (isPast(clause) || /^(?:unless|because|although|who|when|whether|than)$/.test(clause.link)) return [];
-  if (clause.link === 'if' && !/\b(?:could|can|would)\b/.test(leadUp(clause, clause.verb + 1))) return [];
+  if (clause.link === 'if' && !/\b(?:could|can|would)\b/.test(leadUp(clause, clause.verb + 1))) {
+    // "If you have an old brush going spare, ..."
+    const spare = /^you have (?:an?|any|some) /.test(wordsOf(clause.tokens))
+      ? thingsFrom(clause.tokens.slice(2))
+      : [];
+    return spare.length > 0 ? [implied(spare)] : [];
+  }
   return clause.tokens
     .map((token, index) =>
-      isVerb(token) || says(token, /^(?:grateful|armed|equipped|dressed)$/) ? objectsOf(clause, index) : NONE,
+      isVerb(token) || says(token, /^(?:grateful|short|armed|equipped|dressed)$/)
+        ? objectsOf(clause, index)
+        : NONE,
     )
     .filter(({ things }) => things.length > 0);
 }

@@ -20,7 +20,7 @@ const INTANGIBLE =
   effort smile enthusiasm energy spirit appetite imagination voice patience cooperation co-operation understanding reminder
   rest go try say word chat problem concern difficulty allergy access experience school home work lot plenty everything anything
   nothing name number space response answer apology thank transport lift sleep arrangement teacher staff self yourself other more
-  below above table page love wish best eye mind`);
+  below above table page love wish best noise use sure eye mind`);
 const PARTICLE =
   /^(?:in|back|along|off|up|out|over|on|with|only|also|just|either|both|about|around|at|least)$/;
 const SEPARATOR = /^(?:[,;&+/•·]|and|plus)$/;
@@ -39,7 +39,7 @@ const isNothing = (head: Token | undefined): boolean =>
 export function labelOf(tokens: readonly Token[]): string {
   const first = tokens.findIndex(
     (token) =>
-      (!is(token, 'DET', 'PUNCT') && !says(token, /^(?:own|child's|children's|attached|enclosed)$/)) ||
+      (!is(token, 'DET', 'PUNCT') && !says(token, /^(?:own|child's|children's|attached)$/)) ||
       token.word === 'half',
   );
   const kept = trim(
@@ -109,6 +109,7 @@ export function thingsFrom(tokens: readonly Token[], allowsPeople = false): stri
   let needsDeterminer = false;
   while (index < tokens.length) {
     while (says(tokens[index], PARTICLE) && index < 2) index++;
+    if (index > 0 && says(tokens[index], /^(?:each|they|we|it)$/)) break;
     while (is(tokens[index], 'ADV') || says(tokens[index], /^(?::|of|course|them|us)$/)) index++;
     if (says(tokens[index], /^(?:no|not|but|e\.g\.|such|including|if)$/)) break;
     const end =
@@ -135,7 +136,8 @@ export function thingsFrom(tokens: readonly Token[], allowsPeople = false): stri
     needsDeterminer =
       (skipped.length > 0 || phrase.length === 0) &&
       (!says(tokens[index], /^[,;]$/) || skipped.some(isVerb) || phrase.length === 0) &&
-      isPairedBy(tokens, index) !== 1;
+      isPairedBy(tokens, index) === 0 &&
+      ![tokens[index], tokens[index + 1]].some((token) => says(token, /^plus$/));
     while (says(tokens[index], SEPARATOR) || isPairedBy(tokens, index) > 0)
       index += isPairedBy(tokens, index) || 1;
   }

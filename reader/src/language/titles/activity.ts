@@ -22,13 +22,13 @@ const HOSTS =
 const LEADS_UP =
   verbs(`come welcome like love hope want look continue do try get help give offer remind note mark save forget remember see
   introduce gather meet agree promise expect ask need tell let know inform show put take confirm decide write wish wait support set teach use
-  spend experience round wrap excite delight please thrill go head travel treat made`);
+  spend experience round wrap excite delight please thrill go head travel treat made pin pinned call ready`);
 const GOES = verbs(
   'go head travel walk wander leave depart ride return visit join gather meet come be off back',
 );
 const NO_EVENT =
   nouns(`part place forward calendar diary pleasure opportunity chance turn reminder note help rest detail information luck way lot fun
-  treat arrangement home school advance`);
+  treat arrangement date home school advance`);
 const STOPS =
   /^(?:[,;:!.?]|[-–—]|so|as|because|when|where|which|who|that|if|starting|beginning|leaving|departing|led|run|followed|instead|again|together|from|please)$/;
 const JOINS_NAME = /^(?:of|and|&|the|with|in|for|or|to|a)$/;
@@ -120,6 +120,9 @@ export function activityIn({ tokens, verb }: Clause): Title | null {
   let lastVerb = '';
   for (let index = Math.max(0, verb); index < tokens.length; index++) {
     const token = tokens[index] as Token;
+    const follows = says(token, /^(?:after|before|during)$/) ? endOfNounPhrase(tokens, index + 1) : index;
+    index = Math.max(index, follows - 1);
+    if (tokens[index] !== token) continue;
     const occasion =
       GOES.has(token.word) && !is(token, 'NOUN', 'PROPN', 'AUX') && !isVerb(tokens[index + 2])
         ? occasionAfter(tokens, index)
@@ -132,6 +135,12 @@ export function activityIn({ tokens, verb }: Clause): Title | null {
       const means = tokens.findIndex(
         (word, at) => at > index && word.word === 'with' && isEventLike(phraseAt(tokens, at + 1)),
       );
+      // "We will walk to the stream to plant trees": the purpose says more than the way there.
+      const purpose = GOES.has(token.word)
+        ? tokens.findIndex((word, at) => at > index + 2 && word.word === 'to' && is(tokens[at + 1], 'VERB'))
+        : -1;
+      if (purpose > 0 && stretch.length > 11)
+        return titleFrom(stretchFrom(tokens, means > purpose ? means + 1 : purpose + 1), 'activity');
       if (says(tokens[index + 1], /^it$/))
         return means > 0 ? titleFrom(stretchFrom(tokens, means + 1), 'name') : null;
       return titleFrom(stretch, saysWhat ? 'activity' : 'vague');

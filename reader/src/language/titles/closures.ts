@@ -13,7 +13,7 @@ const WORDINGS: [RegExp, string][] = [
   [/\b(?:clos|finish|end)(?:e|es|s|ing)? early\b/i, '_ closes early'],
   [/\b(?:be dismissed|dismiss(?:es)?|be released) (?:early|at)\b/i, 'Early dismissal'],
   [
-    /\b(?:we|school|nursery|cent(?:re|er)|pre-?school|kindergarten) (?:will |will be )?(?:clos(?:e|es|ing)|finish(?:es)?|breaks? up)\b/i,
+    /\b(?:we|school|nursery|cent(?:re|er)|pre-?school|kindergarten) (?:will |will be )?(?:clos(?:e|es|ing)|finish(?:es)?(?= (?:at|on|for))|breaks? up)\b/i,
     '_ closes',
   ],
   [

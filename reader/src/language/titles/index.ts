@@ -1,5 +1,15 @@
+import { isCapitalised } from '../grammar/corrections.ts';
 import type { Clause } from '../grammar/clauses.ts';
-import { endOfNounPhrase, headOf, is, isVerb, says, takeUntil } from '../grammar/phrases.ts';
+import {
+  endOfNounPhrase,
+  headOf,
+  is,
+  isNamedPerson,
+  isVerb,
+  says,
+  takeUntil,
+  wordsOf,
+} from '../grammar/phrases.ts';
 import type { Sentence } from '../grammar/sentences.ts';
 import type { Token } from '../grammar/tokens.ts';
 import { verbs } from '../grammar/vocabulary.ts';
@@ -15,7 +25,7 @@ export { joinTitles, type Title } from './title.ts';
 const HAPPENS =
   verbs(`take taken hold held happen fall run schedule plan set book arrange move reschedule postpone cancel confirm change
   brought put push call begin start commence kick end finish close open reopen re-open resume return continue occur go get
-  approach last remain follow announce fix delay organise organize conduct celebrate host administer sent issue meet`);
+  come approach last remain follow announce fix delay organise organize conduct celebrate host administer sent issue meet`);
 const TURNING_POINT = /^(?:begin|start|commence|end|finish|close|open|re-?open|resume)(?:e?s)?$/;
 /** A subject that only points at what comes after the verb. */
 const POINTS_AHEAD =
@@ -49,19 +59,27 @@ function titleOfClause(clause: Clause): Title | null {
   const phrase = subject.slice(0, endOfNounPhrase(subject, 0));
   const isStated =
     (is(action, 'AUX') || HAPPENS.has(action?.word ?? '')) &&
-    !/^(?:host|hold|runn|organi|celebrat|plann)\w*ing$/.test(action?.word ?? '');
+    !/^(?:host|hold|runn|organi|celebrat|plann|com)\w*ing$/.test(action?.word ?? '');
   const isLesson =
     says(head, /^(?:class(?:es)?|school)$/) &&
     (says(action, TURNING_POINT) || (is(action, 'AUX') && is(phrase.at(-2), 'NOUN', 'PROPN')));
   const told = properNameIn(tokens.slice(verb)) ?? activityIn(clause);
   if (subject.length === 0 || is(head, 'PRON', 'DATE', 'DET') || (isPeople(phrase) && !isLesson)) return told;
   if (says(head, POINTS_AHEAD) && told) return told;
+  if (says(head, /^(?:bus(?:es)?|coach(?:es)?|doors?|gates?)$/)) return told?.kind === 'name' ? told : null;
 
   const ends = (token: Token, index: number): boolean =>
     index > 0 &&
     (says(token, /^(?:,|that|originally|previously|planned|scheduled|booked|due)$/) ||
       is(token, 'DATE', 'TIME'));
-  const named = titleFrom(takeUntil(subject, ends), 'name');
+  // "Our big fundraiser, the Otter Trot, ...": the name is what follows the comma.
+  const apposed = subject[phrase.length]?.word === ',' ? subject.slice(phrase.length + 1) : [];
+  const plain = titleFrom(takeUntil(subject, ends), 'name');
+  const second =
+    apposed.some(isCapitalised) && !isNamedPerson(apposed)
+      ? titleFrom(takeUntil(apposed, ends), 'name')
+      : null;
+  const named = (plain && second && joinTitles(plain, second)) ?? second ?? plain;
   // "The nurse will be in school to check hearing": the subject is who comes, and the rest is why.
   const hasPurpose = tokens.some(
     (token, index) => index > verb + 2 && token.word === 'to' && is(tokens[index + 1], 'VERB'),
@@ -69,8 +87,14 @@ function titleOfClause(clause: Clause): Title | null {
   if (named && isStated && !hasPurpose && !(named.kind === 'vague' && told?.kind === 'name'))
     return withTurningPoint(named, clause);
   if (!named || named.kind === 'vague') return told ?? named;
-  if (told && told.kind !== 'vague') return joinTitles(named, told) ?? told;
-  return { text: says(action, /^(?:visit|com|join)/) ? `${named.text} visit` : named.text, kind: 'activity' };
+  if (told && told.kind !== 'vague') return { ...(joinTitles(named, told) ?? told), kind: told.kind };
+  return {
+    text:
+      says(action, /^(?:visit|join|pop)/) || /\bcom\w+ (?:in|to)\b/.test(wordsOf(tokens))
+        ? `${named.text} visit`
+        : named.text,
+    kind: 'activity',
+  };
 }
 
 /** What a sentence of prose says is happening. The clause with the date is asked first, then its neighbours. */
@@ -87,6 +111,8 @@ export function titleOfSentence(sentence: Sentence): Title | null {
     !(closure.kind === 'activity' && own?.kind === 'name' && !/clos|shut|school|open/i.test(own.text))
   )
     return closure;
+  if (!own && says(order[0]?.subject[0], /^(?:it|this|that)$/))
+    return titles.slice(1, dated + 1).find(Boolean) ?? null;
   if (own?.kind === 'activity') {
     // "We become bakers and bake bread", "we will study winter, finishing with a Hibernation Party".
     const goesOn =

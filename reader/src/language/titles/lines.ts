@@ -1,4 +1,4 @@
-import { is, says, takeUntil } from '../grammar/phrases.ts';
+import { endOfNounPhrase, is, isFamily, says, takeUntil } from '../grammar/phrases.ts';
 import type { Sentence } from '../grammar/sentences.ts';
 import type { Token } from '../grammar/tokens.ts';
 import { titleFrom, type Title } from './title.ts';
@@ -57,7 +57,10 @@ export function isName({ text, tokens, clauses, rest }: Sentence): boolean {
   return (
     !speaks &&
     !isFronted &&
-    !says(tokens[0], /^(?:on|in|at|by|from|for)$/) &&
-    (main.verb < 0 || !/\.$/.test(text))
+    !says(
+      withoutWhen(tokens).find((token) => !is(token, 'PUNCT')),
+      /^(?:on|in|at|by|from|for|to|also|as)$/,
+    ) &&
+    (!/\.$/.test(text) || (main.verb < 0 && !isFamily(main.tokens[endOfNounPhrase(main.tokens, 0) - 1])))
   );
 }

@@ -159,7 +159,10 @@ export function draftsOf(statement: Statement, notice: Notice, previous: Day | u
   const common = said.filter((each) => !groups.some(({ from }) => from === each));
   const asked = (some: Said[]): string[] => some.flatMap((each) => itemsIn(each, statement, notice));
   const earlier = said.slice(0, main ? said.indexOf(main) : 0).map(({ read }) => read);
-  const owed = isDeadline && main ? [...itemsReferredTo(main.read, earlier), ...asked([main])] : [];
+  const owed =
+    isDeadline && main && (statement.prose ?? asked(said).length === 0)
+      ? [...itemsReferredTo(main.read, earlier), ...asked([main])]
+      : [];
   const items = [
     ...owed,
     ...asked(common).filter(

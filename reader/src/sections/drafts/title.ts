@@ -22,7 +22,10 @@ import type { Said } from './draft.ts';
 
 function titleOfHeading(heading: string, notice: Notice): Title | null {
   const read = parse(subjectOf(withoutMarker(mend(heading))));
-  const isLetterhead = notice.letterhead.includes(read.text.toLowerCase()) || isContactLine(heading);
+  const isLetterhead =
+    /[|·•♥★]/.test(read.text) ||
+    notice.letterhead.includes(read.text.toLowerCase()) ||
+    isContactLine(heading);
   if (
     isGenericHeading(read.rest) ||
     isLetterhead ||
@@ -32,7 +35,10 @@ function titleOfHeading(heading: string, notice: Notice): Title | null {
   )
     return null;
   const title = titleOfSentence(read);
-  const isSlogan = !isName(read) || /[!?]$/.test(heading) || read.clauses.some(({ verb }) => verb === 0);
+  const isSlogan =
+    !isName(read) ||
+    /[!?]$/.test(heading) ||
+    ['DET', 'PRON', 'ADP'].includes(read.clauses.find(({ verb }) => verb === 0)?.tokens[1]?.tag ?? '');
   return title && isSlogan && title.kind === 'name' ? { ...title, kind: 'activity' } : title;
 }
 
@@ -76,7 +82,7 @@ export function titleFor(
     return (cause && joinTitles({ text: cell, kind: 'name' }, cause)) || { text: cell, kind: 'name' };
   const topic = prose?.topic ? titleOfHeading(prose.topic, notice) : null;
   const title = own ? headed(own, topic) : topic;
-  if (title && title.kind !== 'vague') return title;
+  if (title && title.kind !== 'vague' && (own ?? title.kind === 'name')) return title;
   const notes = said.filter(({ part }) => part.role === 'note' && (!prose || !part.label));
   const nearby = [
     ...notes.filter((note) => said.indexOf(note) < main).reverse(),
@@ -92,7 +98,7 @@ export function titleFor(
   const named = labels.map((text) => titleOfHeading(text, notice));
   const candidates =
     prose && main >= 0
-      ? [...spoken.filter((each) => each?.kind === 'name'), ...spoken, ...above]
+      ? [...spoken.filter((each) => each?.kind === 'name'), title, ...spoken, ...above]
       : [...named, ...above, ...spoken];
   return (
     candidates.find((each) => each && each.kind !== 'vague') ??

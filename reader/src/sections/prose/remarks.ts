@@ -81,7 +81,8 @@ function splitRunIn(line: Line): { topic?: string; sentences: string[] } {
     sentences.length > 1 &&
     first.split(' ').length <= 5 &&
     opener.dates.length === 0 &&
-    opener.clauses[0]?.verb === -1;
+    opener.clauses[0]?.verb === -1 &&
+    (first.endsWith('.') || line.isListItem);
   return isRunIn ? { topic: opener.text, sentences } : { sentences };
 }
 

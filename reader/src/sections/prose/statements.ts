@@ -29,7 +29,9 @@ const isPractical = (remark: Remark): boolean =>
   remark.part.label !== undefined ||
   asksPlainly(remark.read) ||
   (startTimesIn(remark.read).length > 0 &&
-    (tellsOfStart(remark.read.text) || remark.read.clauses.every(({ verb }) => verb < 0)));
+    (tellsOfStart(remark.read.text) ||
+      remark.read.audiences.length > 0 ||
+      remark.read.clauses.every(({ verb }) => verb < 0)));
 
 /** "On Friday, bring a hat" and "The date will follow" only add to an event that is dated close by. */
 function repeatsDate(remark: Remark, others: Remark[]): boolean {
