@@ -34,7 +34,7 @@ export class Client {
 
   /** The same person and session, on another server. */
   at(server) {
-    return Object.assign(new Client(server), this, { server });
+    return Object.assign(new Client(server), { token: this.token, user: this.user });
   }
 
   call(method, path, body) {
