@@ -46,7 +46,9 @@ test('acceptance check 10: every screen takes the chalkboard theme and handwriti
     const others = (await page.evaluate(textOnScreen)).filter(
       ({ fontFamily }) => fontFamily !== 'PatrickHand',
     );
-    const samples = screen === 'Settings' ? ['System', 'Handwriting B'] : [];
+    const samples =
+      { Settings: ['System', 'Handwriting B'], Family: [expect.stringMatching(/^[A-Z2-9]{6}$/)] }[screen] ??
+      [];
     expect(
       others.map(({ words }) => words),
       screen,

@@ -18,7 +18,7 @@ export function Dot({ color, size = 10 }: { color: string; size?: number }): Rea
 
 /** A kind's colour, in a shape of its own for those who cannot tell the colours apart. */
 export function KindMark({ kind, size = 8 }: { kind: EntryKind; size?: number }): ReactElement {
-  const color = useTheme().colors.kinds[kind];
+  const color = useTheme().colors.marks[kind];
   return <View testID={`mark-${kind}`} style={[disc(size, color), shapes[kind]]} />;
 }
 

@@ -37,7 +37,9 @@ function format(wallClock: string, style: Style): string {
 export const formatDay = (day: string, style: Exclude<Style, 'time'> = 'short'): string =>
   format(`${day}T12:00`, style);
 
-export const formatTime = (time: string): string => format(`2000-01-01T${time}`, 'time');
+/** Never broken across lines. */
+export const formatTime = (time: string): string =>
+  format(`2000-01-01T${time}`, 'time').replaceAll(' ', '\u00A0');
 
 /** The time on this device's clock at an ISO instant. */
 export const formatClock = (instant: string): string =>

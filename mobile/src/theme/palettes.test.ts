@@ -73,8 +73,10 @@ describe.each(THEMES.flatMap((theme) => ACCENTS.map((accent) => [theme, accent] 
       ).toEqual([]);
     });
 
-    test('the kinds stay blue, orange and green', () => {
-      const { announcement, needs_check, user_added } = colorsOf(theme, accent).kinds;
+    test('the kinds’ marks stay blue, orange and green, and stand out from the page', () => {
+      const { marks, page } = colorsOf(theme, accent);
+      const { announcement, needs_check, user_added } = marks;
+      expect(Object.values(marks).filter((mark) => contrast(mark, page) < 3)).toEqual([]);
       expect(Math.abs(hueOf(announcement) - 212)).toBeLessThan(15);
       expect(Math.abs(hueOf(needs_check) - 30)).toBeLessThan(15);
       expect(Math.abs(hueOf(user_added) - 120)).toBeLessThan(15);

@@ -21,6 +21,8 @@ export interface Colors {
   onFill: string;
   scrim: string;
   kinds: Record<EntryKind, string>;
+  /** The kinds as dots and edges, which can be more vivid than text may be. */
+  marks: Record<EntryKind, string>;
 }
 
 type Hues = Record<AccentName | 'red' | 'green' | 'orange', string>;
@@ -44,7 +46,7 @@ const DEEP: Hues = {
   yellow: '#755600',
   red: '#B01E1E',
   green: '#1F6824',
-  orange: '#9E4300',
+  orange: '#A84700',
 };
 
 const STRONG: Hues = {
@@ -52,10 +54,10 @@ const STRONG: Hues = {
   teal: '#007D70',
   purple: '#7A52D1',
   pink: '#CB2168',
-  yellow: '#8F6A00',
+  yellow: BRIGHT.yellow,
   red: '#CC2F2F',
-  green: '#2E7D32',
-  orange: '#B85400',
+  green: '#2B9440',
+  orange: '#DB6A00',
 };
 
 const CHALK: Hues = {
@@ -121,6 +123,12 @@ const GROUNDS: Record<ThemeName, Ground> = {
   },
 };
 
+const kindsIn = ({ blue, orange, green }: Hues): Colors['kinds'] => ({
+  announcement: blue,
+  needs_check: orange,
+  user_added: green,
+});
+
 export function colorsOf(theme: ThemeName, accent: AccentName): Colors {
   const { inks, fills, ...surfaces } = GROUNDS[theme];
   return {
@@ -131,8 +139,11 @@ export function colorsOf(theme: ThemeName, accent: AccentName): Colors {
     warning: inks.orange,
     accentFill: fills[accent],
     dangerFill: fills.red,
+    // A yellow dark enough for white text is no longer yellow, so its fills take dark text.
+    ...(fills[accent] === BRIGHT.yellow && { onFill: GROUNDS.light.text, dangerFill: BRIGHT.red }),
     scrim: '#00000099',
-    kinds: { announcement: inks.blue, needs_check: inks.orange, user_added: inks.green },
+    kinds: kindsIn(inks),
+    marks: kindsIn(inks === DEEP ? STRONG : inks),
   };
 }
 
@@ -156,8 +167,13 @@ export function signInColorsOf(theme: ThemeName, accent: AccentName): Colors {
   };
 }
 
-/** A 13% tint of a #RRGGBB colour, to lay behind text of that colour. */
-export const wash = (color: string): string => `${color}21`;
+const BRIGHT_TWINS = new Map(Object.entries(DEEP).map(([hue, deep]) => [deep, BRIGHT[hue as keyof Hues]]));
+
+/** A faint tint of a #RRGGBB colour, to lay behind text of that colour. A deep hue's own tint would be muddy. */
+export function wash(color: string): string {
+  const twin = BRIGHT_TWINS.get(color);
+  return twin ? `${twin}2E` : `${color}21`;
+}
 
 /** For a colour that no palette chose, such as a child's: white where that meets AA, else black. */
 export const inkOn = (color: string): string => (luminance(color) > 0.183 ? '#000000' : '#FFFFFF');

@@ -25,15 +25,15 @@ export const TEXT_VARIANTS = {
 } as const satisfies Record<string, { size: number; weight: Weight }>;
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** `enlarge` brings a face's small letters up to the height of the system font's. */
+/** `enlarge` brings a face's small letters up to the height of the system font's; `leading` clears its tails. */
 export const HANDWRITING = {
-  'handwriting-a': { family: 'PatrickHand', file: PatrickHand_400Regular, enlarge: 1.18 },
-  'handwriting-b': { family: 'Caveat', file: Caveat_600SemiBold, enlarge: 1.36 },
+  'handwriting-a': { family: 'PatrickHand', file: PatrickHand_400Regular, enlarge: 1.18, leading: 1.3 },
+  'handwriting-b': { family: 'Caveat', file: Caveat_600SemiBold, enlarge: 1.36, leading: 1.18 },
 } as const;
 
 export function typeface(font: FontName, size: number, weight: Weight, maxScale = MAX_TEXT_SCALE): TextStyle {
-  const line = size * (size >= 20 ? 1.22 : 1.35);
   if (font === 'system') {
+    const line = size * (size >= 20 ? 1.22 : 1.35);
     return {
       fontSize: scalable(size, maxScale),
       lineHeight: scalable(Math.round(line), maxScale),
@@ -41,11 +41,11 @@ export function typeface(font: FontName, size: number, weight: Weight, maxScale 
     };
   }
   // Each face has one weight; asking Android for another would swap in the system font.
-  const { family, enlarge } = HANDWRITING[font];
+  const { family, enlarge, leading } = HANDWRITING[font];
   return {
     fontFamily: family,
     fontWeight: '400',
     fontSize: scalable(Math.round(size * enlarge), maxScale),
-    lineHeight: scalable(Math.round(Math.max(line, size * enlarge * 1.15)), maxScale),
+    lineHeight: scalable(Math.round(size * enlarge * leading), maxScale),
   };
 }

@@ -36,6 +36,7 @@ export function EntryEditor<T extends EntryDraft>({
           label="Title"
           placeholder="Such as Sports Day"
           variant="strong"
+          wraps
           value={value.title}
           error={errors.title}
           autoFocus={autoFocus}

@@ -23,6 +23,7 @@ export function MomentValue(shown: Shown): ReactElement {
 const useStyles = themedStyles(({ colors }) => ({
   value: {
     overflow: 'hidden',
+    marginVertical: 6,
     paddingHorizontal: 10,
     paddingVertical: 6,
     borderRadius: radius.sm,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Tappable, type TappableProps } from '../Tappable';
@@ -34,11 +34,13 @@ export function Row({
   tone,
   ...press
 }: RowProps): ReactElement {
+  // A control brings its own height; words need padding, and close up when they wrap.
+  const hasControl = isValidElement(value);
   const content = (
     <>
       {icon ? <Icon name={icon} tone={tone ?? 'accent'} /> : leading}
-      <View style={styles.middle}>
-        <View style={[styles.words, value === undefined && styles.alone]}>
+      <View style={[styles.middle, !hasControl && styles.padded]}>
+        <View style={[styles.words, hasControl && styles.padded, value === undefined && styles.alone]}>
           <View style={styles.labelLine}>
             <Text tone={tone} style={styles.label}>
               {label}
@@ -83,9 +85,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
-  words: { maxWidth: '100%', gap: 2, paddingVertical: 10 },
+  words: { maxWidth: '100%', gap: 2 },
+  padded: { paddingVertical: 10 },
   labelLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   label: { maxWidth: '100%' },
   alone: { flex: 1 },
-  value: { maxWidth: '100%', paddingVertical: 10 },
+  value: { maxWidth: '100%' },
 });

@@ -9,10 +9,20 @@ import { Input, type InputProps } from './Input';
 interface TextFieldProps extends InputProps {
   label: string;
   error?: string | null;
+  /** One line of text that wraps, and so is seen whole, where it would otherwise scroll sideways. */
+  wraps?: boolean;
 }
 
 /** A row of a Group: the label above, the text beneath it, and any error beneath that. */
-export function TextField({ label, error, style, onFocus, onBlur, ...input }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  error,
+  wraps,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const tone: Tone = error ? 'danger' : focused ? 'accent' : 'muted';
   return (
@@ -33,6 +43,11 @@ export function TextField({ label, error, style, onFocus, onBlur, ...input }: Te
         }}
         style={[styles.input, input.multiline && styles.notes, style]}
         {...input}
+        {...(wraps && {
+          multiline: true,
+          blurOnSubmit: true,
+          onChangeText: (text: string) => input.onChangeText?.(text.replace(/\s*\n\s*/g, ' ')),
+        })}
       />
       <FieldError message={error} />
     </View>

@@ -20,7 +20,7 @@ export function WelcomeScreen(): ReactElement {
       <View style={styles.column}>
         <WelcomePicture />
         <View style={styles.titles}>
-          <Text role="heading" variant="display" center>
+          <Text role="heading" variant="display" maxScale={1.5} center>
             School Notices
           </Text>
           <Text tone="muted" center>

@@ -16,7 +16,7 @@ const ICONS: Record<Entry['kind'], IconName> = {
 
 export const DayEntry = memo(function DayEntry({ entry, today }: { entry: Entry; today: string }) {
   const navigation = useNavigation();
-  const color = useTheme().colors.kinds[entry.kind];
+  const color = useTheme().colors.marks[entry.kind];
   const things = linesOf(useItemsOf(entry.id)).map(({ label }) => label);
   const isRange = entry.endDate !== null && entry.endDate !== entry.date;
   return (

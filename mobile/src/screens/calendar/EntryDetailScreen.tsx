@@ -55,7 +55,7 @@ export function EntryDetailScreen({ navigation, route }: StackProps<'EntryDetail
     >
       <View style={styles.heading}>
         <Badge color={colors.kinds[entry.kind]} label={KIND_LABELS[entry.kind]} />
-        <Text selectable role="heading" aria-level={2} variant="title" style={styles.title}>
+        <Text selectable role="heading" aria-level={2} variant="title" maxScale={1.6} style={styles.title}>
           {entry.title}
         </Text>
       </View>

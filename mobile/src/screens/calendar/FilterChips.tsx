@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip, Dot, KindMark } from '../../components';
 import type { EntryFilter } from '../../lib/calendar/month';
-import { COLUMN_WIDTH, KIND_LABELS, spacing, useTheme } from '../../theme';
+import { COLUMN_WIDTH, KIND_LABELS, spacing, useTextScale, useTheme } from '../../theme';
 
 interface FilterChipsProps {
   familyChildren: readonly Child[];
@@ -11,14 +11,17 @@ interface FilterChipsProps {
   onChange: (filter: EntryFilter) => void;
 }
 
+const ROOMY_HEIGHT = 760;
+
 const toggled = <T,>(list: readonly T[], value: T): T[] =>
   list.includes(value) ? list.filter((other) => other !== value) : [...list, value];
 
 /** The kinds' chips are also the key to the grid's marks. */
 export const FilterChips = memo(function FilterChips({ familyChildren, filter, onChange }: FilterChipsProps) {
   const { colors } = useTheme();
-  // A wide window usually has a mouse, which cannot swipe the row.
-  const wraps = useWindowDimensions().width > COLUMN_WIDTH;
+  const { width, height } = useWindowDimensions();
+  // Every chip shows where there is room, and in a wide window, whose mouse could not swipe a row.
+  const wraps = height / useTextScale() >= ROOMY_HEIGHT || width > COLUMN_WIDTH;
   return (
     <ScrollView
       horizontal={!wraps}
@@ -41,7 +44,7 @@ export const FilterChips = memo(function FilterChips({ familyChildren, filter, o
         <Chip
           key={kind}
           label={KIND_LABELS[kind]}
-          color={colors.kinds[kind]}
+          color={colors.marks[kind]}
           mark={<KindMark kind={kind} size={9} />}
           selected={filter.kinds.includes(kind)}
           onPress={() => onChange({ ...filter, kinds: toggled(filter.kinds, kind) })}

@@ -1,6 +1,6 @@
 import { dayOf, type Family, LIMITS } from '@newsletter/shared';
 import { setStringAsync } from 'expo-clipboard';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { askToConfirm, Button, Card, showToast, Text } from '../../components';
 import { toastError, useServerCall } from '../../hooks/useServerCall';
@@ -8,7 +8,8 @@ import { shareText } from '../../lib/device/share';
 import { formatClock, formatDay } from '../../lib/format';
 import { renewCode } from '../../store/family';
 import { useServerAddress } from '../../store/serverAddress';
-import { radius, spacing, themedStyles } from '../../theme';
+import { radius, spacing, themedStyles, useTheme } from '../../theme';
+import { ThemeContext } from '../../theme/context';
 
 async function copy(text: string, done: string): Promise<void> {
   showToast({
@@ -32,6 +33,8 @@ interface InviteCardProps {
 
 export function InviteCard({ family, isOwner, now }: InviteCardProps): ReactElement {
   const styles = useStyles();
+  const theme = useTheme();
+  const plain = useMemo(() => ({ ...theme, font: 'system' as const }), [theme]);
   const address = useServerAddress();
   const renew = useServerCall(renewCode, toastError);
   const { inviteCode, name } = family;
@@ -56,17 +59,20 @@ export function InviteCard({ family, isOwner, now }: InviteCardProps): ReactElem
         <Text variant="secondary">A partner or grandparent enters it after signing in.</Text>
       </View>
       <View style={styles.box}>
-        <Text
-          selectable
-          testID="invite-code"
-          variant="display"
-          tone={expired ? 'muted' : 'text'}
-          maxScale={1.4}
-          center
-          style={[styles.code, expired && styles.expired]}
-        >
-          {inviteCode}
-        </Text>
+        {/* In handwriting a 5 looks like an S, and a 2 like a Z. */}
+        <ThemeContext value={plain}>
+          <Text
+            selectable
+            testID="invite-code"
+            variant="display"
+            tone={expired ? 'muted' : 'text'}
+            maxScale={1.4}
+            center
+            style={[styles.code, expired && styles.expired]}
+          >
+            {inviteCode}
+          </Text>
+        </ThemeContext>
         <Text variant="secondary" tone={expired ? 'warning' : 'muted'} center>
           {standing(family, expired, isOwner)}
         </Text>

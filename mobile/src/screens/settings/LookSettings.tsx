@@ -91,7 +91,7 @@ const useStyles = themedStyles(({ colors }) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: 12 },
   tile: {
     flexGrow: 1,
-    flexBasis: '45%',
+    minWidth: '48%',
     gap: spacing.sm,
     padding: 10,
     borderRadius: radius.md,

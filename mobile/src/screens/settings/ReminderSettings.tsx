@@ -23,7 +23,7 @@ export function ReminderSettings(): ReactElement {
     );
   return (
     <>
-      <Group title="Reminders" hint="E-mail is used only for a reminder that cannot reach this app.">
+      <Group title="Reminders" hint="We e-mail only what cannot reach this app.">
         <TimeField
           icon="moon-outline"
           label="Evening before"
