@@ -1,6 +1,7 @@
 /** Answers for the app's own files and addresses, and nothing else: an API call never passes through a cache. */
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { CacheFirst } from 'workbox-strategies';
 
 declare const self: ServiceWorkerGlobalScope;
 /** Filled in by the build. */
@@ -10,6 +11,9 @@ precacheAndRoute(APP_FILES);
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('/index.html'), { allowlist: [/^\/(?:app(?:[/?]|$)|\?|$)/] }),
 );
+
+// The handwriting fonts are kept once chosen. Their names change with their content.
+registerRoute(/\/assets\/.*\.ttf$/, new CacheFirst({ cacheName: 'fonts' }));
 
 // A new version takes over only once all its files are stored. Open pages run on, and get it when next loaded.
 self.addEventListener('install', () => void self.skipWaiting());

@@ -7,6 +7,7 @@ import { MOBILE } from './shell.ts';
 const WORKER = 'service-worker.js';
 /** All that the app needs to open. A sample notice is of no use without the server, so it is left out. */
 const NEEDED = /\.(html|js|css|ttf|woff2|png|ico|webmanifest)$/;
+const HANDWRITING = /Caveat|PatrickHand/;
 /** The browser's own cache then serves the worker too, so the first visit downloads nothing twice. */
 const NAMED_BY_CONTENT = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
 
@@ -23,7 +24,7 @@ export async function addServiceWorker(webDir: string): Promise<void> {
   });
   const files = await Promise.all(
     names
-      .filter((name) => NEEDED.test(name) && name !== WORKER)
+      .filter((name) => NEEDED.test(name) && !HANDWRITING.test(name) && name !== WORKER)
       .sort()
       .map(describe),
   );

@@ -10,7 +10,7 @@ import { tokenVault } from '../lib/session/tokenVault';
 import { createSignal } from '../lib/signal';
 import { storage } from '../lib/storage';
 import { activeEngine, closeCopy, openCopy } from './copy';
-import { loadPreferences } from './preferences';
+import { loadPreferences, reconcilePreferences } from './preferences';
 import { loadServerAddress } from './serverAddress';
 
 export interface Session {
@@ -106,6 +106,7 @@ export async function verifyCode(email: string, code: string): Promise<void> {
   await inTurn(async () => {
     await tokenVault.write(token);
     setSessionToken(token);
+    await reconcilePreferences(user);
     await become(user);
     tellOtherTabs('session');
   });

@@ -79,9 +79,9 @@ export class PhonePush extends MemoryPush {
     const isJustDue = ({ at, entryIds }: Armed): boolean =>
       at <= now && now - at < LATE_MS && entryIds.some(this.records().entry);
     const justDue = allowed ? before.filter(isJustDue) : [];
-    const coming = allowed
-      ? this.soonest(now).filter(({ key }) => !justDue.some((due) => due.key === key))
-      : [];
+    const coming = (allowed ? this.soonest(now) : [])
+      .filter(({ key }) => !justDue.some((due) => due.key === key))
+      .slice(0, MAX_ARMED_REMINDERS - justDue.length);
     const armed: Armed[] = [...justDue];
     try {
       await this.withdrawAllBut([...justDue, ...coming]);
@@ -95,9 +95,7 @@ export class PhonePush extends MemoryPush {
       }
     } finally {
       // Whatever is not named here, the server sends itself.
-      this.report(
-        armed.slice(0, MAX_ARMED_REMINDERS).map(({ day, slot, entryIds }) => ({ day, slot, entryIds })),
-      );
+      this.report(armed.map(({ day, slot, entryIds }) => ({ day, slot, entryIds })));
       if (JSON.stringify(armed) !== JSON.stringify(before)) await storage.set(ARMED_KEY, armed);
     }
   }

@@ -39,7 +39,7 @@ function entryChanges(
 
   const items = view.itemsOf(id);
   const childIds = fields.childIds.filter((childId) => view.child(childId));
-  const plan = planChecklist({ id, childIds }, lines ?? linesOf(items), items, engine.parts.newId);
+  const plan = planChecklist({ id, childIds }, lines ?? linesOf(items), items, () => engine.parts.newId());
   const stampFor = (itemId: string): { updatedAt: string } => ({
     updatedAt: engine.stamp(view.item(itemId)?.updatedAt),
   });
