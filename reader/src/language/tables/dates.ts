@@ -26,3 +26,6 @@ export const saysNothingMore = (rest: string): boolean =>
 /** "To be confirmed", where a date would be. */
 export const standsForADate = (text: string): boolean =>
   isUnconfirmed(text) && /^(?:dates? )?(?:t\.?b\.?[acd]\b\W*(?:\(.*)?|to be \w+\W*)$/is.test(text);
+
+/** Starts with a day such as "7th -", though its digit may be misread. */
+export const startsWithOrdinal = (text: string): boolean => /^\S{0,2}(?:st|nd|rd|th) ?[-–—:]/.test(text);

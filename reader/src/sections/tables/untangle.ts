@@ -8,7 +8,7 @@ import { linesToProse } from '../../layout/prose.ts';
 import type { Block, Cell, Passage, Table } from '../../layout/types.ts';
 import { withFootnotes } from './footnotes.ts';
 import { readTable } from './read.ts';
-import { withMarginNotesListed } from './calendars/yearGrid.ts';
+import { withYearListed } from './calendars/yearGrid.ts';
 
 /** Cells that follow one another down a column, as the paragraphs and lists that they hold. */
 export function cellsToProse(passages: Passage[]): Block[] {
@@ -61,7 +61,7 @@ function tableToProse({ cells }: Table): Block[] {
 
 /** Gives back as prose each table that only arranges the page, and lists the notes around a year's calendars. */
 export function untangleTables(blocks: Block[]): Block[] {
-  const untangled = withMarginNotesListed(blocks).flatMap((block, index, all) => {
+  const untangled = withYearListed(blocks).flatMap((block, index, all) => {
     if (block.kind !== 'table') return block;
     return readTable(block, []).isSchedule ? withFootnotes(block, all.slice(index + 1)) : tableToProse(block);
   });

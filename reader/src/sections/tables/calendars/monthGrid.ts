@@ -3,7 +3,7 @@ import type { DatePoint } from '../../../language/index.ts';
 import { isInitialOf, isMonthName, writeDate } from '../../../language/tables/index.ts';
 import { best, groupBy, range, splitBefore, unique } from '../../../layout/collections.ts';
 import { boxAround, runOf } from '../../../layout/lines.ts';
-import { runsOf } from '../../../layout/passage.ts';
+
 import type { Word } from '../../../text/types.ts';
 import {
   type Field,
@@ -110,7 +110,8 @@ function eventIn(field: Field, days: DatePoint[]): Field {
 function anchorIn(weeks: Matrix): { offset: number; month: DatePoint } | undefined {
   const numbered = placesIn(weeks).filter(({ field }) => numberIn(field));
   const anchors = numbered.flatMap((place) => {
-    const { point } = partOf(place.field, runsOf(place.field.passage).slice(0, 1));
+    const [date] = place.field.said.dates;
+    const point = date?.start === 0 && date.points[0]?.day ? date.points[0] : undefined;
     const isBorneOut = numbered.filter((other) => offsetOf(other) === offsetOf(place)).length > 2;
     return point?.month && isBorneOut ? [{ offset: offsetOf(place), month: point }] : [];
   });

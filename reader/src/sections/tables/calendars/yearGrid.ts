@@ -1,109 +1,124 @@
-import { centreX, centreY, heightOf, overlapX } from '../../../geometry.ts';
+import { centreX, heightOf, overlapX } from '../../../geometry.ts';
 import { recognise } from '../../../language/index.ts';
-import { best, shareOf, splitBefore } from '../../../layout/collections.ts';
+import { startsWithOrdinal } from '../../../language/tables/index.ts';
+import { best, median, neighbours, shareOf, splitBefore } from '../../../layout/collections.ts';
 import { boxAround, emOf, gapBetween, lineText, runOf } from '../../../layout/lines.ts';
 import { passageOf, passagesOf } from '../../../layout/passage.ts';
 import type { Block, Cell, Table } from '../../../layout/types.ts';
-import type { TextRun } from '../../../text/types.ts';
+import type { TextRun, Word } from '../../../text/types.ts';
 import { startsWithDays } from '../entries/events.ts';
 
-const FEWEST_MONTHS = 3;
-/** Of a small calendar's thirty numbers, those that even a poor photo gives. */
+/** Of a small calendar's thirty numbers, those that a fair photo gives. */
 const NUMBERS_A_MONTH = 10;
 
-const textOfRun = ({ words }: TextRun): string => lineText(words);
-const hasWords = (run: TextRun): boolean => /\p{L}{3}/u.test(textOfRun(run));
-
-function isMonthTitle(run: TextRun): boolean {
-  const { dates, rest } = recognise(textOfRun(run));
-  const point = dates[0]?.points[0];
-  return dates.length === 1 && point?.month !== undefined && point.day === undefined && !/\p{L}/u.test(rest);
+interface Title extends TextRun {
+  month: number;
 }
 
-const runsIn = (block: Block): TextRun[] =>
-  passagesOf(block).flatMap(({ lines }) =>
-    lines.flatMap((words) =>
-      splitBefore(
-        words,
-        ({ box }, previous) =>
-          box.left - previous.box.right > (/^[\d\W]+$/.test(previous.text) ? 4 : 1.5) * heightOf(box),
-      ).map(runOf),
-    ),
-  );
+interface Note {
+  title: Title;
+  lines: TextRun[];
+}
 
-/** A note belongs to the calendar beside or above it: the nearest in the last row of titles that it has reached. */
-function titleOf(note: TextRun, titles: TextRun[]): TextRun | undefined {
-  const reached = titles.filter(({ box }) => box.top < note.box.bottom + heightOf(box) / 2);
-  const lowest = Math.max(...reached.map(({ box }) => centreY(box)));
-  const row = reached.filter(({ box }) => centreY(box) > lowest - 2 * heightOf(box));
-  return best(
-    row,
-    ({ box }) =>
-      -Math.abs(centreX(box) - Math.min(centreX(note.box), note.box.left + 5 * heightOf(note.box))),
+const textIn = ({ words }: TextRun): string => lineText(words);
+const hasWords = (run: TextRun): boolean => /\p{L}{3}/u.test(textIn(run));
+
+/** The block's text in its printed pieces, whatever structure it was given. A day keeps the words after it. */
+function runsIn(block: Block): TextRun[] {
+  const isApart = ({ box }: Word, previous: Word): boolean =>
+    box.left - previous.box.right > (/^[\d\W]+$/.test(previous.text) ? 4 : 1.5) * heightOf(box);
+  return passagesOf(block).flatMap(({ lines }) =>
+    lines.flatMap((words) => splitBefore(words, isApart).map(runOf)),
   );
 }
 
-function notesToTable(notes: TextRun[][], titles: TextRun[], page: number): Table {
-  const cell = (lines: TextRun[], row: number, column: number): Cell => {
-    const passage = passageOf(lines, page);
-    return { row, column, rowSpan: 1, columnSpan: 1, frame: passage.box, passage };
-  };
-  const monthOf = (title: TextRun): number => recognise(textOfRun(title)).dates[0]!.points[0]!.month!;
-  const first = best(titles, ({ box }) => -box.left - box.top)!;
-  const placeInYear = (title: TextRun): number => (monthOf(title) - monthOf(first) + 12) % 12;
-  const cells = titles
+function asTitle(run: TextRun): Title[] {
+  if (run.words.length > 3 || !hasWords(run)) return [];
+  const { dates, rest } = recognise(textIn(run));
+  const { month, day } = dates[0]?.points[0] ?? {};
+  return dates.length === 1 && month && !day && !/\p{L}/u.test(rest) ? [{ ...run, month }] : [];
+}
+
+function columnsOf(titles: Title[]): Title[][] {
+  const fromLeft = titles.toSorted((a, b) => centreX(a.box) - centreX(b.box));
+  const columns = splitBefore(fromLeft, (title, left) => overlapX(title.box, left.box) < 0);
+  return columns.map((column) => column.sort((a, b) => a.box.top - b.box.top));
+}
+
+/** A note belongs to the last title above it in the nearest column, unless that is so far up that one went unread. */
+function titleOver({ box }: TextRun, columns: Title[][]): Title | undefined {
+  const x = Math.min(centreX(box), box.left + 5 * heightOf(box));
+  const column = best(columns, (titles) => -Math.abs(centreX(boxAround(titles)) - x))!;
+  const title = column.findLast((other) => other.box.top < box.bottom + heightOf(box) / 2);
+  const pitch = median(columns.flatMap(neighbours).map(([upper, lower]) => lower.box.top - upper.box.top));
+  return title && (pitch === 0 || box.top - title.box.top < 1.25 * pitch) ? title : undefined;
+}
+
+/** The lines that start with a day, the lines that finish them, and undated lines set just like them. */
+function notesAmong(lines: TextRun[], columns: Title[][]): Note[] {
+  const em = emOf(lines);
+  const dated = lines.filter((line) => startsWithDays(textIn(line)) || startsWithOrdinal(textIn(line)));
+  const notes: Note[] = [];
+  for (const line of lines.toSorted((a, b) => a.box.top - b.box.top)) {
+    const title = titleOver(line, columns);
+    const above = notes.find(
+      (note) =>
+        overlapX(boxAround(note.lines), line.box) > 0 &&
+        Math.abs(gapBetween(note.lines.at(-1)!, line)) < em / 2,
+    );
+    const isAligned = dated.some(({ box }) => Math.abs(box.left - line.box.left) < em / 2);
+    if (above && !dated.includes(line)) above.lines.push(line);
+    else if (title && isAligned && (dated.includes(line) || !/[.!]$/.test(textIn(line))))
+      notes.push({ title, lines: [line] });
+  }
+  return notes;
+}
+
+function notesToTable(notes: Note[], first: Title, page: number): Table {
+  const placeInYear = ({ title }: Note): number => (title.month - first.month + 12) % 12;
+  const cells = notes
     .toSorted((a, b) => placeInYear(a) - placeInYear(b))
-    .flatMap((title) =>
-      notes.filter(([first]) => titleOf(first!, titles) === title).map((note) => [[title], note]),
-    )
-    .flatMap((row, index) => row.map((lines, column) => cell(lines, index, column)));
-  return { kind: 'table', rowCount: cells.length / 2, columnCount: 2, cells };
+    .flatMap(({ title, lines }, row) =>
+      [[title], lines].map((runs, column): Cell => {
+        const passage = passageOf(runs, page);
+        return { row, column, rowSpan: 1, columnSpan: 1, frame: passage.box, passage };
+      }),
+    );
+  return { kind: 'table', rowCount: notes.length, columnCount: 2, cells };
 }
 
 function listNotes(blocks: Block[], page: number): Block[] {
   const runs = blocks.flatMap(runsIn);
-  const numbers = runs
-    .filter((run) => !hasWords(run))
-    .flatMap(({ words }) => words.filter(({ text }) => /^\d+$/.test(text)));
-  if (numbers.length < FEWEST_MONTHS * NUMBERS_A_MONTH) return blocks;
-  const titles = runs.filter(isMonthTitle);
-  if (titles.length < FEWEST_MONTHS || numbers.length < titles.length * NUMBERS_A_MONTH) return blocks;
+  const titles = runs.flatMap(asTitle);
+  if (titles.length < 3) return blocks;
+  const columns = columnsOf(titles);
+  const lines = runs.filter((run) => hasWords(run) && !titles.some(({ words }) => words === run.words));
+  const numbers = runs.flatMap((run) =>
+    hasWords(run) ? [] : run.words.filter(({ text }) => /^\d+$/.test(text)),
+  );
+  const notes = notesAmong(lines, columns);
 
-  const em = emOf(runs);
-  if (runs.filter(hasWords).length > numbers.length) return blocks;
-  const text = runs
-    .filter((run) => hasWords(run) && !titles.includes(run))
-    .sort((a, b) => a.box.top - b.box.top);
-  const notes: TextRun[][] = [];
-  for (const run of text) {
-    const wrapped = notes.find(
-      (note) => overlapX(boxAround(note), run.box) > 0 && Math.abs(gapBetween(note.at(-1)!, run)) < 0.5 * em,
-    );
-    if (startsWithDays(textOfRun(run)) && titleOf(run, titles)) notes.push([run]);
-    else wrapped?.push(run);
-  }
+  const hasCalendars = numbers.length >= Math.max(titles.length * NUMBERS_A_MONTH, lines.length);
+  const hasMonthBoxes =
+    titles.length >= 6 && columns.length > 1 && shareOf(lines, (line) => startsWithDays(textIn(line))) > 0.4;
+  if (!hasCalendars && !hasMonthBoxes) return blocks;
 
-  const taken = new Set([...notes.flat(), ...titles].flatMap(({ words }) => words));
-  const isLeft = (run: TextRun): boolean => hasWords(run) && !taken.has(run.words[0]!);
+  const taken = new Set([...notes.flatMap((note) => note.lines), ...titles].flatMap(({ words }) => words));
+  const isTaken = ({ words }: TextRun): boolean => taken.has(words[0]!);
   const others = blocks.flatMap((block): Block[] => {
     const own = runsIn(block);
-    const isCalendar = own.some((run) => taken.has(run.words[0]!)) || shareOf(own, hasWords) < 0.3;
-    if (!isCalendar) return [block];
-    return own.filter(isLeft).map((run) => ({ kind: 'paragraph', passage: passageOf([run], page) }));
+    if (!own.some(isTaken) && shareOf(own, hasWords) >= 0.3) return [block];
+    const left = own.filter((run) => hasWords(run) && !isTaken(run));
+    return left.map((run) => ({ kind: 'paragraph', passage: passageOf([run], page) }));
   });
-  const top = boxAround(titles).top;
-  const isAbove = (block: Block): boolean => boxAround(passagesOf(block)).bottom < top;
-  return [
-    ...others.filter(isAbove),
-    ...(notes.length > 0 ? [notesToTable(notes, titles, page)] : []),
-    ...others.filter((block) => !isAbove(block)),
-  ];
+  const isAbove = (block: Block): boolean => boxAround(passagesOf(block)).bottom < boxAround(titles).top;
+  const table = notes.length > 0 ? [notesToTable(notes, columns[0]![0]!, page)] : [];
+  return [...others.filter(isAbove), ...table, ...others.filter((block) => !isAbove(block))];
 }
 
-/** On a page of small calendars, replaces them and the notes in their margins with a table of months and notes. */
-export function withMarginNotesListed(blocks: Block[]): Block[] {
+/** On a page that shows a year at a glance, replaces its calendars or boxes with one table of months and notes. */
+export function withYearListed(blocks: Block[]): Block[] {
   const pageOf = (block: Block): number => passagesOf(block)[0]?.page ?? 0;
-  return splitBefore(blocks, (block, previous) => pageOf(block) !== pageOf(previous)).flatMap((onPage) =>
-    listNotes(onPage, pageOf(onPage[0]!)),
-  );
+  const pages = splitBefore(blocks, (block, previous) => pageOf(block) !== pageOf(previous));
+  return pages.flatMap((onPage) => listNotes(onPage, pageOf(onPage[0]!)));
 }

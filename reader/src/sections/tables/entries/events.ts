@@ -14,8 +14,12 @@ import { runsOf } from '../../../layout/passage.ts';
 import type { TextRun } from '../../../text/types.ts';
 import { breaksBetween, type Field, fieldOf, partOf, wordCount } from '../fields.ts';
 
-const LEADING_DAYS =
-  /^\d{1,2}(?:\p{Ll}{2})?(?:\s?[-–&,]\s?\d{1,2}(?:\p{Ll}{2})?)*(?=\s?[-–—:.]?\s?\p{Lu})(?!\s?[AP]\.?M\b)/u;
+const DAY = String.raw`\d{1,2}(?:\p{Ll}{2})?`;
+/** Days, then a capital or a dash; not an hour. */
+const LEADING_DAYS = new RegExp(
+  String.raw`^${DAY}(?:\s?[-–&,]\s?${DAY})*(?=\s?[:.]?\s?\p{Lu}|\s?[-–—]\s?\p{L})(?!\s?[AP]\.?M\b)(?<![ap]m)`,
+  'u',
+);
 
 const textIn = (...lines: TextRun[]): string => lineText(joinRuns(lines).words);
 const hasTime = (...lines: TextRun[]): boolean => recognise(textIn(...lines)).times.length > 0;
@@ -27,7 +31,11 @@ const startsBold = (line: TextRun): boolean => line.words[0]!.bold;
 export const startsWithDays = (text: string): boolean => LEADING_DAYS.test(text);
 
 /** Parts "19-21 Book fair" into its days and its event. */
-export function splitLeadingDays({ text, passage, frame }: Field): [days: Field, event: Field] | undefined {
+export function splitLeadingDays({
+  said: { text },
+  passage,
+  frame,
+}: Field): [days: Field, event: Field] | undefined {
   const days = LEADING_DAYS.exec(text)?.[0];
   if (!days) return undefined;
   return [
