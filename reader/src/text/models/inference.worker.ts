@@ -10,7 +10,7 @@ const sessions: Partial<Record<NetworkName, InferenceSession>> = {};
 const OPTIONS = {
   intraOpNumThreads: 1,
   enableMemPattern: false,
-  enableCpuMemArena: !process.env.NA,
+
   logSeverityLevel: 3,
 } as const;
 

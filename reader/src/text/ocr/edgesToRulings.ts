@@ -1,4 +1,4 @@
-import type { Box } from '../../geometry.ts';
+import { enclose, type Box } from '../../geometry.ts';
 import { coverageOf } from '../../pages/coverage.ts';
 import { STRIP, type Edge, type EdgePoint } from '../../pages/edges.ts';
 import { grown, transposed, type Point } from '../../pages/points.ts';
@@ -14,6 +14,8 @@ interface Stroke extends Ruling {
 const SAME_LINE = 7;
 const WIDEST_BREAK = 3 * STRIP;
 const RIM = 22;
+const MARGIN = 50;
+const MOST_CREASES = 4;
 /** The most that a crease darkens the paper by. */
 const FOLD_CONTRAST = 0.15;
 
@@ -29,7 +31,12 @@ function toStroke({ direction, points }: Edge, inText: (point: Point) => boolean
   if (clear.length < Math.max(4, (direction === 'horizontal' ? 0.6 : 0.35) * points.length)) return [];
   // Letters that happen to line up are linked only by the noise between them.
   if (strength(clear) < 0.5 * strength(points.filter(inText))) return [];
-  const level = direction === 'horizontal' ? points : points.map(transposed);
+  // A ruling that ends above a letter's stem is followed on into it.
+  const isFirm = (_: Point, index: number): boolean =>
+    !inText(points[index]!) && [points[index - 1], points[index + 1]].some((next) => next && !inText(next));
+  const firm = points.slice(points.findIndex(isFirm), points.findLastIndex(isFirm) + 1);
+  if (!firm.length) return [];
+  const level = direction === 'horizontal' ? firm : firm.map(transposed);
   const [from, to] = [level[0]!.x - STRIP / 2, level.at(-1)!.x + STRIP / 2];
   const across = level.map(({ y }) => y);
   if (quantile(across, 0.9) - quantile(across, 0.1) > 2.5 + 0.02 * (to - from)) return [];
@@ -68,20 +75,26 @@ function isSheetEdge(stroke: Stroke, view: FlatView): boolean {
   return outside.length > 1;
 }
 
+const inLine = (a: Stroke, b: Stroke): boolean =>
+  a.direction === b.direction && Math.abs(a.at - b.at) <= 1.5 * SAME_LINE;
+
 /** Print keeps inside the margins, but a crease runs off the sheet. Every faint piece in line with it is more of it. */
-function withoutFolds(strokes: Stroke[], view: FlatView): Stroke[] {
+function withoutFolds(strokes: Stroke[], text: Box, view: FlatView): Stroke[] {
   const faint = strokes.filter(({ contrast }) => contrast < FOLD_CONTRAST);
-  const creases = faint.filter((stroke) =>
+  const runsOffSheet = (stroke: Stroke): boolean =>
     [stroke.from - RIM, stroke.to + RIM].some(
       (along) => view.ground(pointOn(stroke, along, stroke.at)) === 'surroundings',
-    ),
-  );
-  const isFold = (stroke: Stroke): boolean =>
-    faint.includes(stroke) &&
-    creases.some(
-      ({ direction, at }) => direction === stroke.direction && Math.abs(at - stroke.at) <= 1.5 * SAME_LINE,
     );
-  return strokes.filter((stroke) => !isFold(stroke));
+  // Where the sheet's edge does not show: a few faint lines that reach far past the text on both sides.
+  const overlong = faint.filter((stroke) => {
+    const [from, to] = stroke.direction === 'horizontal' ? [text.left, text.right] : [text.top, text.bottom];
+    const pieces = faint.filter((piece) => inLine(piece, stroke));
+    return stroke.from < from - MARGIN && stroke.to > from && pieces.some((piece) => piece.to > to + MARGIN);
+  });
+  const creases = [...faint.filter(runsOffSheet), ...(overlong.length <= MOST_CREASES ? overlong : [])];
+  return strokes.filter(
+    (stroke) => !faint.includes(stroke) || !creases.some((crease) => inLine(crease, stroke)),
+  );
 }
 
 /** The printed lines and edges of shading among a flat page's edges. */
@@ -98,7 +111,7 @@ export function edgesToRulings(edges: Edge[], text: Box[], em: number, view: Fla
   };
   const strokes = joinStrokes(edges.flatMap((edge) => toStroke(edge, inText[edge.direction])));
   const onSheet = strokes.filter((stroke) => !isSheetEdge(stroke, view));
-  return withoutFolds(onSheet, view)
+  return withoutFolds(onSheet, enclose(text), view)
     .filter((stroke) => lengthOf(stroke) > (stroke.contrast < 0.04 ? 4 : 2) * em)
     .map(({ direction, at, from, to }) => ({ direction, at, from, to }));
 }

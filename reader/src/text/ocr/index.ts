@@ -20,7 +20,7 @@ import { styleWords } from './typeStyles.ts';
 type Findings = Pick<SheetText, 'words' | 'rulings' | 'problem'>;
 
 /** The detector is shown the page at a scale that makes its smaller print this many pixels high. */
-const DETECTED_EM = Number(process.env.DE ?? 14);
+const DETECTED_EM = 14;
 const DETECTOR_PIXELS = { least: 250_000, most: 2_500_000 };
 /** Ten points on a rendered page. */
 const SMALL_PRINT = 24;
@@ -52,7 +52,16 @@ async function readFlat(photo: Raster, view: FlatView, smallEm: number, known: B
   const blots = (await findBlots(flat, [...boxes, ...known], firstRulings, em)).filter(
     ({ box }) => view.ground({ x: box.left, y: box.top }) === 'paper',
   );
-  const words = styleWords([...legible, ...(await readBlots(source, blots, em))].map((line) => line.words));
+  const inLines = coverageOf(
+    legible.flatMap(({ line }) => stretchesOf(line)),
+    view,
+  );
+  const skipped = await readBlots(
+    source,
+    blots.filter(({ box }) => !inLines(middleOf(box))),
+    em,
+  );
+  const words = styleWords([...legible, ...skipped].map((line) => line.words));
   return {
     words: [...words, ...marksAmong(blots, words, firstRulings, em)].filter(
       ({ box }) => !isKnown(middleOf(box)),

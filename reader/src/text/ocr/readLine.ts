@@ -1,5 +1,6 @@
-import { angleOf, reversed, type TextLine } from '../../pages/textLine.ts';
 import { mean } from '../../pages/statistics.ts';
+import { angleOf, reversed, type TextLine } from '../../pages/textLine.ts';
+import { fitToInk } from './fitToInk.ts';
 import { blurOf } from './ink.ts';
 import { recognise } from './recognise.ts';
 import { cutStrip, type Resolution, type Source } from './strip.ts';
@@ -14,23 +15,37 @@ export interface ReadLine {
   blur: number;
 }
 
-const E = (k: string, d: number) => Number(process.env[k] ?? d);
-const QUICK: Resolution = { height: E('H', 48), emsHigh: E('EH', 1.2), pixelsPerEm: E('PE', 50) };
+/** Narrow letters need a step each, so strips are stretched. The second reading, being rare, can afford more. */
+const FIRST: Resolution = { height: 48, emsHigh: 1.35, pixelsPerEm: 39 };
+const SECOND: Resolution = { height: 48, emsHigh: 1.5, pixelsPerEm: 52 };
+/** A line is read again when it, or a number in it, scores under these; under the last it is not print at all. */
+const DOUBTFUL = { line: 0.93, number: 0.75, hopeless: 0.6 };
 
 async function readAt(source: Source, line: TextLine, resolution: Resolution): Promise<ReadLine> {
   const strip = cutStrip(source, line, resolution);
-  const characters = await recognise(strip);
+  const [blur, characters] = [blurOf(strip), await recognise(strip)];
   return {
     line,
-    blur: blurOf(strip),
+    blur,
     words: wordsIn(strip, characters),
     score: mean(characters.map(({ score }) => score)) || 0,
   };
 }
 
-export async function readLine(source: Source, line: TextLine): Promise<ReadLine> {
-  const first = await readAt(source, line, QUICK);
-  if (Math.abs(Math.cos(angleOf(line))) > 0.5) return first;
-  const second = await readAt(source, reversed(line), QUICK);
-  return second.score > first.score ? second : first;
+const isDoubtful = ({ score, words }: ReadLine): boolean =>
+  score > DOUBTFUL.hopeless &&
+  (score < DOUBTFUL.line || words.some((word) => word.score < DOUBTFUL.number && /\d/.test(word.text)));
+
+/** A reading that leaves out its hard letters must not win by that. */
+const merit = ({ score, words }: ReadLine): number =>
+  score ** 2 * words.map(({ text }) => text).join('').length ** 0.7;
+
+const better = (a: ReadLine, b: ReadLine): ReadLine => (merit(b) > merit(a) ? b : a);
+
+export async function readLine(source: Source, found: TextLine): Promise<ReadLine> {
+  const line = fitToInk(source, found);
+  const first = await readAt(source, line, FIRST);
+  const standsOnEnd = Math.abs(Math.cos(angleOf(line))) < 0.5;
+  if (standsOnEnd) return better(first, await readAt(source, reversed(line), FIRST));
+  return isDoubtful(first) ? better(first, await readAt(source, line, SECOND)) : first;
 }

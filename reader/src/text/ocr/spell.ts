@@ -2,25 +2,43 @@ import type { Character } from './recognise.ts';
 
 /** A currency sign this likely before a number is taken to be there. */
 const POSSIBLE_SIGN = 0.004;
-/** The score of an amount whose sign or first digit is a guess. */
+/** The score of a number whose sign or first digit is a guess. */
 const GUESSED = 0.5;
 
-/** A word's text and score, with the slips mended that come from the recogniser's training on Chinese. */
-export function spell(characters: Character[]): { text: string; score: number } {
-  const text = characters.map((character) => character.text).join('');
+/** Characters that most typefaces draw alike, told apart by their neighbours. */
+const LOOKALIKES: [RegExp, (match: string) => string][] = [
+  [
+    /(?<![\p{L}\d])(?=[\doOl:./]*\d)[\doOl][\doOl:./]+(?=(?:[ap]m|[AP]M|st|nd|rd|th)?(?![\p{L}\d]))/gu,
+    (number) => number.replace(/o/gi, '0').replaceAll('l', '1'),
+  ],
+  [/(?<![\p{L}\d:.])0(?=\p{Ll}{2})(?![ap]m|th)/gu, () => 'O'],
+  [/(?<=\p{Ll})I(?!\p{Ll}{2})|(?<=^\p{Lu})I(?=l$)/gu, () => 'l'],
+  [
+    /\b(?=\p{L}+\p{Lu}\p{L}*\p{Lu}|\p{Lu}{2}\p{L}*\p{Lu})[\p{Lu}cosuvwxz]{3,}\b(?<!\p{Lu}s)/gu,
+    (word) => word.toUpperCase(),
+  ],
+  [/^l(?=[fnt]|s\b)/g, () => 'I'],
+];
+
+/**
+ * A word's text and score. The recogniser hardly knows currency signs: it takes one for a letter or a digit, or
+ * skips it and leaves ink unread before the word. Such an amount never scores well.
+ */
+export function spell(
+  characters: Character[],
+  startsWithUnreadInk: boolean,
+): { text: string; score: number } {
+  const read = characters.map((character) => character.text).join('');
+  const text = LOOKALIKES.reduce((mended, [pattern, mend]) => mended.replace(pattern, mend), read);
   const score = Math.min(...characters.map((character) => character.score));
-  const { sign } = characters[text.startsWith('(') ? 1 : 0] ?? characters[0]!;
-  const amount = /^(\(?)([SsEfF]?)(\d[\d,]*(?:\.\d\d)?[).,;!]*)$/.exec(text);
-  if (amount && sign.score > POSSIBLE_SIGN) {
-    const [, bracket, lookalike, number] = amount;
-    // A sign can also have been read as the first digit, so a bare number is doubted but left as it is.
-    if (!lookalike && !/\.\d\d/.test(number!))
-      return { text, score: sign.score > 0.05 ? Math.min(score, GUESSED) : score };
-    return { text: `${bracket}${sign.text}${number}`, score: Math.min(score, GUESSED) };
-  }
-  // Most typefaces draw I and l alike.
-  return {
-    text: text.replace(/(?<=\p{Ll})I(?!\p{Ll}{2})|(?<=^\p{Lu})I(?=l$)/gu, 'l').replace(/^l(?=[fnst]$)/, 'I'),
-    score,
-  };
+  const amount = /^(\(?)([SsEfF]?)(\d[\d,]*(\.\d\d)?[).,;!]*)$/.exec(text);
+  if (!amount) return { text, score };
+
+  const [, bracket, letter, number, pence] = amount;
+  const { sign } = characters[bracket ? 1 : 0]!;
+  const guessed = Math.min(score, GUESSED);
+  const signed = (symbol: string) => ({ text: `${bracket}${symbol}${number}`, score: guessed });
+  if (sign.score > POSSIBLE_SIGN && (letter || pence)) return signed(sign.text);
+  if (letter ? pence : startsWithUnreadInk && pence) return signed(/s/i.test(letter!) ? '$' : '£');
+  return { text, score: !letter && (startsWithUnreadInk || sign.score > 0.05) ? guessed : score };
 }

@@ -19,16 +19,21 @@ export interface SeenWord {
 
 /** In ems, as most typefaces have them. */
 const [CAPITAL_HEIGHT, X_HEIGHT, DESCENT] = [0.73, 0.52, 0.2];
+/** A word whose ink starts this far before the middle of its first character has lost one. */
+const UNREAD_LEAD = 0.68;
 const TALL = /[A-Z0-9bdfhijkl!?/()&%#$£'"‘’“”@À-ÿ]/;
 const DESCENDING = /[gjpqy()@]/;
 const CLINGS_LEFT = /[.,:;!?)'’@/%-]/;
 const CLINGS_RIGHT = /['’@/(£$-]/;
 
-/** The recogniser often ranks a real space second, so a small likelihood counts if the ink agrees. */
-function startsWord(previous: Character, character: Character, gapInEms: number): boolean {
-  const tight = CLINGS_LEFT.test(character.text) || CLINGS_RIGHT.test(previous.text);
-  if (tight) return character.space > 0.1 || gapInEms > 0.4;
-  return character.space > 0.01 || gapInEms > 0.45;
+/** The recogniser often ranks a real space second or lower, so a small likelihood counts if the ink agrees. */
+function startsWord(previous: Character, character: Character, gapInEms: number, usualGap: number): boolean {
+  const pair = previous.text + character.text;
+  if (/^[,;]\p{L}|^[:!?]\p{Lu}/u.test(pair)) return true;
+  const tight =
+    CLINGS_LEFT.test(character.text) || CLINGS_RIGHT.test(previous.text) || /^[\d.:]\d/.test(pair);
+  if (tight) return character.space > 0.1 || gapInEms > usualGap + 0.42;
+  return character.space > 0.01 || gapInEms > usualGap + (character.space > 0.0003 ? 0.15 : 0.3);
 }
 
 function splitAtSpaces(
@@ -39,11 +44,16 @@ function splitAtSpaces(
   const [first, last] = [characters[0]!, characters.at(-1)!];
   const lead = widestGap(ink, first.x - 0.8 * emWidth, first.x - 0.1 * emWidth);
   const words = [{ characters: [first], from: Math.max(0, lead.to), to: 0 }];
+  const gaps = characters
+    .slice(1)
+    .map((character, index) => widestGap(ink, characters[index]!.x, character.x));
+  const usualGap = median(gaps.map(({ from, to }) => to - from)) / emWidth;
   characters.slice(1).forEach((character, index) => {
-    const previous = characters[index]!;
-    const gap = widestGap(ink, previous.x, character.x);
+    const [previous, gap] = [characters[index]!, gaps[index]!];
     const word = words.at(-1)!;
-    if (startsWord(previous, character, gap.from > word.from ? (gap.to - gap.from) / emWidth : 0)) {
+    // A narrow last letter is placed late, in the gap that follows it.
+    const parts = gap.from > word.from && gap.to < character.x + 0.08 * emWidth;
+    if (startsWord(previous, character, parts ? (gap.to - gap.from) / emWidth : 0, usualGap)) {
       word.to = Math.max(gap.from, word.from + 2);
       words.push({ characters: [character], from: Math.max(gap.to, word.to), to: 0 });
     } else word.characters.push(character);
@@ -58,7 +68,10 @@ export function wordsIn(strip: Strip, characters: Character[]): SeenWord[] {
   if (!characters.length) return [];
   const ink = inkOf(strip);
   const words = splitAtSpaces(characters, ink, strip.emWidth).map((word) => {
-    const { text, score } = spell(word.characters);
+    const { text, score } = spell(
+      word.characters,
+      word.characters[0]!.x - word.from > UNREAD_LEAD * strip.emWidth,
+    );
     const rows = inkedRows(ink, word);
     const descent = DESCENDING.test(text) ? DESCENT : 0;
     const em = (rows.to - rows.from) / ((TALL.test(text) ? CAPITAL_HEIGHT : X_HEIGHT) + descent);
