@@ -6,6 +6,7 @@ export { eventDatesIn, isExact, splitByDate } from './events.ts';
 export { parse, splitSentences, type Sentence } from './grammar/sentences.ts';
 export {
   withoutRepeatedPayment,
+  withoutSum,
   asksPlainly,
   isDaily,
   itemsAskedIn,
@@ -35,5 +36,12 @@ export {
   titleOfSentence,
   type Title,
 } from './titles/index.ts';
+export {
+  columnNamesEvent,
+  eventInLabel,
+  namesOnlyClosure,
+  titleOfCell,
+  titleOfHeading,
+} from './titles/headings.ts';
 export { keywordsOf } from './titles/keywords.ts';
 export * from './wording.ts';

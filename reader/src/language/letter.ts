@@ -1,6 +1,6 @@
 import { namesFallback } from './status.ts';
 /** The furniture of a letter or newsletter, as against its news. */
-import { topicOf } from './tables/index.ts';
+import { topicOf, type Topic } from './tables/index.ts';
 
 const SALUTATION =
   /^(?:\S+ \S+ \/ )?(?:dear|hi|hello|hey|howdy|greetings|good (?:morning|afternoon)|kia ora|t[eē]n[aā] koutou|to(?: the| all)? (?:parents|families)|to:|attention|attn)\b/i;
@@ -19,7 +19,7 @@ const HEADING_FILLER = new Set(
   announcement announcements update updates look looking ahead glance week month term year happening happenings schedule newsletter bulletin letter
   please following few quick friendly things thing more also finally lastly principal principal's head headteacher headteacher's director
   director's desk message office school class classroom home families parents all everyone autumn fall winter spring summer weekly monthly don't forget
-  family heads new re subject guide attachment overview plan planner list sometime soon p.s ps nb n.b help wanted needed request big`.split(
+  family heads new re subject room holiday holidays term dates mark these guide attachment overview plan planner list sometime soon p.s ps nb n.b help wanted needed request big`.split(
     /\s+/,
   ),
 );
@@ -50,19 +50,17 @@ export const isGenericHeading = (text: string): boolean =>
     HEADING_FILLER.has(word.replace(/\.$/, '')),
   );
 
-/** "Guide to Sports Day" and "Re: Sports Day" are about Sports Day. */
-export const subjectOf = (heading: string): string =>
-  heading
-    .replace(
-      /^(?:(?:re|subject|important|reminder|notice|save the date)\s*[:!–-]\s*|(?:a )?(?:guide|notice|information|invitation|letter|announcement) (?:to|of|on|for|about|regarding) (?:the )?)/i,
-      '',
-    )
-    .replace(
-      /(?<=\w{3})(?:\s*[:–-]\s*(?:\w+ )?| )(?:schedule|rota|timetable|information|letter|notice|reminder|dates|details|list|faqs?|arrangements)$/i,
-      '',
-    );
-
 export type Label = 'when' | 'what' | 'who' | 'bring' | 'leave' | 'note';
+
+const LABELS: Partial<Record<Topic, Label>> = {
+  who: 'who',
+  what: 'what',
+  note: 'note',
+  remark: 'note',
+  place: 'note',
+  cost: 'note',
+  meal: 'note',
+};
 
 /** What a label such as "Date", "Dress code" or "Leave at home" introduces. */
 export function labelOf(text: string): Label | undefined {
@@ -77,20 +75,15 @@ export function labelOf(text: string): Label | undefined {
   if (/^(?:when|what time) (?:is|are|do|does|will)\b/i.test(text)) return 'when';
   if (/^(?:where|how much|how) (?:is|are|do|does|will)\b/i.test(text)) return 'note';
   const topic = topicOf(text);
-  const isEventName = /\w (?:day|week|night)$/i.test(text) && !/\bthe day$/i.test(text);
-  if (!topic || (topic === 'bring' && isEventName && !POINTS_TO_LIST.test(text))) return undefined;
-  if (topic === 'date' || topic === 'time')
-    return isGenericHeading(text) && /\w \w+s\b/.test(text)
-      ? undefined
-      : /^(?:\w+ ){0,2}\w+(?: (?:&|and|\/) \w+)?$/.test(text)
-        ? 'when'
-        : undefined;
-  if (topic === 'bring') return /\b(?:help|volunteers?|helpers?|to know)\b/i.test(text) ? undefined : 'bring';
-  return topic === 'who' || topic === 'what'
-    ? topic
-    : topic === 'note' || topic === 'meal'
-      ? 'note'
-      : undefined;
+  if (topic === 'date' || topic === 'time') {
+    const headsList = isGenericHeading(text) && /\w \w+s\b/.test(text);
+    return !headsList && /^(?:\w+ ){0,2}\w+(?: (?:&|and|\/) \w+)?$/.test(text) ? 'when' : undefined;
+  }
+  if (topic === 'bring') {
+    const namesEvent = /(?<!\bthe) (?:day|week|night)$/i.test(text) && !POINTS_TO_LIST.test(text);
+    return namesEvent || /\b(?:help|volunteers?|helpers?|to know)\b/i.test(text) ? undefined : 'bring';
+  }
+  return topic && LABELS[topic];
 }
 
 /** A sentence such as "Your child will need:" hands over to the list below it. */

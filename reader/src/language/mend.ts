@@ -8,6 +8,11 @@ const GLUED = new RegExp(
   String.raw`(?<=${NAME})(?=\d)|(?<=\d(?:st|nd|rd|th)?)(?=${NAME})|(?<=day,?)(?=${MONTH.replace('(?<![a-z])', '')})|(?<=\b(?:on|by|at|from|until))(?=\d)`,
   'gi',
 );
+/** The dots that lead the eye from a name to its date. */
+const LEADER = new RegExp(
+  String.raw`(?<![. ]) ?(?:\. ?){4,}(?=\d|${NAME})|(?<=\d(?:st|nd|rd|th)?) ?(?:\. ?){4,}(?=[a-z])`,
+  'gi',
+);
 const BESIDE_NUMBER =
   /(?<=\d(?:st|nd|rd|th)?,? )[a-z\d]{3,10}\b|\b[a-z\d]{3,10}(?=[.,]? (?:\d|[A-Z][a-z]+\.? \d))/gi;
 const LETTER_FOR_DIGIT =
@@ -38,6 +43,7 @@ export const mend = (text: string): string =>
     .replace(/[‐‑−]/g, '-')
     .replace(/[〜∼]/g, '~')
     .replace(/[^\S\n]+/g, ' ')
+    .replace(LEADER, ' – ')
     .replace(GLUED, ' ')
     .replace(LETTER_FOR_DIGIT, mendNumber)
     .replace(BESIDE_NUMBER, mendName)

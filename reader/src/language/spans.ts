@@ -40,6 +40,8 @@ export function findAll<Meaning>(
   const found: (Meaning & Span)[] = [];
   let left = text;
   for (const recogniser of recognisers) {
+    // Unlike `search`, `matchAll` copies its pattern, which for a long one costs more than the search does.
+    if (left.search(recogniser.pattern) < 0) continue;
     const matches = [...left.matchAll(recogniser.pattern)].flatMap((match) => {
       const span = { start: match.index, end: match.index + match[0].trimEnd().length };
       const around = { before: textBefore(text, span), after: textAfter(text, span) };

@@ -39,6 +39,9 @@ export function printScore(printed: string, passage: Passage): number {
   return Math.min(1, ...holders.map(({ score }) => score));
 }
 
+export const isFaint = (printed: string, passage: Passage): boolean =>
+  printScore(printed, passage) < CLEAR_PRINT;
+
 export const doubtsAboutPrint = (printed: string, score: number): ReadingDoubt[] =>
   score < CLEAR_PRINT ? [doubtBetween('unclear-print', REASONS.faintDate(printed))] : [];
 

@@ -167,17 +167,15 @@ export function describeNotice(blocks: Block[], today: Day, locale: string): Not
     .flatMap(({ text }) => schoolNamesIn(text))
     .join(' ')
     .toLowerCase();
-  const isOnlyWeek = weekLine && namesOnlyPeriod(weekLine);
+  const periods = opening.filter(
+    (line) => line.dates.some((date) => weekOf(date, setting)) && namesOnlyPeriod(line),
+  );
   return {
     title: mend(findTitle(lines, opening)),
     setting: { ...setting, week: weekLine?.dates.map((date) => weekOf(date, setting)).find(Boolean) },
     audience: findAudience(lines, opening, letterhead),
     letterhead,
-    datelines: new Set(
-      [dateline?.line.passage, isOnlyWeek ? weekLine.passage : undefined].filter(
-        (passage) => passage !== undefined,
-      ),
-    ),
+    datelines: new Set([...(dateline ? [dateline.line] : []), ...periods].map(({ passage }) => passage)),
     hasItemsInBrackets: lines.some(({ text }) => putsItemsInBrackets(text)),
   };
 }

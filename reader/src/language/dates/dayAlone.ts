@@ -11,7 +11,7 @@ export const STANDS_ALONE =
 
 /** "the 24th", "Friday 30th", "Fri 30", and any other number that a date beside it could adopt. */
 export const dayAlone: Recogniser<Candidate> = {
-  pattern: pattern`(?<article>\bthe\s+)?(?<![a-z]{2}|[a-z]-|\d[:.])(?<day>${DAY})(?![a-z])`,
+  pattern: pattern`(?<article>\bthe\s+)?(?<![a-z]{2}|(?<!\d[a-z])[a-z]-|\d[:.])(?<day>${DAY})(?![a-z])`,
   read: ({ article, day = '' }, { before, after }) => {
     if (NUMBERED_THING.test(before)) return null;
     const isOrdinal = new RegExp(ORDINAL_ENDING, 'i').test(day);

@@ -67,7 +67,10 @@ function splitsAt(tokens: readonly Token[], index: number, current: readonly Tok
     !says(tokens[index + 1], /^(?:please|bring|wear)$/);
   if (startsWithVerb(tokens, index + 1))
     return (
-      hasVerb || (is(token, 'PUNCT') && !is(tokens[index + 1], 'AUX') && !endsAside) || says(token, /^so$/)
+      hasVerb ||
+      says(tokens[index + 1], /^(?:bring|wear|please)$/) ||
+      (is(token, 'PUNCT') && !is(tokens[index + 1], 'AUX') && !endsAside) ||
+      says(token, /^so$/)
     );
   const isFronted = says(token, /^,$/) && says(tokens[index + 1], SUBJECT_PRONOUN);
   return (

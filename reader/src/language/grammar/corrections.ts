@@ -140,8 +140,9 @@ const RULES: [Tag, (place: Place) => boolean][] = [
   // "a wrap", "the permission slip", "send wrap towels"
   [
     'NOUN',
-    ({ token, previous, follows }) =>
+    ({ token, previous, follows, word, next }) =>
       token.tag === 'VERB' &&
+      !(/ed$/.test(word) && next?.tag === 'NOUN') &&
       hasTag(previous, 'DET', 'NUM', 'ADJ') &&
       !/^(?:this|that|each|all|both|one|sure)$/.test(follows),
   ],
@@ -190,14 +191,22 @@ function tagOfSmallWord(
   )
     return 'NOUN';
   if (/\w's$|s'$/.test(word)) return 'NOUN';
-  if (word === 'due') return 'ADJ';
+  if (word === 'due' || (!previous && /\w{3}ed$/.test(word) && hasTag(next, 'NOUN'))) return 'ADJ';
+  if (
+    tag === 'ADV' &&
+    hasTag(previous, 'DET') &&
+    hasTag(next, 'NOUN', 'VERB') &&
+    !/ed$/.test(next?.word ?? '')
+  )
+    return 'NOUN';
+  if (/^\p{L}-\p{L}/u.test(word)) return 'NOUN';
   return tag === 'SYM' ? 'PUNCT' : tag;
 }
 
 /** Notices are full of commands and compound nouns, which a tagger trained on ordinary prose often mistakes. */
 export function correctTags(tokens: Token[]): Token[] {
   tokens.forEach((token, index) => (token.tag = tagOfSmallWord(token, tokens[index - 1], tokens[index + 1])));
-  const lacksVerb = tokens.at(-1)?.text === '.' && !tokens.some(({ tag }) => tag === 'AUX');
+  const lacksVerb = /\.$/.test(tokens.at(-1)?.text ?? '') && !tokens.some(({ tag }) => tag === 'AUX');
   let previous: Token | undefined;
   let hasVerb = false;
   tokens.forEach((token, index) => {
@@ -217,7 +226,9 @@ export function correctTags(tokens: Token[]): Token[] {
     if (token.tag !== 'ADV' || COURTESIES.has(word)) previous = token;
     hasVerb =
       hasTag(token, 'VERB', 'AUX') ||
-      (hasVerb && !hasTag(token, 'PUNCT', 'CCONJ', 'SCONJ') && !/^(?:so|that|when|as)$/.test(word));
+      (hasVerb &&
+        !hasTag(token, 'PUNCT', 'CCONJ', 'SCONJ') &&
+        !/^(?:so|that|when|as|sure|ensure)$/.test(word));
   });
   return tokens;
 }

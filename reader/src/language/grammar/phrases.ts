@@ -1,5 +1,5 @@
 import type { Tag, Token } from './tokens.ts';
-import { FAMILY, SCHOOL } from './vocabulary.ts';
+import { FAMILY, PEOPLE, SCHOOL } from './vocabulary.ts';
 
 const IN_NOUN_PHRASE: Tag[] = ['NOUN', 'PROPN', 'ADJ', 'NUM', 'WHO', 'MONEY'];
 const HONORIFIC = /^(?:mrs?|ms|miss|dr|mx|mme|coach|principal|whaea|matua)\.?$/;
@@ -33,7 +33,8 @@ export function endOfNounPhrase(tokens: readonly Token[], start: number): number
       is(token, 'VERB') &&
       ((says(token, /(?:ed|en|ing)$/) && modifiesNext) ||
         (end > first && says(token, /ing$/) && !is(next, 'DET', 'PRON')));
-    const isDegree = is(token, 'ADV') && is(next, 'ADJ', 'VERB') && end === first && end > start;
+    const isDegree =
+      is(token, 'ADV') && is(next, 'ADJ', 'VERB') && end === first && says(token, /ly$|^very$/);
     const joinsAdjectives =
       says(token, /^(?:,|and|or)$/) &&
       is(tokens[end - 1], 'ADJ') &&
@@ -55,6 +56,7 @@ export function headOf(tokens: readonly Token[]): Token | undefined {
 }
 
 export const isFamily = (token?: Token): boolean => is(token, 'WHO') || FAMILY.has(token?.word ?? '');
+export const isPerson = (token?: Token): boolean => is(token, 'WHO') || PEOPLE.has(token?.word ?? '');
 export const isSchool = (token?: Token): boolean => SCHOOL.has(token?.word ?? '');
 export const isNamedPerson = (tokens: readonly Token[]): boolean => says(tokens[0], HONORIFIC);
 

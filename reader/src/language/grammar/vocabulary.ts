@@ -26,12 +26,16 @@ export const NEGATIONS = words("not n't never no cannot nothing nobody none neit
 export const POSSESSIVES = words('my your his her its our their');
 
 /** The readers and their children. */
-export const FAMILY =
-  nouns(`you ye they them he she child children kid kiddo student pupil learner son daughter baby toddler
-  youngster tamariki boy girl grader class camper participant performer singer player swimmer dancer scholar senior junior
-  everyone everybody anyone each all one those family parent carer caregiver guardian whānau whanau grown-up adult guest friend
-  grandparent mum mom dad sibling volunteer helper visitor people member group team choir adventurer explorer scientist artist musician athlete graduate runner reader walker attendee littlies tot
-  treasurer chaperone driver lady gentleman`);
+export const PEOPLE =
+  nouns(`you ye they them he she child children kid kiddo student pupil learner son daughter baby toddler youngster
+  tamariki boy girl grader class everyone everybody anyone each all one those family parent carer caregiver guardian whānau whanau grown-up
+  adult guest friend grandparent mum mom dad sibling volunteer helper chaperone visitor people member group team choir`);
+/** Those, and children by what they are doing. As an object, "runners" or "reader" would be a thing. */
+export const FAMILY: Vocabulary = new Set([
+  ...PEOPLE,
+  ...nouns(`camper participant performer singer player swimmer dancer scholar senior junior adventurer explorer scientist artist musician
+    athlete graduate runner reader walker attendee tot`),
+]);
 /** The writers. */
 export const SCHOOL = nouns(
   'we i us me school staff teacher office kitchen nursery centre center pta pto academy preschool',

@@ -20,8 +20,9 @@ function requestsOf({ clauses, text }: Sentence): Request[] {
 }
 
 /** The things that a sentence asks for. */
-export const itemsAskedIn = (sentence: Sentence): string[] =>
-  requestsOf(sentence).flatMap(({ things }) => things);
+export const itemsAskedIn = (sentence: Sentence): string[] => [
+  ...new Set(requestsOf(sentence).flatMap(({ things }) => things)),
+];
 
 /** It asks in so many words, and would mean the same anywhere in a letter. */
 export const asksPlainly = (sentence: Sentence): boolean =>
@@ -103,7 +104,7 @@ export function itemsIfBareList({ clauses, tokens, audiences }: Sentence): strin
       tokens[0],
       /^(?:an?|own|your|\d|one|two|three|old|spare|empty|small|large|named|packed|warm|clean|white|pe)$/,
     );
-  return isList && things.every((thing) => thingsFrom(thing).length > 0) ? things.flatMap(listedThing) : [];
+  return isList && thingsFrom(things[0] ?? []).length > 0 ? things.flatMap(listedThing) : [];
 }
 
 const PAPERWORK = new RegExp(
@@ -149,3 +150,7 @@ export function withoutRepeatedPayment(items: string[]): string[] {
   const hasSum = items.some((item) => new RegExp(MONEY, 'u').test(item));
   return items.filter((item) => !(hasSum && /^(?:payment|money|cost)$/.test(item)));
 }
+
+/** An item without a sum that may have been misread: "$85 deposit" becomes "deposit". */
+export const withoutSum = (item: string): string =>
+  item.replace(new RegExp(`(?:of )?${MONEY}`, 'u'), '').trim() || 'payment';

@@ -6,15 +6,15 @@ import { thingsFrom } from './things.ts';
 
 const HEDGES = String.raw`(?:(?:is|are|will|would|'ll|might|may|be|also|all|very|much|most|the|really|strongly|highly|greatly|gratefully|definitely|still|now|always|both|therefore|absolutely) )*`;
 const IS_NEEDED = new RegExp(
-  String.raw`^${HEDGES}(?:required|needed|wanted|necessary|essential|compulsory|mandatory|a must|recommended|advis(?:ed|able)|requested|due(?! to)|payable|outstanding|(?:\w+ ){1,2}needs?$)`,
+  String.raw`^${HEDGES}(?:required|needed|wanted|necessary|essential|compulsory|mandatory|non-negotiable|vital|a must|things? to (?:wear|bring)|recommended|advis(?:ed|able)|requested|due(?! to)|payable|outstanding|(?:\w+ ){1,2}needs?$)`,
 );
 const IS_WELCOME = new RegExp(
-  String.raw`^${HEDGES}(?:appreciated|encouraged|useful|helpful|handy|best|ideal|perfect|a good idea|a help|sensible|wise|great|lovely|wonderful|fine|the order of the day|the way to go|suggested|preferred|received|come in (?:handy|useful))\b`,
+  String.raw`^${HEDGES}(?:appreciated|encouraged|useful|helpful|handy|best|ideal|perfect|a good idea|a help|sensible|wise|great|lovely|wonderful|the order of the day|the way to go|suggested|preferred|received|come in (?:handy|useful))\b`,
 );
 const IS_HANDED_OVER =
   /^(?:(?:should|must|needs?|has|have|is|are|can|may|to|also|all) )+(?:be )?(?:\w+ and )?(?:worn|brought|packed|sent(?! home| out)|returned|submitted|handed(?! out)|turned in|paid|deposited|transferred|completed|signed|posted in|dropped off|delivered|reach|come (?:back|in)|(?<=be )(?:back|in|with|received|on file))\b|^needs? (?:returning|handing|paying)|^(?:falls?|becomes?) due|^(?:come|go)e?s? back\b|^to be (?:returned|paid|handed|worn)/;
 const SAYS_WHAT_TO_BRING =
-  /^all (?:\S+ ){1,5}(?:needs?|requires?|bring)$|\b(?:attire|belongings|supplies|materials|preparations|things to bring|dress code|dress|uniform|outfit|kit|admission|entry|entry fee|price of \w+|only thing(?: \w+){1,4})$/;
+  /^(?:all|what) (?:\S+ ){1,5}(?:needs?|requires?|bring)(?: from \w+)?$|\b(?:attire|belongings|supplies|materials|preparations|things to bring|dress code|dress|uniform|outfit|kit|admission|entry|entry fee|price of \w+|only thing(?: \w+){1,4})$/;
 
 /** A clause whose subject is the thing: "Wellies are essential", "Forms must be returned", "An old vest, please". */
 export function needIn(clause: Clause, isDenied: boolean): Request[] {

@@ -4,6 +4,7 @@ import {
   headOf,
   is,
   isFamily,
+  isPerson,
   isSchool,
   isVerb,
   says,
@@ -27,20 +28,20 @@ const CARRIES = verbs('supply lend carry want add');
 /** These hand something over only when they are asked for. */
 const MAY_HAND_OVER =
   verbs(`have has take put pop tuck toss slip grab drop turn provide prepare choose pick find dig root rustle save
-  collect gather include apply complete sign fill buy purchase label decorate enclose spare`);
+  collect gather include apply complete sign fill label decorate enclose spare hunt track`);
 /** A family may be asked to do these to something without having to bring it. */
 const HANDS_NOTHING =
   verbs(`be call phone ring contact email text ask tell let see look watch read hear listen visit join attend enjoy meet
   book reserve order register note check keep leave allow expect talk discuss practise practice learn try use follow give win receive earn
-  become support celebrate explore experience consider arrange plan set start play sing perform eat imagine mark come go do stay write spend`);
+  become buy purchase support celebrate explore experience consider arrange plan set start play sing perform eat imagine mark come go do stay write spend`);
 /** After these, what matters follows "in" or "with": "come in wellies", "send your child with a hat". */
 const TURNS_UP = verbs(
   'come arrive dress turn send sent put bundle wrap equip arm outfit kit provide entrust return attend be meet report show',
 );
 const SCHOOL_WANTS =
-  /\b(?:needs?|requires?|(?:would|'d) (?:\w+ )?(?:love|like|appreciate|welcome)|(?:ask|asking|appealing|grateful) for|request(?:ing)?|collect(?:ing)?|accepting|short of|(?:must|have to|need to|like to|grateful to) (?:have|receive))$/;
+  /(?:^| )(?:needs?|requires?|(?:would|'d) (?:\w+ )?(?:love|like|appreciate|welcome)|(?:ask|asking|appealing|grateful|glad) (?:for|of)|to borrow|request(?:ing)?|collect(?:ing)?|accepting|short of|(?:must|have to|need to|like to|grateful to) (?:have|receive))$/;
 const IS_ASKED =
-  /\b(?:please|kindly|should|must|ought|could|can|may|might|would|needs? to|(?:is|are|has|have) to|ask\w*|invite\w*|encourag\w*|request\w*|expect\w*|remind\w*|requir\w*|advis\w*|welcome to|'d (?:like|love)|hoping|sure|ensure|suggest|recommend)\b/;
+  /\b(?:please|kindly|should|must|ought|could|can|may|might|would|needs? to|(?:is|are|has|have) to|ask\w*|invite\w*|encourag\w*|request\w*|expect\w*|remind\w*|requir\w*|advis\w*|welcome to|d (?:like|love)|hoping|sure|ensure|suggest|recommend|see)\b/;
 const IS_INDEFINITE = /^(?:an?|some|something|\d+|one|two|three|four|five|six)$/;
 
 const NONE: Request = { things: [], isPlain: false };
@@ -65,6 +66,7 @@ function isNegated(clause: Clause, verb: number): boolean {
 /** Whether the family does the verb: they are the last people named before it, or its subject, or it is a command. */
 function isFamilyDoing({ tokens, subject, verb: finite }: Clause, verb: number): boolean {
   const head = headOf(subject);
+  if (says(tokens[verb - 1], /^(?:we|i)$/)) return false;
   if (subject.length === 0 || tokens.slice(Math.max(finite, 0), verb).some(isFamily)) return true;
   if (isFamily(head) || isFamily(subject[0]) || isSchool(head)) return !isSchool(head);
   const isObliged =
@@ -72,7 +74,8 @@ function isFamilyDoing({ tokens, subject, verb: finite }: Clause, verb: number):
     /^(?:should|must|(?:will )?need (?!to be)|are (?:asked|to|invited))/.test(wordsOf(tokens.slice(finite)));
   return (
     isObliged ||
-    /\b(?:remember|forget|sure|idea|essential|important|helpful|wise|best) to$/.test(
+    /^your \w+ is to\b/.test(wordsOf(tokens)) ||
+    /\b(?:remember|forget|sure|idea|essential|important|necessary|advisable|helpful|wise|best) to$/.test(
       wordsOf(tokens.slice(0, verb)),
     )
   );
@@ -97,7 +100,13 @@ function afterPeopleAndPlaces(tokens: readonly Token[]): Token[] {
       is(token, 'DATE', 'TIME', 'ADV')
     )
       index++;
-    else if (end > start && (isDetour || isFamily(tokens[end - 1]))) index = end;
+    else if (
+      end > start &&
+      (isDetour ||
+        isPerson(tokens[end - 1]) ||
+        (isFamily(tokens[end - 1]) && says(tokens[end], /^(?:in|with|to)$/)))
+    )
+      index = end;
     else return tokens.slice(index);
   }
 }
@@ -128,7 +137,9 @@ function objectsOf(clause: Clause, verb: number): Request {
     return isWanted ? implied(thingsFrom(after.slice(skip))) : NONE;
   }
   const isAsked =
-    (clause.subject.length === 0 && clause.verb >= 0) || IS_ASKED.test(leadUp(clause, verb + 1));
+    (clause.subject.length === 0 && clause.verb >= 0) ||
+    IS_ASKED.test(leadUp(clause, verb + 1)) ||
+    (word === 'provide' && says(clause.subject[0], /^you$/));
   const rest = afterPeopleAndPlaces(
     after.slice(Number(/^(?:hand|turn)/.test(word) && says(after[0], /^in$/))),
   );
@@ -164,17 +175,31 @@ function objectsOf(clause: Clause, verb: number): Request {
 
 /** What a clause asks a family to bring, wear, pay or hand in, by a verb and its object. */
 export function requestsIn(clause: Clause): Request[] {
-  if (isPast(clause) || /^(?:unless|because|although|who|when|whether|than)$/.test(clause.link)) return [];
+  // "It would help if every child had a pencil"
+  const isWished =
+    clause.link === 'if' &&
+    isFamily(headOf(clause.subject)) &&
+    says(clause.tokens[clause.verb], /^(?:had|brought|wore)$/);
+  if (isWished) return [implied(thingsFrom(clause.tokens.slice(clause.verb + 1)))];
+  // "Make sure a towel goes in the bag"
+  const ensured = clause.tokens.findIndex(
+    (token, index) => says(token, /^(?:sure|ensure)$/) && says(clause.tokens[index + 1], /^(?:an?|some)$/),
+  );
+  if (ensured >= 0) return [implied(thingsFrom(clause.tokens.slice(ensured + 1)))];
+  if (isPast(clause) || /^(?:unless|because|although|who|when|whether)$/.test(clause.link)) return [];
   if (clause.link === 'if' && !/\b(?:could|can|would)\b/.test(leadUp(clause, clause.verb + 1))) {
     // "If you have an old brush going spare, ..."
-    const spare = /^you have (?:an?|any|some) /.test(wordsOf(clause.tokens))
-      ? thingsFrom(clause.tokens.slice(2))
-      : [];
+    const spare =
+      /^you have (?:an?|any|some) (?:old|spare|extra|unused)|^you have .*\b(?:spare|at home)$/.test(
+        wordsOf(clause.tokens),
+      )
+        ? thingsFrom(clause.tokens.slice(2))
+        : [];
     return spare.length > 0 ? [implied(spare)] : [];
   }
   return clause.tokens
     .map((token, index) =>
-      isVerb(token) || says(token, /^(?:grateful|short|armed|equipped|dressed)$/)
+      isVerb(token) || says(token, /^(?:grateful|glad|short|armed|dressed)$/)
         ? objectsOf(clause, index)
         : NONE,
     )

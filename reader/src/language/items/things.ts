@@ -2,7 +2,7 @@ import { isCapitalised } from '../grammar/corrections.ts';
 import {
   endOfNounPhrase,
   is,
-  isFamily,
+  isPerson,
   isVerb,
   print,
   says,
@@ -20,16 +20,16 @@ const INTANGIBLE =
   effort smile enthusiasm energy spirit appetite imagination voice patience cooperation co-operation understanding reminder
   rest go try say word chat problem concern difficulty allergy access experience school home work lot plenty everything anything
   nothing name number space response answer apology thank transport lift sleep arrangement teacher staff self yourself other more
-  below above table page love wish best noise use sure eye mind`);
+  below above table page love wish best email e-mail message text hair noise use sure eye mind`);
 const PARTICLE =
-  /^(?:in|back|along|off|up|out|over|on|with|only|also|just|either|both|about|around|at|least)$/;
+  /^(?:in|back|down|along|off|up|out|over|on|with|only|also|just|either|both|about|around|at|least)$/;
 const SEPARATOR = /^(?:[,;&+/•·]|and|plus)$/;
 const NEW_THING = /^(?:an?|some|their|your|his|her|something|\d+|one|two|three|four|five|six)$/;
 const MOST_WORDS = 6;
 
 const isNothing = (head: Token | undefined): boolean =>
   head === undefined ||
-  isFamily(head) ||
+  isPerson(head) ||
   INTANGIBLE.has(head.word) ||
   TIME_NOUNS.has(head.word) ||
   is(head, 'NUM') ||
@@ -74,6 +74,7 @@ function endOfThing(tokens: readonly Token[], start: number): number {
   // A list may open with a word that the tagger took for a verb, as in "swim cap".
   const opensWithVerb =
     is(tokens[start], 'VERB') &&
+    !says(tokens[start], /ed$/) &&
     !is(tokens[start + 1], 'DET', 'PRON', 'ADP', 'ADV', 'PART') &&
     !says(tokens[start], /^(?:bring|wear|send|see)$/);
   let end = Math.max(endOfNounPhrase(tokens, start + Number(opensWithVerb)), start);

@@ -22,7 +22,7 @@ const HOSTS =
 const LEADS_UP =
   verbs(`come welcome like love hope want look continue do try get help give offer remind note mark save forget remember see
   introduce gather meet agree promise expect ask need tell let know inform show put take confirm decide write wish wait support set teach use
-  spend experience round wrap excite delight please thrill go head travel treat made pin pinned call ready`);
+  spend experience round wrap excite delight please thrill go head travel treat made pin pinned call ready stay tuned`);
 const GOES = verbs(
   'go head travel walk wander leave depart ride return visit join gather meet come be off back',
 );

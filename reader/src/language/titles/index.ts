@@ -64,7 +64,17 @@ function titleOfClause(clause: Clause): Title | null {
     says(head, /^(?:class(?:es)?|school)$/) &&
     (says(action, TURNING_POINT) || (is(action, 'AUX') && is(phrase.at(-2), 'NOUN', 'PROPN')));
   const told = properNameIn(tokens.slice(verb)) ?? activityIn(clause);
-  if (subject.length === 0 || is(head, 'PRON', 'DATE', 'DET') || (isPeople(phrase) && !isLesson)) return told;
+  // "Children in Need is on Friday": the verb is singular, so the subject is a name.
+  const isOwnName =
+    subject.filter(isCapitalised).length > 1 &&
+    /^(?:is|will be) (?:on|held)\b/.test(wordsOf(tokens.slice(verb))) &&
+    !isNamedPerson(subject);
+  if (
+    subject.length === 0 ||
+    is(head, 'PRON', 'DATE', 'DET') ||
+    (isPeople(phrase) && !isLesson && !isOwnName)
+  )
+    return told;
   if (says(head, POINTS_AHEAD) && told) return told;
   if (says(head, /^(?:bus(?:es)?|coach(?:es)?|doors?|gates?)$/)) return told?.kind === 'name' ? told : null;
 
@@ -82,7 +92,11 @@ function titleOfClause(clause: Clause): Title | null {
   const named = (plain && second && joinTitles(plain, second)) ?? second ?? plain;
   // "The nurse will be in school to check hearing": the subject is who comes, and the rest is why.
   const hasPurpose = tokens.some(
-    (token, index) => index > verb + 2 && token.word === 'to' && is(tokens[index + 1], 'VERB'),
+    (token, index) =>
+      index > verb + 1 &&
+      token.word === 'to' &&
+      is(tokens[index + 1], 'VERB') &&
+      !HAPPENS.has(tokens[index + 1]?.word ?? ''),
   );
   if (named && isStated && !hasPurpose && !(named.kind === 'vague' && told?.kind === 'name'))
     return withTurningPoint(named, clause);

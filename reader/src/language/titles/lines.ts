@@ -23,7 +23,12 @@ export function withoutWhen(tokens: readonly Token[]): Token[] {
 
 /** A line that is a name already: "Pantomime trip (Years 3-4), 9.15am, bring a packed lunch". */
 export function titleOfLine({ tokens }: Sentence): Title | null {
-  const all = withoutWhen(tokens.filter((token) => !says(token, /^(?:[*★※†]|tb[acd])$/)));
+  const all = withoutWhen(
+    takeUntil(
+      tokens,
+      (token, index) => index > 1 && says(token, /^[*★※†]$/) && is(tokens[index - 1], 'PROPN', 'NOUN'),
+    ).filter((token) => !says(token, /^(?:[*★※†]|tb[acd])$/)),
+  );
   const words = all.slice(all.findIndex((token) => !is(token, 'PUNCT') || token.text === '"'));
   const name = takeUntil(words, (token, index) => {
     const next = words[index + 1];

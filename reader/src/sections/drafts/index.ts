@@ -16,9 +16,10 @@ import {
   tellsOfStart,
   textAt,
   UNTITLED_ENTRY,
+  withoutSum,
   type TimeMention,
 } from '../../language/index.ts';
-import { doubtBetween, doubtsAboutPrint, doubtsAboutTime, printScore } from '../doubts.ts';
+import { doubtBetween, doubtsAboutPrint, doubtsAboutTime, isFaint, printScore } from '../doubts.ts';
 import type { Notice } from '../notice.ts';
 import type { Part, Statement } from '../statement.ts';
 import type { Day } from '../when/days.ts';
@@ -42,15 +43,16 @@ function itemsIn({ part, read }: Said, statement: Statement, notice: Notice): st
   if (part.role === 'who' || (part.label && labelOf(part.label) === 'leave')) return [];
   const [, label = '', list = ''] = /(?:^|[(.] ?)([\w ']{3,25}): (.+)/.exec(read.text) ?? [];
   if (labelOf(label) === 'bring') return itemsListedIn(list);
-  const bracketed = notice.hasItemsInBrackets && !statement.prose && /\(([^)]+)\)?/.exec(read.text)?.[1];
-  if (bracketed) return itemsListedIn(bracketed);
+  const [, bracketed] = (!statement.prose && /\(([^)]+)/.exec(read.text)) || [];
+  if (bracketed && notice.hasItemsInBrackets) return itemsListedIn(bracketed);
   const asked = itemsAskedIn(read);
   const isRemark =
     !statement.prose &&
     (part.role === 'note'
       ? /^(?:notes?|remarks?|comments?|reminders?|details?|other|info\w*)?$/i.test(part.label ?? '')
       : part.role === 'what' && !part.text.startsWith(read.text.slice(0, 8)));
-  return asked.length === 0 && isRemark ? itemsIfBareList(read) : asked;
+  if (asked.length > 0) return asked;
+  return bracketed ? itemsIfBareList(parse(bracketed)) : isRemark ? itemsIfBareList(read) : [];
 }
 
 /** When to be there: a time given as such, then one beside the event's name, then the first start time in its other sentences. */
@@ -157,12 +159,19 @@ export function draftsOf(statement: Statement, notice: Notice, previous: Day | u
 
   const groups = groupsIn(said, notice);
   const common = said.filter((each) => !groups.some(({ from }) => from === each));
-  const asked = (some: Said[]): string[] => some.flatMap((each) => itemsIn(each, statement, notice));
+  const asked = (some: Said[]): string[] =>
+    some.flatMap((each) =>
+      itemsIn(each, statement, notice).map((item) =>
+        isFaint(item, each.part.passage) ? withoutSum(item) : item,
+      ),
+    );
   const earlier = said.slice(0, main ? said.indexOf(main) : 0).map(({ read }) => read);
+  const isOwing =
+    statement.prose ??
+    (asked(said).length === 0 &&
+      (standingOf(main?.read ?? parse('')).isDeadline || isPaperwork(main?.read.text ?? '')));
   const owed =
-    isDeadline && main && (statement.prose ?? asked(said).length === 0)
-      ? [...itemsReferredTo(main.read, earlier), ...asked([main])]
-      : [];
+    isDeadline && main && isOwing ? [...itemsReferredTo(main.read, earlier), ...asked([main])] : [];
   const items = [
     ...owed,
     ...asked(common).filter(

@@ -1,107 +1,74 @@
 import {
-  isContactLine,
-  isGenericHeading,
   isName,
   joinTitles,
   keywordsOf,
-  mend,
-  parse,
-  subjectOf,
   titleOfDeadline,
-  titleOfLine,
+  titleOfHeading,
   titleOfSentence,
   UNTITLED_ENTRY,
-  withoutMarker,
-  type Sentence,
   type Title,
 } from '../../language/index.ts';
 import { textOf } from '../../layout/passage.ts';
 import type { Notice } from '../notice.ts';
 import type { Statement } from '../statement.ts';
 import type { Said } from './draft.ts';
+import { titleOfRow } from './rowTitle.ts';
 
-function titleOfHeading(heading: string, notice: Notice): Title | null {
-  const read = parse(subjectOf(withoutMarker(mend(heading))));
-  const isLetterhead =
-    /[|·•♥★]/.test(read.text) ||
-    notice.letterhead.includes(read.text.toLowerCase()) ||
-    isContactLine(heading);
-  if (
-    isGenericHeading(read.rest) ||
-    isLetterhead ||
-    (read.audiences.length > 0 &&
-      /^\W*(?:\w+ )?(?:room|class|club)?\W*$/i.test(read.rest) &&
-      /room|class|^$/i.test(read.rest))
-  )
-    return null;
-  const title = titleOfSentence(read);
-  const isSlogan =
-    !isName(read) ||
-    /[!?]$/.test(heading) ||
-    ['DET', 'PRON', 'ADP'].includes(read.clauses.find(({ verb }) => verb === 0)?.tokens[1]?.tag ?? '');
-  return title && isSlogan && title.kind === 'name' ? { ...title, kind: 'activity' } : title;
-}
+const saysWhat = (title: Title | null | undefined): title is Title =>
+  title?.kind === 'name' || title?.kind === 'activity';
 
 /** A name needs no heading. An activity is clearer under one, as in "Sound lab: building guitars". */
 function headed(title: Title, topic: Title | null): Title {
-  if (title.kind === 'name' || !topic || topic.kind === 'vague') return title;
+  if (title.kind === 'name' || !saysWhat(topic) || (topic.kind !== 'name' && title.kind !== 'vague'))
+    return title;
   const own = keywordsOf(title.text);
   const overlaps = [...keywordsOf(topic.text)].some((word) => own.has(word));
-  if (topic.kind !== 'name' && title.kind !== 'vague') return title;
-  return overlaps || own.size === 0 ? topic : (joinTitles(topic, title) ?? topic);
+  const addsLittle = [...own].filter((word) => !keywordsOf(topic.text).has(word)).length < (overlaps ? 2 : 1);
+  return addsLittle ? topic : (joinTitles(topic, title) ?? topic);
 }
 
-/** A statement's title: from its own words where they name something, or else from what stands before and above it. */
+/** From the dated sentence where it names something, or else from its heading and the sentences around it. */
+function titleOfProse(
+  said: Said[],
+  topic: Title | null,
+  above: Title | undefined,
+  owed: string[],
+): Title | undefined {
+  const main = said.findIndex(({ part }) => part.role === 'what');
+  const read = said[main]?.read;
+  const own = read && titleOfSentence(read);
+  const isTitleAlready = own && isName(read) && !/\b(?:by|before)\b/i.test(read.text);
+  if (owed.length > 0 && !isTitleAlready) return titleOfDeadline(owed);
+  const title = own ? headed(own, topic) : topic;
+  const notes = said.filter(({ part }) => part.role === 'note' && !part.label);
+  const before = notes.filter((note) => said.indexOf(note) < main).reverse();
+  const spoken = [...before, ...notes.filter((note) => !before.includes(note)).slice(0, 1)].map((note) =>
+    titleOfSentence(note.read),
+  );
+  const named = spoken.slice(0, before.length).find((each) => each?.kind === 'name');
+  // "The nativity is nearly ready. We perform on Friday."
+  if (own?.kind === 'activity' && title === own && named) return joinTitles(named, own) ?? own;
+  const isOwn = own ?? topic?.kind === 'name';
+  const [earlier, later] = [spoken.slice(0, before.length), spoken.slice(before.length)];
+  const placed = own && above && (joinTitles(above, own) ?? above);
+  const candidates = read
+    ? [isOwn ? title : null, named, title, ...earlier, placed, ...later, above]
+    : [title, above, ...spoken];
+  return candidates.find(saysWhat) ?? title ?? undefined;
+}
+
+/** `owed` is what a deadline wants handed in. */
 export function titleFor(
   said: Said[],
   { inherited, prose }: Statement,
   owed: string[],
   notice: Notice,
 ): Title {
-  const main = said.findIndex(({ part }) => part.role === 'what');
-  const whats = said.filter(({ part }) => part.role === 'what').map(({ read }) => read);
-  const isCell = (read: Sentence): boolean =>
-    !prose &&
-    read.clauses.every(({ subject }) => subject.every(({ tag }) => tag !== 'PRON')) &&
-    read.rest.split(' ').length <= 14;
-  const own = whats.map((read) => (isCell(read) ? titleOfLine(read) : titleOfSentence(read))).find(Boolean);
-  const dueLabel = said.map(({ part }) => /^(.+) due$/i.exec(part.label ?? '')?.[1]).find(Boolean);
-  if (
-    owed.length > 0 &&
-    !(own && whats[0] && (!prose || (isName(whats[0]) && !/\b(?:by|before)\b/i.test(whats[0].text))))
-  )
-    return titleOfDeadline(prose || !dueLabel ? owed : [dueLabel]);
-  // A cell such as "Fourth of July" names a day and nothing else.
-  const cell = own?.text ?? whats.find(({ text, dates }) => dates.length > 0 && !/\d/.test(text))?.text;
-  const cause =
-    /^(?:\w+ )?(?:closed|no school)$/i.test(cell ?? '') &&
-    whats[1] &&
-    isName(whats[1]) &&
-    titleOfLine(whats[1]);
-  if (!prose && cell)
-    return (cause && joinTitles({ text: cell, kind: 'name' }, cause)) || { text: cell, kind: 'name' };
-  const topic = prose?.topic ? titleOfHeading(prose.topic, notice) : null;
-  const title = own ? headed(own, topic) : topic;
-  if (title && title.kind !== 'vague' && (own ?? title.kind === 'name')) return title;
-  const notes = said.filter(({ part }) => part.role === 'note' && (!prose || !part.label));
-  const nearby = [
-    ...notes.filter((note) => said.indexOf(note) < main).reverse(),
-    ...notes.filter((note) => said.indexOf(note) > main).slice(0, 1),
-  ];
-  const labels = said.flatMap(({ part }) =>
-    part.role === 'when' && part.label && /\w (?:dates?|days?)$/i.test(part.label)
-      ? [part.label.replace(/\s+(?:dates?|days?|times?)$/i, '')]
-      : [],
-  );
-  const spoken = nearby.map(({ read }) => titleOfSentence(read));
-  const above = [...inherited.map(textOf), notice.title].map((text) => titleOfHeading(text, notice));
-  const named = labels.map((text) => titleOfHeading(text, notice));
-  const candidates =
-    prose && main >= 0
-      ? [...spoken.filter((each) => each?.kind === 'name'), title, ...spoken, ...above]
-      : [...named, ...above, ...spoken];
-  return (
-    candidates.find((each) => each && each.kind !== 'vague') ??
-    title ?? { text: UNTITLED_ENTRY, kind: 'vague' }
-  );
+  const ofHeading = (text: string): Title | null => titleOfHeading(text, notice.letterhead);
+  const headings = [...inherited.map(textOf), notice.title];
+  const above = headings.map(ofHeading).find(saysWhat);
+  const title = prose
+    ? titleOfProse(said, ofHeading(prose.topic ?? ''), above, owed)
+    : titleOfRow(said, above, owed);
+  return title ?? { text: UNTITLED_ENTRY, kind: 'vague' };
 }

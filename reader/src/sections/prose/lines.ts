@@ -1,3 +1,4 @@
+import { best } from '../../layout/collections.ts';
 import {
   eventDatesIn,
   isContactLine,
@@ -13,6 +14,7 @@ import {
   parse,
   recogniseWhen,
   splitLabel,
+  standingOf,
   withoutMarker,
   type Label,
   type Sentence,
@@ -38,6 +40,7 @@ export interface Line {
 
 export const PLAIN_LEVEL = 99;
 const LONGEST_HEADING = 200;
+const POSTER_LINE_WORDS = 14;
 const BARE_DAY =
   /^(?<day>\d\d?(?:st|nd|rd|th)?(?:\s?[-–&,]\s?\d\d?(?:st|nd|rd|th)?)*)(?:\s*[-–—:]\s*|\s+)(?<rest>\p{Lu}.*)$/u;
 
@@ -52,6 +55,7 @@ function kindOf(read: Sentence, level: number): Line['kind'] {
       : 'date';
   if (isUnconfirmed(text) && isGenericHeading(rest.replace(/tb[acd]|to be \w+/i, ''))) return 'date';
   if (rest === '' && audiences.length > 0 && times.length === 0) return 'heading';
+  if (level < PLAIN_LEVEL && dates[0]?.form === 'week') return 'heading';
   const isNews =
     eventDatesIn(read).length > 0 ||
     times.length > 0 ||
@@ -95,6 +99,32 @@ const namesEvent = (line: Line | undefined): line is Line =>
   !line.read.dates.some(isExact) &&
   !isGenericHeading(line.read.rest) &&
   !isContactLine(line.text);
+
+/** On a poster, every line stands out but only the largest is a heading: the rest tell of its one event. */
+function flattenPoster(lines: Line[]): Line[] {
+  const [date, ...otherDates] = lines.filter(({ kind }) => kind === 'date');
+  const title = best(lines.filter(namesEvent), ({ level }) => -level);
+  const isBrief = lines.every(({ read }) => read.rest.split(' ').length <= POSTER_LINE_WORDS);
+  const hasOtherEvents = lines.some(
+    ({ read, kind }) => kind === 'text' && read.dates.some(isExact) && !standingOf(read).isDeadline,
+  );
+  if (
+    !date?.read.dates.some(isExact) ||
+    otherDates.length > 0 ||
+    !title ||
+    title.level >= date.level ||
+    !isBrief ||
+    hasOtherEvents
+  )
+    return lines;
+  const asText = (line: Line): Line => ({
+    ...line,
+    kind: 'text',
+    level: PLAIN_LEVEL,
+    label: line === date ? { text: '', introduces: 'when' } : line.label,
+  });
+  return [{ ...title, kind: 'heading' }, ...lines.filter((line) => line !== title).map(asText)];
+}
 
 /** A date on a line of its own belongs to the name above it on a poster, and to the lines below it in a diary. */
 function placeDateLines(lines: Line[]): void {
@@ -174,13 +204,14 @@ function promoteNames(lines: Line[]): void {
 
 /** Neighbouring blocks of prose as lines, without the ones to skip and those of a form. */
 export function linesOf(blocks: Block[], skipped: ReadonlySet<Passage>): Line[] {
-  const lines = blocks
+  const printed = blocks
     .flatMap((block) =>
       passagesOf(block)
         .filter((passage) => !skipped.has(passage))
         .map((passage) => lineOf(passage, block)),
     )
     .filter(({ text, label }) => (label ?? /[\p{L}\d]/u.test(text)) && !isFormLine(text));
+  const lines = flattenPoster(printed);
   placeBareDays(lines);
   placeDateLines(lines);
   promoteNames(lines);
