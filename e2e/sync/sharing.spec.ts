@@ -109,6 +109,18 @@ test('a refusal rolls the tick back and says why, but a Wi-Fi sign-in page only 
   await expect(page.getByRole('alert')).toBeHidden();
 });
 
+test('a tick on a slow line shows as not yet sent until it arrives', async ({ site }) => {
+  const { owner, tickedOnServer } = await sportsDay(site);
+  const page = await site.open(owner);
+  const held = [];
+  await page.route('**/items/*', (route) => void held.push(route));
+  await box(page, 'gym shoes').click();
+  await expect(text(page, '1 change not yet sent')).toBeVisible({ timeout: 10_000 });
+  await held[0].continue();
+  await expect(text(page, 'not yet sent')).toBeHidden();
+  expect(await tickedOnServer()).toEqual(['gym shoes']);
+});
+
 test('a device that cannot store a tick says so, and still sends it', async ({ site }) => {
   const { owner, tickedOnServer } = await sportsDay(site);
   const page = await site.open(owner);

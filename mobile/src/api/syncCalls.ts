@@ -1,6 +1,7 @@
 import { type ChangesPage, FAMILY_HEADER, IDEMPOTENCY_HEADER } from '@newsletter/shared';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import type { QueuedChange, SyncCalls } from '../lib/sync/types';
+import { isTimeout } from './errors';
 
 function requestFor(change: QueuedChange): AxiosRequestConfig {
   const { id } = change;
@@ -26,14 +27,30 @@ function requestFor(change: QueuedChange): AxiosRequestConfig {
   }
 }
 
+const LONGEST_TIMEOUT_MS = 120_000;
+
+/** Waits twice as long after each timeout, or a large page on a slow line would never get through. */
+function patientCaller(http: AxiosInstance): <T>(request: AxiosRequestConfig) => Promise<T> {
+  let timeout = http.defaults.timeout ?? 0;
+  return async <T>(request: AxiosRequestConfig) => {
+    try {
+      const { data } = await http.request<T>({ ...request, timeout });
+      timeout = http.defaults.timeout ?? 0;
+      return data;
+    } catch (error) {
+      if (isTimeout(error)) timeout = Math.min(timeout * 2, LONGEST_TIMEOUT_MS);
+      throw error;
+    }
+  };
+}
+
 export function syncCallsOn(http: AxiosInstance, familyId: string): SyncCalls {
   const headers = { [FAMILY_HEADER]: familyId };
+  const send = patientCaller(http);
+  const pull = patientCaller(http);
   return {
-    async send(change, key) {
-      await http.request({ ...requestFor(change), headers: { ...headers, [IDEMPOTENCY_HEADER]: key } });
-    },
-    async changesSince(since) {
-      return (await http.get<ChangesPage>('/changes', { params: { since }, headers })).data;
-    },
+    send: (change, key) =>
+      send({ ...requestFor(change), headers: { ...headers, [IDEMPOTENCY_HEADER]: key } }),
+    changesSince: (since) => pull<ChangesPage>({ url: '/changes', params: { since }, headers }),
   };
 }

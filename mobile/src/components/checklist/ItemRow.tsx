@@ -9,7 +9,7 @@ import { useSession } from '../../store/session';
 import { inkOn, spacing, themedStyles, useTextScale, useTheme } from '../../theme';
 import { Icon } from '../Icon';
 import { spaceKeyProps } from '../spaceKey';
-import { Tappable } from '../Tappable';
+import { Tappable, type TappableProps } from '../Tappable';
 import { Text } from '../Text';
 
 interface ItemRowProps {
@@ -24,6 +24,9 @@ const BOX = 28;
 const TICKER_WIDTH = 72;
 /** Above this text size, who ticked an item goes beneath its label. */
 const ROOMY_TEXT_SCALE = 1.25;
+
+/** The library always listens for a long press, which would swallow a slow tap. */
+const PressOnly = (props: TappableProps): ReactElement => <Tappable {...props} onLongPress={undefined} />;
 
 function useTicker(item: Item | undefined): { who: string; when: string } | null {
   const isMe = useSession(({ user }) => user?.id === item?.checkedBy);
@@ -60,9 +63,7 @@ export const ItemRow = memo(function ItemRow({ itemId, note, context }: ItemRowP
       isChecked={item.checked}
       onPress={toggle}
       {...spaceKeyProps(toggle)}
-      // The library's own long press does nothing, and would swallow a slow tap.
-      onLongPress={toggle}
-      TouchableComponent={Tappable}
+      TouchableComponent={PressOnly}
       style={styles.row}
       size={BOX}
       iconStyle={item.checked ? styles.ticked : styles.unticked}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Icon, Text } from '../../components';
 import { countOf } from '../../lib/format';
@@ -7,18 +7,34 @@ import { radius, spacing, themedStyles } from '../../theme';
 
 /** Leaves room for the Scan button at its widest. */
 const SCAN_CLEARANCE = 156;
+/** On one bar of signal a call neither succeeds nor fails for a long while. */
+const SLOW_MS = 2000;
+
+function useHasLasted(condition: boolean, ms: number): boolean {
+  const [hasLasted, setHasLasted] = useState(false);
+  useEffect(() => {
+    if (!condition) return;
+    const timer = setTimeout(() => setHasLasted(true), ms);
+    return () => {
+      clearTimeout(timer);
+      setHasLasted(false);
+    };
+  }, [condition, ms]);
+  return condition && hasLasted;
+}
 
 /** It floats, because it comes and goes with a tick, and must not push the next row from under the thumb. */
 export function SyncPill(): ReactElement {
   const styles = useStyles();
   const { online, unsent, delayed } = useSyncStatus();
+  const isWaiting = useHasLasted(unsent > 0, SLOW_MS) || delayed;
   return (
     <View role="status" style={styles.place}>
-      {(delayed || !online) && (
+      {(isWaiting || !online) && (
         <View style={styles.pill}>
-          <Icon name="cloud-offline" size={18} tone={delayed ? 'warning' : 'muted'} />
+          <Icon name="cloud-offline" size={18} tone={isWaiting ? 'warning' : 'muted'} />
           <Text variant="label" maxScale={1.3} style={styles.words}>
-            {delayed ? `${countOf(unsent, 'change')} not yet sent` : 'Offline'}
+            {isWaiting ? `${countOf(unsent, 'change')} not yet sent` : 'Offline'}
           </Text>
         </View>
       )}
