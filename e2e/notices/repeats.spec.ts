@@ -13,7 +13,7 @@ async function familyWithDates(stage) {
   await scan(parent.page, await stage.pdf(tableNotice('March Dates', ROWS)));
   await confirm(parent.page);
   const [swimming, sports, library] = await savedEntries(parent);
-  await parent.call('PATCH', `/items/${sports.items[0].id}`, { checked: true });
+  await parent.api.tick(sports.items[0].id);
   return { parent, swimming, sports, library };
 }
 

@@ -55,11 +55,11 @@ test('acceptance check 3: each entry goes only to the matching child, whichever 
   const parent = await stage.parent({ children: [MIA] });
   const { page } = parent;
   await scan(page, photo('kindergarten-grade-2'));
-  const { id } = await parent.addChild({ name: 'Sam', birthDate: '2018-06-01' });
+  const { id } = await parent.api.saveChild({ name: 'Sam', birthDate: '2018-06-01' });
   for (let month = 0; month < 12; month++) {
     const birthDate = new Date(Date.UTC(2018, 2 + month, 20)).toISOString().slice(0, 10);
     const name = `Sam ${birthDate}`;
-    await parent.call('PUT', `/children/${id}`, { name, birthDate });
+    await parent.api.saveChild({ id, name, birthDate });
     for (const title of [/museum/i, /painting/i]) {
       await expect(card(page, title)).toContainText(`Is ${name} in Grade 2?`);
       await expect(card(page, title)).not.toContainText('Mia');
@@ -124,6 +124,8 @@ test('every field is edited in place, and edits, additions and deletions survive
   await button(page, 'Undo').click();
   await expect(card(page, 'Library Visit')).toBeVisible();
   await button(page, 'Remove Library Visit').click();
+  await button(page, 'Bring back 1 removed entry').click();
+  await button(page, 'Remove Library Visit').click();
 
   await button(page, 'Edit Sports Day').click();
   await page.getByLabel('Title', { exact: true }).fill('');
@@ -152,7 +154,7 @@ test('every field is edited in place, and edits, additions and deletions survive
     { title: 'Bake sale', date: '2027-04-20', kind: 'user_added' },
   ]);
   expect(labels(entries[0])).toEqual(['gym shoes', 'sun hat']);
-  expect((await parent.saved()).notices).toMatchObject([{ title: 'April at school' }]);
+  expect((await parent.api.changes()).notices).toMatchObject([{ title: 'April at school' }]);
 });
 
 test('the strip opens the page with its region marked, and the page zooms', async ({ stage }) => {
@@ -252,8 +254,8 @@ test('a confirmed notice shows its live entries, and confirming again doubles, r
   await scan(page, await stage.pdf(SPRING));
   await confirm(page);
   const [sports, library] = await savedEntries(parent);
-  await parent.call('PATCH', `/items/${sports.items[0].id}`, { checked: true });
-  await parent.call('DELETE', `/entries/${library.id}`);
+  await parent.api.tick(sports.items[0].id);
+  await parent.api.delete(`/entries/${library.id}`);
 
   await reopen(page, /Spring Dates/);
   await expect(page.getByRole('article')).toHaveCount(1);
@@ -268,7 +270,7 @@ test('a confirmed notice shows its live entries, and confirming again doubles, r
   await button(page, 'Delete notice').click();
   await button(page, 'Delete').click();
   await expect(shown(page, 'No notices yet')).toBeVisible();
-  await expect.poll(async () => (await parent.saved()).notices).toEqual([]);
+  await expect.poll(async () => (await parent.api.changes()).notices).toEqual([]);
   await openTab(page, 'Calendar');
   await expect(button(page, /Sports Day/)).toBeVisible();
 });

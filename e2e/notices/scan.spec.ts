@@ -167,7 +167,7 @@ test('acceptance check 9: a notice scanned offline is queued, and processed when
   await context.setOffline(false);
   await button(page, /1 notice ready to review/).click({ timeout: 120_000 });
   await expect(card(page, 'Class Picnic')).toBeVisible();
-  expect((await parent.saved()).notices).toMatchObject([{ status: 'ready', failures: 0 }]);
+  expect((await parent.api.changes()).notices).toMatchObject([{ status: 'ready', failures: 0 }]);
 });
 
 test('a notice whose reply is lost is still stored once', async ({ stage }) => {
@@ -186,7 +186,7 @@ test('a notice whose reply is lost is still stored once', async ({ stage }) => {
   parent.page.on('response', (reply) => (uploads += Number(reply.url().endsWith('/notices'))));
   await scan(parent.page, await stage.pdf(PICNIC));
   await expect.poll(() => uploads).toBe(2);
-  expect((await parent.saved()).notices).toHaveLength(1);
+  expect((await parent.api.changes()).notices).toHaveLength(1);
 });
 
 test('acceptance check 11: with the camera denied, Scan explains it and file picking works', async ({
@@ -239,7 +239,7 @@ test('a blurred page is named, and Retake replaces that page alone', async ({ st
   await button(page, 'Analyse').click();
   await reviewOpens(page);
   await expect(shown(page, 'is blurred')).toBeHidden();
-  await expect.poll(async () => (await parent.saved()).notices).toMatchObject([{ pageCount: 2 }]);
+  await expect.poll(async () => (await parent.api.changes()).notices).toMatchObject([{ pageCount: 2 }]);
 });
 
 test('a notice with no dates says so and offers manual entry', async ({ stage }) => {

@@ -1,30 +1,17 @@
 /** What a parent does with notices, found by role and label. */
 import path from 'node:path';
-import { test as base, expect } from '@playwright/test';
 import { ROOT } from '../../scripts/prepared.mjs';
-import { openStage } from './stage.ts';
+import { button, expect, openTab, test as onSite } from '../site/index.ts';
+import { setStage } from './stage.ts';
 
-/** One server for a worker's tests, each of which has families of its own. */
-export const test = base.extend({
-  sharedStage: [
-    async ({ browser }, use) => {
-      const stage = await openStage(browser);
-      await use(stage);
-      await stage.close();
-    },
-    { scope: 'worker' },
-  ],
-  async stage({ sharedStage }, use) {
-    await use(sharedStage);
-    await sharedStage.closePhones();
-  },
+export { button, openTab, text as shown } from '../site/index.ts';
+
+export const test = onSite.extend({
+  stage: async ({ site, browser }, provide) => provide(await setStage(site, browser)),
 });
 
 export const photo = (name) => path.join(ROOT, 'e2e/fixtures', `${name}.jpg`);
-export const button = (within, name) => within.getByRole('button', { name, exact: typeof name === 'string' });
 export const card = (page, name) => page.getByRole('article', { name });
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
-export const shown = (within, text) => within.getByText(text).filter({ visible: true });
 
 export function tableNotice(title, rows, after = '') {
   const cells = (row, tag) => `<tr>${row.map((text) => `<${tag}>${text}</${tag}>`).join('')}</tr>`;
@@ -76,7 +63,7 @@ export async function reopen(page, title) {
 
 /** The server's entries in date order, each with its items and its children's names. */
 export async function savedEntries(parent) {
-  const { entries, items, children } = await parent.saved();
+  const { entries, items, children } = await parent.api.changes();
   const named = (ids) => children.filter(({ id }) => ids.includes(id)).map(({ name }) => name);
   return entries
     .map((entry) => ({

@@ -110,7 +110,7 @@ const useStyles = themedStyles(({ colors }) => ({
   words: { flex: 1 },
   answers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   none: { display: 'none' },
-  picker: { paddingHorizontal: 0, paddingVertical: 0 },
+  picker: { paddingHorizontal: 0 },
   answer: {
     flexGrow: 1,
     maxWidth: '100%',

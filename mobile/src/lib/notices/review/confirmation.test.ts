@@ -1,6 +1,6 @@
 import { editEntry } from '@newsletter/shared';
 import fc from 'fast-check';
-import { household, idOf, LEO, MIA, SAM } from '../test/household';
+import { household, idOf, LEO, MIA, SAM } from '../../../test/household';
 import { firstDayOf } from './confirmation';
 import { EMPTY_DRAFT, withAudience, withChange, withGradeAnswer, withRemoved } from './draft';
 import { addedProposal } from './proposals';

@@ -1,5 +1,5 @@
 import { entrySchema } from '@newsletter/shared';
-import { household, idOf, LEO, MIA } from '../test/household';
+import { household, idOf, LEO, MIA } from '../../../test/household';
 import { EMPTY_DRAFT } from './draft';
 import { likeness } from './wording';
 

@@ -1,4 +1,4 @@
-import type { Notice, PageSummary } from '@newsletter/shared';
+import type { PageSummary } from '@newsletter/shared';
 import { newId } from '../../ids';
 import { noticeCalls } from '../calls';
 import { files } from '../device/files';
@@ -6,19 +6,15 @@ import { blankScan, forgetScan, pageKey, type ScanPage, scans } from './scans';
 
 /** A page inside a longer PDF cannot be swapped, so its new photo joins the notice instead. */
 function fileToReplace(pages: readonly PageSummary[], page: number): number | undefined {
-  if (pages.length === 0) return page;
   const file = pages[page - 1]?.file;
   return pages.filter((other) => other.file === file).length === 1 ? file : undefined;
 }
 
-/** Starts a draft from a notice's own files, with one page marked for a new picture. Needs a connection. */
-export async function startRetake(
-  notice: Notice,
-  summaries: readonly PageSummary[],
-  page?: number,
-): Promise<void> {
-  const held = scans.all().find(({ state, retake }) => state === 'draft' && retake?.noticeId === notice.id);
+/** Starts a draft from a notice's own files, marking `page`, or else the first poor one, for a new picture. */
+export async function startRetake(noticeId: string, page?: number): Promise<void> {
+  const held = scans.all().find(({ state, retake }) => state === 'draft' && retake?.noticeId === noticeId);
   if (held) return;
+  const { pages: summaries = [], ...notice } = await noticeCalls.get(noticeId);
   const scan = blankScan(newId());
   const downloads = await Promise.all(
     notice.pageKeys.map((_, at) => noticeCalls.uploadedFile(notice.id, at + 1)),
@@ -30,7 +26,7 @@ export async function startRetake(
       return kept;
     }),
   );
-  const file = page && fileToReplace(summaries, page);
+  const file = fileToReplace(summaries, page ?? summaries.findIndex(({ problem }) => problem) + 1);
   const retake = { noticeId: notice.id, pageId: (file && pages[file - 1]?.id) || null, hasNewPage: false };
   await scans.put(scan.id, { ...scan, pages, scannedOn: notice.scannedOn, retake });
 }

@@ -6,7 +6,7 @@ import { activeEngine } from '../../../store/copy';
 import { currentRecords, deleteNotice } from '../../../store/records';
 import { storageScope } from '../../../store/session';
 import { deviceLocale } from '../../format';
-import { createSignal } from '../../signal';
+
 import { Lane } from '../../sync/lane';
 import { deviceClock } from '../../sync/types';
 import { noticeCalls } from '../calls';
@@ -25,16 +25,12 @@ interface UploadState {
 const IDLE: UploadState = { sending: null, holdUp: null };
 
 export const useUploads = create<UploadState>(() => IDLE);
-/** Fires with the id of a scan that went back to being a draft. */
-export const scanRefused = createSignal<string>();
 
 let lane: Lane | null = null;
 let transfer: AbortController | null = null;
 
-async function refuse(scan: Scan, refusal: Scan['refusal']): Promise<void> {
-  await scans.put(scan.id, { ...scan, state: 'draft', refusal });
-  void scanRefused.emit(scan.id);
-}
+const refuse = (scan: Scan, refusal: Scan['refusal']): Promise<void> =>
+  scans.put(scan.id, { ...scan, state: 'draft', refusal });
 
 async function transmit(scanId: string, form: FormData): Promise<void> {
   const controller = (transfer = new AbortController());

@@ -10,7 +10,7 @@ import { addEntry } from './reviewActions';
 import { useRetake } from './useRetake';
 
 export function NoticeFailed({ notice }: { notice: Notice }): ReactElement {
-  const { retake, busy } = useRetake(notice);
+  const { retake, busy } = useRetake(notice.id);
   const retry = useMutation({
     networkMode: 'always',
     mutationFn: () => noticeCalls.retry(notice.id),
@@ -34,7 +34,7 @@ export function NoticeFailed({ notice }: { notice: Notice }): ReactElement {
           busy={retry.isPending}
           onPress={() => retry.mutate()}
         />
-        <Button label="Change the pages" variant="plain" busy={busy} onPress={() => retake()} />
+        <Button label="Retake" variant="plain" busy={busy} onPress={() => retake()} />
       </EmptyState>
     </NoticeScreen>
   );

@@ -1,12 +1,13 @@
-import { LIMITS, type Notice, type PageProblem, type Reading } from '@newsletter/shared';
+import type { Notice, PageProblem, Reading } from '@newsletter/shared';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, EmptyState, Group, Row, Sheet, Text, TextField } from '../../../components';
+import { Banner, Button, EmptyState, Group, Row, Sheet, Text } from '../../../components';
 import { ChildChips } from '../../../components/entry';
 import { type ReviewDraft, withAudience } from '../../../lib/notices/review/draft';
 import { useChildren } from '../../../store/records';
 import { spacing } from '../../../theme';
 import { changeDraft } from './reviewActions';
+import { TitleField } from './TitleField';
 import { useRetake } from './useRetake';
 
 const PROBLEMS: Record<PageProblem, { title: string; message: string }> = {
@@ -28,7 +29,7 @@ interface ReviewHeaderProps {
 export function ReviewHeader({ notice, reading, draft, isEmpty }: ReviewHeaderProps): ReactElement {
   const children = useChildren();
   const [asking, setAsking] = useState(false);
-  const { retake, busy } = useRetake(notice, reading?.pages);
+  const { retake, busy } = useRetake(notice.id);
   const chosen = children.filter(({ id }) => draft.audience?.includes(id)).map(({ name }) => name);
   const asItStands = notice.confirmedAt ? 'As each entry says' : 'As the notice says';
   const setAudience = (childIds: string[]): void =>
@@ -36,25 +37,22 @@ export function ReviewHeader({ notice, reading, draft, isEmpty }: ReviewHeaderPr
 
   return (
     <View style={styles.header}>
-      <Group>
-        <TextField
-          label="Notice title"
-          variant="subheading"
-          placeholder="Such as March newsletter"
-          maxLength={LIMITS.titleLength}
-          value={draft.title ?? notice.title}
-          onChangeText={(title) =>
-            changeDraft(notice.id, (held) => ({ ...held, title: title === notice.title ? null : title }))
-          }
-        />
-        {children.length > 0 && !isEmpty && (
+      <TitleField
+        value={draft.title ?? notice.title}
+        onChange={(title) =>
+          changeDraft(notice.id, (held) => ({ ...held, title: title === notice.title ? null : title }))
+        }
+      />
+      {children.length > 0 && !isEmpty && (
+        <Group>
           <Row
+            icon="people-outline"
             label="This whole notice is for…"
             value={chosen.join(', ') || undefined}
             onPress={() => setAsking(true)}
           />
-        )}
-      </Group>
+        </Group>
+      )}
       {reading?.pages.map(({ problem }, at) => {
         if (!problem) return null;
         const action = { label: busy ? 'Fetching the pages…' : 'Retake', onPress: () => retake(at + 1) };
@@ -91,4 +89,4 @@ export function ReviewHeader({ notice, reading, draft, isEmpty }: ReviewHeaderPr
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.sm, paddingTop: spacing.xs } });
+const styles = StyleSheet.create({ header: { gap: spacing.sm } });

@@ -1,6 +1,6 @@
 import type { GradeDoubt, Notice, Reading, UnusedLine } from '@newsletter/shared';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, type ScrollViewProps, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, type ScrollViewProps, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, FormScrollView, showToast, Text } from '../../../components';
 import { entryDraftErrors } from '../../../components/entry';
 import { isBlank, withGradeAnswer, withoutAdded } from '../../../lib/notices/review/draft';
@@ -11,6 +11,7 @@ import { COLUMN_WIDTH, spacing } from '../../../theme';
 import { confirmReview } from './confirmReview';
 import { type CardActions, EntryCard } from './EntryCard';
 import { GroupHeading, ListHeading } from './GroupHeading';
+import { ListEnd } from './ListEnd';
 import { NoticeScreen } from './NoticeScreen';
 import { addEntry, changeDraft } from './reviewActions';
 import { ReviewHeader } from './ReviewHeader';
@@ -27,6 +28,7 @@ export function ReviewList({ notice, reading }: { notice: Notice; reading?: Read
   const review = useReview(notice, reading);
   const { outcomes } = review;
   const cards = useMemo(() => outcomes.map(({ card }) => card), [outcomes]);
+  const isEmpty = review.proposals.length + cards.length === 0;
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * spacing.md;
 
   const [openIds, setOpenIds] = useState(() => cards.filter(isBlank).map(({ id }) => id));
@@ -94,19 +96,8 @@ export function ReviewList({ notice, reading }: { notice: Notice; reading?: Read
             onFold={setShowUnmatched}
           />
         );
-      case 'add': {
-        const isOnlyWay = cards.length === 0 && !notice.confirmedAt && review.proposals.length === 0;
-        return (
-          <View style={styles.add}>
-            <Button
-              icon="add"
-              label={isOnlyWay ? 'Add entries manually' : 'Add an entry'}
-              variant={isOnlyWay ? 'filled' : 'tinted'}
-              onPress={() => add()}
-            />
-          </View>
-        );
-      }
+      case 'add':
+        return <ListEnd review={review} isOnlyWay={isEmpty && !notice.confirmedAt} onAdd={() => add()} />;
       case 'unused-heading':
         return (
           <ListHeading
@@ -142,12 +133,7 @@ export function ReviewList({ notice, reading }: { notice: Notice; reading?: Read
         data={rows}
         renderItem={renderRow}
         ListHeaderComponent={
-          <ReviewHeader
-            notice={notice}
-            reading={reading}
-            draft={review.draft}
-            isEmpty={review.proposals.length + cards.length === 0}
-          />
+          <ReviewHeader notice={notice} reading={reading} draft={review.draft} isEmpty={isEmpty} />
         }
         renderScrollComponent={renderScroller}
         keyboardShouldPersistTaps="handled"
@@ -161,5 +147,4 @@ export function ReviewList({ notice, reading }: { notice: Notice; reading?: Read
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.md, paddingBottom: spacing.xl },
-  add: { marginTop: spacing.md },
 });

@@ -15,6 +15,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { COLUMNS, GAP, type GridProps } from './grid';
+import { holdScrollWhile } from './holdScroll';
 
 const HOLD_MS = 250;
 const SLIDE = { duration: 180 };
@@ -28,6 +29,7 @@ interface TileProps extends Omit<GridProps, 'ids'> {
 function DraggableTile({ id, order, tile, renderTile, onMove }: TileProps): ReactElement {
   const [across, down] = [tile.width + GAP, tile.height + GAP];
   const held = useSharedValue<{ x: number; y: number } | null>(null);
+  useEffect(() => holdScrollWhile(() => held.get() !== null), [held]);
   const cornerOf = (ids: string[]): { x: number; y: number } => {
     'worklet';
     const slot = ids.includes(id) ? ids.indexOf(id) : ids.length;

@@ -8,10 +8,10 @@ import {
   linesOf,
   stampAfter,
 } from '@newsletter/shared';
-import { confirmationOf } from '../review/confirmation';
-import { EMPTY_DRAFT } from '../review/draft';
-import { outcomesOf } from '../review/outcomes';
-import { proposalFromEntry, proposalsFromSections } from '../review/proposals';
+import { confirmationOf } from '../lib/notices/review/confirmation';
+import { EMPTY_DRAFT } from '../lib/notices/review/draft';
+import { outcomesOf } from '../lib/notices/review/outcomes';
+import { proposalFromEntry, proposalsFromSections } from '../lib/notices/review/proposals';
 
 export const idOf = (name) => derivedId('5f0c2a52-8f6b-4c0e-9d57-3b1f6f1f7a10', name);
 export const MIA = { id: idOf('mia'), name: 'Mia', birthDate: '2022-10-10', correction: null };
