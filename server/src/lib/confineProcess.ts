@@ -15,7 +15,7 @@ const WATCHDOG = `
 export function confineProcess(maxMemoryMb: number): void {
   // Linux keeps a priority for each thread, which the threads that it starts inherit.
   for (const id of existsSync(THREADS) ? readdirSync(THREADS).map(Number) : [0]) {
-    setPriority(id, constants.priority.PRIORITY_LOW);
+    setPriority(id, constants.priority.PRIORITY_BELOW_NORMAL);
   }
   const workerData = { parent: process.ppid, maxBytes: maxMemoryMb * 1024 * 1024 };
   new Worker(WATCHDOG, { eval: true, execArgv: [], workerData }).unref();
