@@ -8,6 +8,7 @@ import { gridToCells } from './cells.ts';
 import { frameOf, type Grid, rulingsToGrids, trackAt } from './grids.ts';
 import {
   runsInside,
+  splitAtChannels,
   withOuterHeader,
   withoutStrayLines,
   withoutSurroundings,
@@ -37,7 +38,8 @@ export function ruledTables(runs: TextRun[], { page, rulings, em }: Sheet): [Rul
   const area = (grid: Grid): number => widthOf(frameOf(grid)) * heightOf(frameOf(grid));
   const tables: RuledTable[] = [];
   let free = runs;
-  for (const network of rulingsToGrids(rulings, em).sort((a, b) => area(b) - area(a))) {
+  const networks = rulingsToGrids(rulings, em).flatMap((grid) => splitAtChannels(grid, runs, em));
+  for (const network of networks.sort((a, b) => area(b) - area(a))) {
     if (!hasRowsAndColumns(network)) continue;
     const bare = withoutSurroundings(withoutStrayLines(network), free, em);
     if (!hasRowsAndColumns(bare) || !rulesItsRows(bare, runsInside(bare, free))) continue;

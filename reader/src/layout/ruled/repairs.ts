@@ -1,4 +1,4 @@
-import { centreX, centreY, contains } from '../../geometry.ts';
+import { type Box, centreX, centreY, contains } from '../../geometry.ts';
 import type { TextRun } from '../../text/types.ts';
 import { columnEdges } from '../aligned/columns.ts';
 import { groupBy, neighbours, shareOf, splitBefore, unique } from '../collections.ts';
@@ -14,6 +14,29 @@ export const runsInside = (grid: Grid, runs: readonly TextRun[]): TextRun[] => {
 function trim(lines: GridLine[], isMargin: (from: number, to: number) => boolean): GridLine[] {
   const kept = neighbours(lines).map(([from, to]) => !isMargin(from.at, to.at));
   return kept.includes(true) ? lines.slice(kept.indexOf(true), kept.lastIndexOf(true) + 2) : [];
+}
+
+/** Parts tables that stand so close that their rulings meet, at a blank channel or a spacer column between them. */
+export function splitAtChannels(grid: Grid, runs: readonly TextRun[], em: number): Grid[] {
+  const inside = runsInside(grid, runs);
+  const isBlank = (from: GridLine, to: GridLine, centre: (box: Box) => number): boolean =>
+    !inside.some(({ box }) => centre(box) > from.at && centre(box) < to.at);
+  const isOpen = (from: GridLine, to: GridLine, across: GridLine[]): boolean =>
+    shareOf(across, ({ pieces }) => coverage(pieces, from.at, to.at) > 0.9) < 0.3;
+  const isSpacer = (from: GridLine, to: GridLine): boolean =>
+    to.at - from.at < 2.2 * em &&
+    grid.verticals.slice(2, -2).filter((line) => line === from || line === to).length === 2;
+
+  const sides = splitBefore(
+    grid.verticals,
+    (to, from) => isBlank(from, to, centreX) && (isOpen(from, to, grid.horizontals) || isSpacer(from, to)),
+  );
+  return sides.flatMap((verticals) =>
+    splitBefore(
+      grid.horizontals,
+      (to, from) => isBlank(from, to, centreY) && isOpen(from, to, verticals),
+    ).map((horizontals) => ({ verticals, horizontals })),
+  );
 }
 
 /** Gives back a page border, a title bar or a box of prose that happens to touch the table. */

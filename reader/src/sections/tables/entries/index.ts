@@ -5,7 +5,7 @@ import { splitEvents, splitLeadingDays, splitLines, startsWithDays } from './eve
 import { type Field, filledIn, grainOf, isDate, isFilled, type Matrix, namesADay } from '../fields.ts';
 import { rowToEntries } from './lanes.ts';
 import { mergeSpanning } from './spanning.ts';
-import { filledFromAbove, withCentredDates } from '../rows/blanks.ts';
+import { filledFromAbove, withCentredDates, withoutSpecks } from '../rows/blanks.ts';
 import { splitStackedEntries } from '../rows/stacked.ts';
 import { withWrappedRowsJoined } from '../rows/wrapped.ts';
 
@@ -75,7 +75,7 @@ export function rowsToEntries(rows: Matrix, columns: Column[], titles: Field[]):
   let above: Field[] | undefined;
   const printed = withCentredDates(
     withWrappedRowsJoined(
-      rows.filter((row) => row.some(isFilled)),
+      rows.map((row) => withoutSpecks(row, columns)).filter((row) => row.some(isFilled)),
       columns,
     ),
     columns,

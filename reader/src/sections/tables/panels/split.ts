@@ -3,7 +3,6 @@ import {
   type Field,
   filledIn,
   grainOf,
-  isBareNumber,
   isDate,
   isFilled,
   isLabel,
@@ -22,7 +21,9 @@ function isLabelRow(row: Field[]): boolean {
 /** A row that gives each column its date. */
 function isDateRow(row: Field[]): boolean {
   const fields = filledIn(row);
-  const dates = fields.filter((field) => isDate(field) && !isBareNumber(field));
+  const dates = fields.filter(
+    (field) => isDate(field) && (field.point?.month ?? field.point?.weekday) !== undefined,
+  );
   const areAlike = unique(dates.map(grainOf)).length < dates.length;
   return areAlike && dates.length >= Math.max(fields.length - 1, Math.min(3, fields.length));
 }

@@ -1,7 +1,14 @@
 import { heightOf } from '../../../geometry.ts';
 import { wordsOf } from '../../../layout/passage.ts';
 import { type Column, hasUse, isShared, type Use } from '../columns/column.ts';
-import { type Field, grainOf, isBareNumber, isFilled, type Matrix } from '../fields.ts';
+import { type Field, grainOf, isBareNumber, isFilled, type Matrix, partOf } from '../fields.ts';
+
+/** One character is no event, time or thing to bring: it is a dash or a speck that a photo misread. */
+export const withoutSpecks = (row: Field[], columns: Column[]): Field[] =>
+  row.map((field, index) => {
+    const isSpeck = field.text.length === 1 && (field.content === 'text' || field.content === 'date');
+    return isSpeck && ['what', 'time', 'bring'].includes(columns[index]!.use) ? partOf(field, []) : field;
+  });
 
 /** Whether a date sits halfway down the lines beside it, in a row with no ruling or padding. */
 function isCentredIn(row: Field[], { passage: { lines, box }, frame }: Field): boolean {

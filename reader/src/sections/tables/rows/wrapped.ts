@@ -1,3 +1,4 @@
+import { heightOf } from '../../../geometry.ts';
 import { splitBefore } from '../../../layout/collections.ts';
 import { endsSentence, startsInLowerCase } from '../../../layout/lines.ts';
 import { runsOf } from '../../../layout/passage.ts';
@@ -9,7 +10,8 @@ function finishes(field: Field, upper: Field, { use }: Column): boolean {
   const [line, next] = [runsOf(upper.passage).at(-1), runsOf(field.passage)[0]];
   if (!next || field === upper) return true;
   if (!line || use === 'date' || use === 'time' || line.words.length < 3) return false;
-  const isInOwnBox = field.passage.page === upper.passage.page && field.frame.top < next.box.top;
+  const isInOwnBox =
+    field.passage.page === upper.passage.page && next.box.top - field.frame.top > 0.3 * heightOf(next.box);
   const isOverflow =
     line.words.length > 5 &&
     next.words.length < 3 &&
