@@ -14,6 +14,10 @@ const MARK = `
   <circle cx="68" cy="68" r="16" fill="#FFA726" stroke="${BLUE}" stroke-width="3.5"/>
   <path d="M61.5 68.5l4.5 4.5 8.5-9.5" fill="none" stroke="#fff" stroke-width="4.2" stroke-linecap="round" stroke-linejoin="round"/>`;
 
+/** Android draws a notification's icon from its outline alone. */
+const TICK = `<g fill="none" stroke="#fff" stroke-width="9" stroke-linecap="round" stroke-linejoin="round">
+  <rect x="18" y="10" width="64" height="80" rx="10"/><path d="M36 52l10 10 19-22"/></g>`;
+
 const scaled = (by) => `<g transform="translate(${50 - 50 * by} ${50 - 50 * by}) scale(${by})">${MARK}</g>`;
 const ground = (corner) => `<rect width="100" height="100" rx="${corner}" fill="${BLUE}"/>`;
 
@@ -21,6 +25,7 @@ const ground = (corner) => `<rect width="100" height="100" rx="${corner}" fill="
 const ICONS = [
   ['icon.png', 1024, ground(0) + MARK],
   ['adaptive-icon.png', 512, scaled(0.66)],
+  ['notification-icon.png', 96, TICK],
   ['favicon.png', 48, ground(22) + scaled(1.12)],
   ['../public/icon-192.png', 192, ground(0) + scaled(0.9)],
   ['../public/icon-512.png', 512, ground(0) + scaled(0.9)],

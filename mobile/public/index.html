@@ -27,6 +27,11 @@
       #root {
         display: flex;
       }
+      #root > img {
+        width: 72px;
+        margin: auto;
+        border-radius: 16px;
+      }
       * {
         scrollbar-width: thin;
       }
@@ -46,6 +51,6 @@
   </head>
   <body>
     <noscript>School Notices needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><img src="/icon-192.png" alt="School Notices is loading" /></div>
   </body>
 </html>

@@ -24,6 +24,8 @@ export function useDiscardGuard(edited: boolean): (leave?: () => void) => void {
     if (mayLeave) navigation.dispatch(data.action);
   });
   return (leave = () => navigation.goBack()) => {
+    // A second tap on Save, while the screen slides away, must not close the one beneath.
+    if (saved.current) return;
     saved.current = true;
     leave();
   };

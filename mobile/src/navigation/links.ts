@@ -33,7 +33,7 @@ export const links: LinkingOptions<StackRoutes> = {
       },
       Children: 'app/children',
       ChildForm: 'app/child/:childId?',
-      Scan: { path: 'app/scan', parse: { page } },
+      Scan: 'app/scan',
       Review: 'app/notices/:noticeId',
       NoticePages: {
         path: 'app/notices/:noticeId/pages',

@@ -17,7 +17,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Children: { firstRun?: boolean } | undefined;
   ChildForm: { childId?: string } | undefined;
-  Scan: { retakeOf?: string; page?: number } | undefined;
+  Scan: { retakeOf?: string } | undefined;
   Review: { noticeId: string };
   NoticePages: { noticeId: string; page?: number; region?: Region };
   EntryDetail: { entryId: string };

@@ -1,5 +1,6 @@
 import { linesOf } from '@newsletter/shared';
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { hideToast, IconButton, Screen, showToast } from '../../components';
 import { blankEntryDraft, type EntryDraft, entryDraftErrors, EntryEditor } from '../../components/entry';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -42,7 +43,8 @@ function EntryForm({ id, opened, isNew }: { id: string; opened: EntryDraft; isNe
   const save = (): void => {
     const [problem] = Object.values(entryDraftErrors(draft));
     setTriedToSave(true);
-    // The field at fault may have scrolled out of sight.
+    // The field at fault may be under the keyboard, or have scrolled out of sight.
+    Keyboard.dismiss();
     if (problem) return showToast({ message: 'Not saved yet: see the field marked in red.' });
     hideToast();
     const merged = { ...(storedDraft(id) ?? opened), ...changes };
