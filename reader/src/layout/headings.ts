@@ -4,8 +4,8 @@ import { passagesOf, runsOf, textOf, wordsOf } from './passage.ts';
 import type { Block, Heading, Paragraph, Passage } from './types.ts';
 
 const LONGEST = 14;
-/** Sizes closer than this are one size, as a photo measures them. */
-const SIZE_STEP = 1.12;
+/** Sizes closer than this are one rank. A photo measures them less well than a text layer states them. */
+const SIZE_STEP = { exact: 1.12, measured: 1.2 };
 
 const isShortText = (block: Block): block is Heading | Paragraph =>
   (block.kind === 'heading' || block.kind === 'paragraph') && wordsOf(block.passage).length <= LONGEST;
@@ -49,9 +49,14 @@ export function withHeadings(blocks: Block[]): Block[] {
   const ems = new Map(pages.map((passages) => [passages[0]!.page, emOf(passages.flatMap(runsOf))]));
   const prominences = blocks.map((_, index) => prominenceOf(blocks, index, ems));
   const sizes = prominences.filter((size) => size !== undefined).sort((a, b) => b - a);
+  const isExact = pages
+    .flat()
+    .flatMap(wordsOf)
+    .every(({ score }) => score === 1);
+  const step = isExact ? SIZE_STEP.exact : SIZE_STEP.measured;
   const ranks = splitBefore(
     sizes,
-    (size, larger, [largest]) => larger > SIZE_STEP * size || largest! > 1.3 * size,
+    (size, larger, [largest]) => larger > step * size || largest! > step ** 2.3 * size,
   );
   return blocks.map((block, index): Block => {
     if (!isShortText(block)) return block;

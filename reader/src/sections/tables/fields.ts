@@ -12,7 +12,15 @@ import {
   topicOf,
 } from '../../language/tables/index.ts';
 import { groupBy, range, splitBefore, unique } from '../../layout/collections.ts';
-import { boxAround, endsEarly, linesOf, lineText, runOf, startsInLowerCase } from '../../layout/lines.ts';
+import {
+  boxAround,
+  endsEarly,
+  isBold,
+  linesOf,
+  lineText,
+  runOf,
+  startsInLowerCase,
+} from '../../layout/lines.ts';
 import { passageOf, runsOf, textOf } from '../../layout/passage.ts';
 import type { Cell, Passage, Table } from '../../layout/types.ts';
 import type { TextRun } from '../../text/types.ts';
@@ -94,7 +102,8 @@ export function isDayAfter({ point: later }: Field, { point: earlier }: Field): 
 
 /** Whether the writer broke the line here; otherwise it ran out of room. */
 export function breaksBetween(line: TextRun, next: TextRun, frame: Box): boolean {
-  const changesWeight = line.words.at(-1)!.bold !== next.words[0]!.bold && line.words[0]!.bold;
+  const changesWeight =
+    isBold(line.words) && !next.words[0]!.bold && !(startsInLowerCase(next) && line.words.length === 1);
   const padding = (startsInLowerCase(next) ? 2 : 0.5) * heightOf(line.box);
   const isCapitalised = (run: TextRun): boolean => !startsInLowerCase(run);
   const startsSentence =

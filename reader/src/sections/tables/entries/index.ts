@@ -1,11 +1,12 @@
 import { addsToEvent, isRoutine } from '../../../language/tables/index.ts';
-import type { Column } from '../columns/column.ts';
+import { splitBefore } from '../../../layout/collections.ts';
+import { type Column, isShared } from '../columns/column.ts';
 import { type Entry, type Value, valuesFor } from './entry.ts';
 import { splitEvents, splitLeadingDays, splitLines, startsWithDays } from './events.ts';
 import { type Field, filledIn, grainOf, isDate, isFilled, type Matrix, namesADay } from '../fields.ts';
 import { rowToEntries } from './lanes.ts';
 import { mergeSpanning } from './spanning.ts';
-import { filledFromAbove, withCentredDates, withoutSpecks } from '../rows/blanks.ts';
+import { daysIn, filledFromAbove, withCentredDates, withoutSpecks } from '../rows/blanks.ts';
 import { splitStackedEntries } from '../rows/stacked.ts';
 import { withWrappedRowsJoined } from '../rows/wrapped.ts';
 
@@ -68,19 +69,46 @@ function afterwordIn(row: Field[], columns: Column[]): Value | undefined {
   return addsToEvent(field.text) || field.content === 'time' ? { field, use: 'note' } : undefined;
 }
 
+/** Days that start again under the same month have most likely passed a month heading that went unread. */
+function withRestartsDoubted(entries: Entry[]): Entry[] {
+  const dayOf = ({ values: [first] }: Entry): number | undefined =>
+    first?.use === 'date' && first.field.point?.month === undefined ? first.field.point?.day : undefined;
+  const monthOf = ({ context }: Entry): Field | undefined =>
+    context.find((caption) => grainOf(caption) === 'month');
+  const doubted = (entry: Entry): Entry => ({
+    ...entry,
+    values: entry.values.map((value) =>
+      value.use === 'date' ? { ...value, field: { ...value.field, guessed: true } } : value,
+    ),
+  });
+  return splitBefore(entries, (entry, above) => monthOf(entry) !== monthOf(above)).flatMap((month) => {
+    const restart = month.findIndex(
+      (entry, index) => index > 0 && (dayOf(entry) ?? Infinity) < (dayOf(month[index - 1]!) ?? 0),
+    );
+    const hasOwnMonths = month.some((entry) =>
+      valuesFor(entry, 'date').some(({ field }) => field.point?.month),
+    );
+    return month.map((entry, index) =>
+      restart > 0 && index >= restart && !hasOwnMonths ? doubted(entry) : entry,
+    );
+  });
+}
+
+/** The rows as they were meant: one to an entry or a caption, and none blank. */
+function tidied(body: Matrix, columns: Column[]): Matrix {
+  const rows = body.map((row) => withoutSpecks(row, columns)).filter((row) => row.some(isFilled));
+  return withCentredDates(withWrappedRowsJoined(rows, columns), columns).flatMap((row) =>
+    splitStackedEntries(row, columns),
+  );
+}
+
 /** Reads down a panel's rows, carrying its captions and whatever each row leaves to the one above. */
-export function rowsToEntries(rows: Matrix, columns: Column[], titles: Field[]): Entry[] {
+export function rowsToEntries(body: Matrix, columns: Column[], titles: Field[]): Entry[] {
   const entries: Entry[] = [];
   let captions: Field[] = [];
   let above: Field[] | undefined;
-  const printed = withCentredDates(
-    withWrappedRowsJoined(
-      rows.map((row) => withoutSpecks(row, columns)).filter((row) => row.some(isFilled)),
-      columns,
-    ),
-    columns,
-  );
-  for (const row of printed.flatMap((row) => splitStackedEntries(row, columns))) {
+  const rows = tidied(body, columns);
+  rows.forEach((row, index) => {
     const caption = captionIn(row, columns);
     const afterword = above && afterwordIn(row, columns);
     if (caption) {
@@ -89,14 +117,14 @@ export function rowsToEntries(rows: Matrix, columns: Column[], titles: Field[]):
     } else if (afterword && entries.length > 0) {
       entries.at(-1)!.values.push(afterword);
     } else {
-      above = above ? filledFromAbove(row, above, columns) : row;
+      above = filledFromAbove(row, above ?? daysIn(rows[index + 1] ?? row, columns), columns);
       entries.push(...rowToEntries(above, columns, [...captions, ...titles]));
     }
-  }
+  });
   const isDiary = columns.every(
-    ({ use, qualifiers }) => ['date', 'what', 'unused'].includes(use) && qualifiers.length === 0,
+    (column) => ['date', 'what', 'unused'].includes(column.use) && isShared(column),
   );
-  return mergeSpanning(entries)
+  return withRestartsDoubted(mergeSpanning(entries))
     .flatMap(withDeadlines)
     .flatMap((entry) => perEvent(entry, isDiary));
 }

@@ -70,3 +70,9 @@ export function filledFromAbove(row: Field[], above: Field[], columns: Column[])
     return lacksEvent ? { ...repeated(upper, field), guessed: true } : field;
   });
 }
+
+/** A row's day numbers alone: the best guess for the row before it, if that one's has been lost. */
+export const daysIn = (row: Field[], columns: Column[]): Field[] =>
+  row.map((field, index) =>
+    columns[index]!.use === 'date' && mayHaveLostDigit(field) ? field : partOf(field, []),
+  );

@@ -1,23 +1,30 @@
 import { centreY, heightOf, overlapY } from '../../../geometry.ts';
+import { neighbours } from '../../../layout/collections.ts';
 import { areLevel, startsInLowerCase } from '../../../layout/lines.ts';
 import { runsOf } from '../../../layout/passage.ts';
 import type { TextRun } from '../../../text/types.ts';
 import type { Column } from '../columns/column.ts';
-import { type Field, grainOf, partOf } from '../fields.ts';
+import { type Field, partOf } from '../fields.ts';
 
 /** A line that leads into the next, or follows from the last: "3 May –" or "and 9 June". */
 const LINKED = /^[-–~&(]|(?:[-–~,&]|\s\p{Ll}{2,3}(?<![ap]m))$/u;
 
-/** Whether each of a field's lines is a whole date, time or class by itself. */
-function holdsSeveral(field: Field, { use }: Column): boolean {
-  const isWhole = (line: Field): boolean =>
-    line.content === use && (use !== 'date' || grainOf(line) === 'day') && !LINKED.test(line.text);
-  const lines = runsOf(field.passage);
-  return (
-    lines.length > 1 &&
-    ['date', 'time', 'who'].includes(use) &&
-    lines.every((line) => isWhole(partOf(field, [line])))
+/** Two dates each have a day, a month or a weekday; the halves of one date share none. */
+function areTwoDates([upper, lower]: [Field, Field]): boolean {
+  const [first, second] = [upper, lower].map(({ point, said }) => point ?? said.dates[0]?.points[0]);
+  return (['day', 'month', 'weekday'] as const).some(
+    (part) => first?.[part] !== undefined && second?.[part] !== undefined,
   );
+}
+
+/** Whether each of a field's lines is a date, a time or a class by itself. */
+function holdsSeveral(field: Field, { use }: Column): boolean {
+  if (field.passage.lines.length < 2 || !['date', 'time', 'who'].includes(use)) return false;
+  const lines = runsOf(field.passage).map((line) => partOf(field, [line]));
+  if (lines.some(({ text }) => LINKED.test(text))) return false;
+  return use === 'date'
+    ? neighbours(lines).every(areTwoDates)
+    : lines.every(({ content }) => content === use);
 }
 
 /** Where a photo has lost a ruling, a cell holds its neighbour's value too: keep the one beside this event. */
