@@ -2,6 +2,7 @@ import { type ChangesPage, FAMILY_HEADER, IDEMPOTENCY_HEADER } from '@newsletter
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import type { QueuedChange, SyncCalls } from '../lib/sync/types';
 import { isTimeout } from './errors';
+import { foreignReply } from './http';
 
 function requestFor(change: QueuedChange): AxiosRequestConfig {
   const { id } = change;
@@ -49,8 +50,16 @@ export function syncCallsOn(http: AxiosInstance, familyId: string): SyncCalls {
   const send = patientCaller(http);
   const pull = patientCaller(http);
   return {
-    send: (change, key) =>
-      send({ ...requestFor(change), headers: { ...headers, [IDEMPOTENCY_HEADER]: key } }),
-    changesSince: (since) => pull<ChangesPage>({ url: '/changes', params: { since }, headers }),
+    async send(change, key) {
+      const request = { ...requestFor(change), headers: { ...headers, [IDEMPOTENCY_HEADER]: key } };
+      const record = await send<{ id?: string } | ''>(request);
+      // A change leaves the queue on this answer, so it must be about that record, or empty for a deleted one.
+      if (record && record.id !== change.id) throw foreignReply();
+    },
+    async changesSince(since) {
+      const page = await pull<ChangesPage>({ url: '/changes', params: { since }, headers });
+      if (page.familyId !== familyId) throw foreignReply();
+      return page;
+    },
   };
 }

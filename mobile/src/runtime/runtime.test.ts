@@ -36,9 +36,18 @@ function answer({ method, url, data }) {
   if (url === '/auth/verify') return { token: `token-${uuid()}`, user: server.user };
   if (url === '/me') return server.user;
   if (url === '/me/preferences') return Object.assign(server.user.preferences, JSON.parse(data));
-  if (url !== '/changes') return {};
+  if (url !== '/changes') return { id: url.split('/').pop() };
   const now = new Date().toISOString();
-  return { children: [], entries: server.entries, items: [], notices: [], deleted: [], until: now, now };
+  return {
+    familyId: server.user.familyId,
+    children: [],
+    entries: server.entries,
+    items: [],
+    notices: [],
+    deleted: [],
+    until: now,
+    now,
+  };
 }
 
 /** A fresh process on the same phone. */
