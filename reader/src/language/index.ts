@@ -1,5 +1,6 @@
 export { classesIn } from './audiences/addressed.ts';
 export { recogniseWho, type AudienceMention } from './audiences/index.ts';
+export * from './cues.ts';
 export type { DateMention, DatePoint } from './dates/types.ts';
 export { isEnglish } from './english.ts';
 export { eventDatesIn, isExact, splitByDate } from './events.ts';
@@ -15,6 +16,7 @@ export {
   itemsReferredTo,
   isPaperwork,
 } from './items/index.ts';
+export * from './labels.ts';
 export * from './letter.ts';
 export { mend } from './mend.ts';
 export { recognise, recogniseWhen, type Recognised } from './recognise.ts';

@@ -1,6 +1,4 @@
-import { namesFallback } from './status.ts';
 /** The furniture of a letter or newsletter, as against its news. */
-import { topicOf, type Topic } from './tables/index.ts';
 
 const SALUTATION =
   /^(?:\S+ \S+ \/ )?(?:dear|hi|hello|hey|howdy|greetings|good (?:morning|afternoon)|kia ora|t[eē]n[aā] koutou|to(?: the| all)? (?:parents|families)|to:|attention|attn)\b/i;
@@ -25,10 +23,6 @@ const HEADING_FILLER = new Set(
 );
 const NAMES_NEWSLETTER =
   /\b(?:news|newsletter|bulletin|updates?|chronicle|gazette|round-?up|p[aā]nui|happenings|reminders|(?:note|message|word|letter) from|odds and ends|bits and)\b/i;
-const LEAVE_BEHIND =
-  /\b(?:not|don't|never|no|leave|avoid|prohibited|banned|cannot|provided?|supplied|supply)\b/i;
-const POINTS_TO_LIST =
-  /\b(?:bring|wear|pack|packing|send|need|needs|needed|kit list|checklist|supplies|equipment|prepare|required)\b/i;
 
 export const isSalutation = (text: string): boolean => SALUTATION.test(text) && text.length < 90;
 export const isSignOff = (text: string): boolean => SIGN_OFF.test(text);
@@ -50,67 +44,10 @@ export const isGenericHeading = (text: string): boolean =>
     HEADING_FILLER.has(word.replace(/\.$/, '')),
   );
 
-export type Label = 'when' | 'what' | 'who' | 'bring' | 'leave' | 'note';
-
-const LABELS: Partial<Record<Topic, Label>> = {
-  who: 'who',
-  what: 'what',
-  note: 'note',
-  remark: 'note',
-  place: 'note',
-  cost: 'note',
-  meal: 'note',
-};
-
-/** What a label such as "Date", "Dress code" or "Leave at home" introduces. */
-export function labelOf(text: string): Label | undefined {
-  if (
-    /^(?:please )?(?:what |things |items )?(?:not to|do not|don't|leave|we (?:cannot|can't|will provide|provide))\b(?! forget| miss)/i.test(
-      text,
-    )
-  )
-    return 'leave';
-  if (/^(?:re|subject)$/i.test(text)) return 'what';
-  if (namesFallback(text) || /\bdates\b.*\b(?:remember|diary|note)/i.test(text)) return undefined;
-  if (/^(?:when|what time) (?:is|are|do|does|will)\b/i.test(text)) return 'when';
-  if (/^(?:where|how much|how) (?:is|are|do|does|will)\b/i.test(text)) return 'note';
-  const topic = topicOf(text);
-  if (topic === 'date' || topic === 'time') {
-    const headsList = isGenericHeading(text) && /\w \w+s\b/.test(text);
-    return !headsList && /^(?:\w+ ){0,2}\w+(?: (?:&|and|\/) \w+)?$/.test(text) ? 'when' : undefined;
-  }
-  if (topic === 'bring') {
-    const namesEvent = /(?<!\bthe) (?:day|week|night)$/i.test(text) && !POINTS_TO_LIST.test(text);
-    return namesEvent || /\b(?:help|volunteers?|helpers?|to know)\b/i.test(text) ? undefined : 'bring';
-  }
-  return topic && LABELS[topic];
-}
-
-/** A sentence such as "Your child will need:" hands over to the list below it. */
-export function listIntroducedBy(text: string): 'bring' | 'leave' | undefined {
-  if (
-    !/:$|\b(?:the following|as follows|these (?:items|things)|(?:items|things) below)\b[^.]*\.?$/i.test(
-      text,
-    ) ||
-    !POINTS_TO_LIST.test(text)
-  )
-    return undefined;
-  return LEAVE_BEHIND.test(text.replace(/don't forget|do not forget/i, ''))
-    ? 'leave'
-    : /\bneed to know\b/i.test(text)
-      ? undefined
-      : 'bring';
-}
-
-/** Splits "Date: 5 May" and "Paperwork. The form ..." into the label and the rest. */
-export function splitLabel(line: string): { label: string; value: string } | undefined {
-  const match =
-    /^(?<label>\p{L}[\p{L}\d'&/ ()-]{0,45}?)\s*(?::(?!\d\d)|(?<=^(?:when|where|who|what))\?)\s*(?<value>.*)$/isu.exec(
-      line,
-    );
-  const { label = '', value = '' } = match?.groups ?? {};
-  return match && label.split(' ').length <= 7 ? { label, value } : undefined;
-}
+/** The line is the school's name and little else. */
+export const isSchoolName = (text: string): boolean =>
+  schoolNamesIn(text).some((name) => name.length > text.length / 2) &&
+  !/\b(?:news|calendar|dates|schedule)|:/i.test(text);
 
 /** A line without the number, letter or symbol that lists it. */
 export const withoutMarker = (line: string): string =>

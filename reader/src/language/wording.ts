@@ -54,5 +54,4 @@ export const REASONS = {
   guessed: 'This was taken from a neighbouring row, so it may not apply.',
   split: 'This may be part of the entry before it.',
   noTitle: 'It is not clear what happens on this day.',
-  twoDates: 'The notice gives two different dates for this.',
 };

@@ -15,7 +15,7 @@ const CEILINGS: Record<ReadingDoubt['kind'], number> = {
   'ambiguous-time': 0.65,
 };
 /** OCR scores under this are often misread digits. */
-const CLEAR_PRINT = 0.75;
+const CLEAR_PRINT = 0.55;
 
 export function doubtBetween(
   kind: ReadingDoubt['kind'],

@@ -127,7 +127,7 @@ function withAddition(event: Draft, addition: Draft): Draft {
     time: event.time ?? addition.time,
     details: [...event.details, ...addition.details],
     items: [...event.items, ...addition.items],
-    daily: event.daily || (event.lastDay !== null && addition.daily),
+    daily: event.daily || addition.daily,
     statements: [...event.statements, ...addition.statements],
   };
 }

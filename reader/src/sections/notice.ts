@@ -1,18 +1,16 @@
 import type { Band } from '@newsletter/shared';
 import {
-  introducesIssueDate,
+  classesIn,
   isContactLine,
   isGenericHeading,
   isSalutation,
-  isSignOff,
+  isSchoolName,
   mend,
-  schoolNamesIn,
-  classesIn,
+  numbersWeek,
   putsItemsInBrackets,
+  readLabel,
   recognise,
-  splitLabel,
-  labelOf,
-  textBefore,
+  schoolNamesIn,
   UNTITLED_NOTICE,
   withoutMarker,
   type Recognised,
@@ -21,7 +19,8 @@ import { best, unique } from '../layout/collections.ts';
 import { passagesOf, textOf } from '../layout/passage.ts';
 import type { Block, Passage } from '../layout/types.ts';
 import type { Day } from './when/days.ts';
-import { resolvePoint, type Setting } from './when/resolve.ts';
+import { findDateline } from './dateline.ts';
+import type { Setting } from './when/resolve.ts';
 import { orderOf, schoolYearIn, weekOf, yearByWeekdays } from './when/setting.ts';
 
 /** What holds for the whole notice. */
@@ -37,88 +36,49 @@ export interface Notice {
   hasItemsInBrackets: boolean;
 }
 
-interface Printed extends Recognised {
+export interface Printed extends Recognised {
   passage: Passage;
   block: Block;
+  /** A cell, or running text. */
+  isBody: boolean;
+  /** It comes before all of those: letterhead, title, dateline or greeting. */
+  isOpening: boolean;
 }
 
 const MOST_OPENING_LINES = 12;
-/** How long a notice may lie in a school bag before it is scanned. */
-const LONGEST_DELAY = 60;
+const LETTERHEAD_LINES = 5;
+const FEWEST_BODY_WORDS = 13;
 
-const isBodyText = ({ text, block }: Printed): boolean =>
-  block.kind === 'table' ||
-  (text.split(' ').length > 12 &&
-    /[a-z]{2}[.!?:](?: |$)/.test(text) &&
-    !isContactLine(text) &&
-    !/[|·•]/.test(text));
+const isRunningText = (text: string): boolean =>
+  text.split(' ').length >= FEWEST_BODY_WORDS &&
+  /[a-z]{2}[.!?:](?: |$)/.test(text) &&
+  !isContactLine(text) &&
+  !/[|·•]/.test(text);
 
-/** The day on which the notice was written, if a line of its opening or its signature gives it. */
-function findDateline(
-  lines: Printed[],
-  opening: Printed[],
-  setting: Setting,
-): { line: Printed; day: Day } | undefined {
-  const greeting = lines.findIndex(({ text }) => isSalutation(text));
-  const signOff = lines.findLastIndex(({ text }) => isSignOff(text));
-  return lines.flatMap((line, index) =>
-    line.dates.flatMap((date) => {
-      const [point] = date.points;
-      if (
-        date.form !== 'days' ||
-        date.points.length > 1 ||
-        !point?.day ||
-        !point.month ||
-        line.block.kind === 'table' ||
-        isBodyText(line)
-      )
-        return [];
-      const { day } = resolvePoint(point, { ...setting, looksBack: true });
-      const before = textBefore(line.text, date);
-      const standsApart =
-        /(?:^|[|·•~/–-] ?)$/.test(before) && /^(?:$| ?[|·•~/])/.test(line.text.slice(date.end));
-      const isLabelled = introducesIssueDate(before);
-      const isRecent =
-        day !== null &&
-        day <= setting.now + 1 &&
-        day >= setting.now - LONGEST_DELAY &&
-        line.times.length === 0;
-      const inOpening = opening.includes(line);
-      const headsLetter =
-        inOpening &&
-        point.year !== undefined &&
-        line.times.length === 0 &&
-        ((index < greeting && (line.block.kind !== 'heading' || greeting === index + 1)) ||
-          (standsApart && line.rest.split(' ').length > 3 && /[|·•]/.test(line.text)));
-      const closesLetter =
-        point.year !== undefined &&
-        line.rest === '' &&
-        (index > lines.length - 4 || (signOff >= 0 && index > signOff) || (day ?? Infinity) <= setting.now);
-      const isOwn = isRecent
-        ? isLabelled || (inOpening && (standsApart || point.year !== undefined)) || closesLetter
-        : headsLetter && (standsApart || isLabelled);
-      return isOwn && day !== null ? [{ line, day }] : [];
+function printedLines(blocks: Block[]): Printed[] {
+  const lines = blocks.flatMap((block) =>
+    passagesOf(block).map((passage) => {
+      const read = recognise(textOf(passage));
+      return { ...read, passage, block, isBody: block.kind === 'table' || isRunningText(read.text) };
     }),
-  )[0];
+  );
+  const bodyStart = lines.findIndex(({ isBody }, index) => isBody || index === MOST_OPENING_LINES);
+  return lines.map((line, index) => ({ ...line, isOpening: bodyStart < 0 || index < bodyStart }));
 }
 
-const isSchoolName = ({ text }: Printed): boolean =>
-  schoolNamesIn(text).some((name) => name.length > text.length / 2) &&
-  !/\b(?:news|calendar|dates|schedule)|:/i.test(text);
-
+/** The subject line, or else the most prominent early line that is more than the school's name. */
 function findTitle(lines: Printed[], opening: Printed[]): string {
   const subject = opening
-    .map(({ text }) => splitLabel(text))
-    .find((split) => split && labelOf(split.label) === 'what');
+    .map(({ text }) => readLabel(text, false))
+    .find((labelled) => labelled?.introduces === 'what');
   const early = lines
     .slice(0, opening.length + 3)
-    .filter((line) => line.rest !== '' && !isContactLine(line.text) && !isSalutation(line.text));
-  const rank = (line: Printed): number =>
-    (line.block.kind === 'heading' ? 10 - line.block.level : -Number(isBodyText(line)) * 20) -
-    (isSchoolName(line) ? 9.5 : 0) -
-    (opening.includes(line) ? 0 : 3);
-  const found = best(early, rank);
-  return subject?.value || (found && !isBodyText(found) ? withoutMarker(found.text) : UNTITLED_NOTICE);
+    .filter(
+      ({ text, rest, isBody }) => rest !== '' && !isBody && !isContactLine(text) && !isSalutation(text),
+    );
+  const rank = ({ block, text, isOpening }: Printed): number =>
+    (block.kind === 'heading' ? 10 - block.level : 0) - (isSchoolName(text) ? 9.5 : 0) - (isOpening ? 0 : 3);
+  return subject?.value || withoutMarker(best(early, rank)?.text ?? UNTITLED_NOTICE);
 }
 
 /** The one class that the greeting names, or else the title and letterhead, unless other classes have news in it too. */
@@ -140,39 +100,35 @@ function findAudience(lines: Printed[], opening: Printed[], letterhead: string):
 const namesOnlyPeriod = ({ text, dates, rest, audiences }: Printed): boolean =>
   dates[0]?.form === 'week' ||
   (rest !== '' && isGenericHeading(rest)) ||
-  /\bweek \d/i.test(text) ||
+  numbersWeek(text) ||
   (audiences.length > 0 && /[|·•]/.test(text));
 
 export function describeNotice(blocks: Block[], today: Day, locale: string): Notice {
-  const lines = blocks.flatMap((block) =>
-    passagesOf(block).map((passage): Printed => ({ ...recognise(textOf(passage)), passage, block })),
-  );
-  const bodyStart = lines.findIndex(isBodyText);
-  const opening = lines.slice(0, Math.min(bodyStart < 0 ? Infinity : bodyStart, MOST_OPENING_LINES));
+  const lines = printedLines(blocks);
+  const opening = lines.filter(({ isOpening }) => isOpening);
   const points = lines.flatMap(({ dates }) => dates.flatMap((date) => date.points));
   const scanned: Setting = { now: today, hasOwnDate: false, order: orderOf(points, today, locale) };
-  const dateline = findDateline(lines, opening, scanned);
+  const dateline = findDateline(lines, scanned);
   const setting: Setting = {
     ...scanned,
     now: dateline?.day ?? yearByWeekdays(points, scanned),
     hasOwnDate: dateline !== undefined,
     span: lines
-      .filter((line) => opening.includes(line) || line.block.kind === 'heading')
+      .filter((line) => line.isOpening || line.block.kind === 'heading')
       .map(({ text }) => schoolYearIn(text))
       .find(Boolean),
   };
-  const weekLine = opening.find(({ dates }) => dates.some((date) => weekOf(date, setting)));
+  const weekIn = ({ dates }: Printed): Day | undefined =>
+    dates.map((date) => weekOf(date, setting)).find(Boolean);
   const letterhead = opening
-    .slice(0, 5)
+    .slice(0, LETTERHEAD_LINES)
     .flatMap(({ text }) => schoolNamesIn(text))
     .join(' ')
     .toLowerCase();
-  const periods = opening.filter(
-    (line) => line.dates.some((date) => weekOf(date, setting)) && namesOnlyPeriod(line),
-  );
+  const periods = opening.filter((line) => weekIn(line) && namesOnlyPeriod(line));
   return {
     title: mend(findTitle(lines, opening)),
-    setting: { ...setting, week: weekLine?.dates.map((date) => weekOf(date, setting)).find(Boolean) },
+    setting: { ...setting, week: opening.map(weekIn).find(Boolean) },
     audience: findAudience(lines, opening, letterhead),
     letterhead,
     datelines: new Set([...(dateline ? [dateline.line] : []), ...periods].map(({ passage }) => passage)),

@@ -6,6 +6,7 @@ import {
   isExact,
   isFormLine,
   keywordsOf,
+  mayHoldDate,
   parse,
   splitSentences,
   withoutRepeatedPayment,
@@ -95,7 +96,7 @@ export function toSections(drafts: Draft[], notice: Notice, pages: PageText[]): 
         pages,
       ),
       doubts: doubts.slice(0, LIMITS.doubtsPerEntry),
-      daily: draft.daily,
+      daily: draft.daily && draft.lastDay !== null && draft.items.length > 0,
       movedFrom: isoOrNull(draft.movedFrom),
       cancelled: draft.cancelled,
     };
@@ -124,7 +125,7 @@ export function unusedLinesOf(
             ? textOf(passage)
             : unread.map((word) => word.text).join(' ');
         return splitSentences(text)
-          .filter((line) => /\d|day\b|tomorrow/i.test(line))
+          .filter(mayHoldDate)
           .flatMap((line): UnusedLine[] => {
             const read = parse(line);
             const mention =

@@ -7,6 +7,8 @@ import type { Day } from '../when/days.ts';
 export interface Said {
   part: Part;
   read: Sentence;
+  /** It opens its part. */
+  isFirst: boolean;
 }
 
 /** An entry before it has been merged with the other mentions of its event. */

@@ -1,219 +1,114 @@
 import {
-  classesIn,
+  asTime,
   isDaily,
-  isPaperwork,
-  itemsAskedIn,
-  itemsIfBareList,
-  itemsListedIn,
-  itemsReferredTo,
-  labelOf,
+  labelsTime,
   namesDeadline,
   parse,
   REASONS,
+  speaksOfDate,
   splitSentences,
   standingOf,
-  startTimesIn,
-  tellsOfStart,
-  textAt,
   UNTITLED_ENTRY,
-  withoutSum,
-  type TimeMention,
 } from '../../language/index.ts';
-import { doubtBetween, doubtsAboutPrint, doubtsAboutTime, isFaint, printScore } from '../doubts.ts';
+import { doubtBetween } from '../doubts.ts';
 import type { Notice } from '../notice.ts';
 import type { Part, Statement } from '../statement.ts';
 import type { Day } from '../when/days.ts';
 import { targetsOf } from './audience.ts';
 import { datingOf } from './dates.ts';
+import { detailsOf } from './details.ts';
 import type { Draft, Said } from './draft.ts';
+import { groupsIn } from './groups.ts';
+import { itemsOfDeadline, itemsOfEvent } from './items.ts';
+import { timeOf } from './time.ts';
 import { titleFor } from './title.ts';
 
+interface Status {
+  isHistory: boolean;
+  isDeadline: boolean;
+  isUnconfirmed: boolean;
+  isCancelled: boolean;
+}
+
+const UNDATED = { day: null, lastDay: null, evidence: 0, doubts: [doubtBetween('no-date', REASONS.noDate)] };
+
 function sentencesOf(part: Part): Said[] {
-  const isBareHour =
-    part.role === 'when' && /^\d\d?(?:[.:]?\d\d)?$/.test(part.text) && /time|start/i.test(part.label ?? '');
   const texts =
-    part.role === 'when' || part.role === 'who'
-      ? [isBareHour ? `at ${part.text}` : part.text]
-      : splitSentences(part.text);
-  return texts.map((text) => ({ part, read: parse(text) }));
+    part.role === 'when' || part.role === 'who' ? [asTime(part.text, part.label)] : splitSentences(part.text);
+  return texts.map((text, index) => ({ part, read: parse(text), isFirst: index === 0 }));
 }
 
-function itemsIn({ part, read }: Said, statement: Statement, notice: Notice): string[] {
-  if (part.role === 'bring') return itemsListedIn(read.text);
-  if (part.role === 'who' || (part.label && labelOf(part.label) === 'leave')) return [];
-  const [, label = '', list = ''] = /(?:^|[(.] ?)([\w ']{3,25}): (.+)/.exec(read.text) ?? [];
-  if (labelOf(label) === 'bring') return itemsListedIn(list);
-  const [, bracketed] = (!statement.prose && /\(([^)]+)/.exec(read.text)) || [];
-  if (bracketed && notice.hasItemsInBrackets) return itemsListedIn(bracketed);
-  const asked = itemsAskedIn(read);
-  const isRemark =
-    !statement.prose &&
-    (part.role === 'note'
-      ? /^(?:notes?|remarks?|comments?|reminders?|details?|other|info\w*)?$/i.test(part.label ?? '')
-      : part.role === 'what' && !part.text.startsWith(read.text.slice(0, 8)));
-  if (asked.length > 0) return asked;
-  return bracketed ? itemsIfBareList(parse(bracketed)) : isRemark ? itemsIfBareList(read) : [];
-}
-
-/** When to be there: a time given as such, then one beside the event's name, then the first start time in its other sentences. */
-function timeOf(said: Said[], isDeadline: boolean): Pick<Draft, 'time' | 'doubts'> {
-  const timesOf = ({ part, read }: Said): TimeMention[] => {
-    const starts = startTimesIn(read);
-    if (part.role === 'when')
-      return /\b(?:end|finish|return|back|pick|collect|until)/i.test(part.label ?? '') ? [] : read.times;
-    return part.role === 'what' ? (starts.length > 0 ? starts : read.times) : isDeadline ? [] : starts;
-  };
-  const ranked = ['when', 'what', 'note', 'bring', 'who'].flatMap((role) =>
-    said.filter(({ part }) => part.role === role),
-  );
-  const timed = ranked.filter((each) => timesOf(each).length > 0);
-  const source = timed.find(({ part, read }) => part.role !== 'note' || tellsOfStart(read.text)) ?? timed[0];
-  const [found] = source ? timesOf(source) : [];
-  if (!source || !found) return { time: null, doubts: [] };
-  const printed = textAt(source.read.text, found);
+/** In prose only the dated sentence speaks for the event; in a row, every cell does. */
+function statusOf(said: Said[], isProse: boolean): Status {
+  const all = said.map(({ part, read }) => ({ ...standingOf(read), part, read }));
+  const core = all.filter(({ part }) => part.role === 'what' || part.role === 'when');
+  const speaking = isProse ? core : all;
   return {
-    time: found.time,
-    doubts: [
-      ...doubtsAboutTime(found),
-      ...doubtsAboutPrint(printed, printScore(printed, source.part.passage)),
-    ],
+    isHistory: isProse && core.some(({ isPast }) => isPast),
+    isDeadline: core.some(
+      ({ isDeadline, part, read }) =>
+        isDeadline || (part.role === 'when' && read.times.length === 0 && namesDeadline(part.label ?? '')),
+    ),
+    isUnconfirmed: all.some(
+      (each) => each.isUnconfirmed && (speaking.includes(each) || speaksOfDate(each.read.text)),
+    ),
+    isCancelled: speaking.some(({ isCancelled }) => isCancelled),
   };
 }
 
-/** "Infants 5pm, Juniors 7pm" and "Year 1 need gloves. Year 2 need boots." are one entry for each group. */
-function groupsIn(
-  said: Said[],
-  notice: Notice,
-): (Pick<Draft, 'targets' | 'time' | 'items'> & { from: Said })[] {
-  const groups = said.flatMap((from) => {
-    const { read, part } = from;
-    const classes = part.role === 'who' ? [] : classesIn(read, notice.letterhead);
-    const isPaired = classes.length === read.times.length;
-    if (classes.length > 1 && isPaired)
-      return classes.map(({ bands }, index) => ({
-        from,
-        targets: bands,
-        time: read.times[index]?.time ?? null,
-        items: [],
-      }));
-    if (classes.length > 1) {
-      return read.clauses.flatMap((clause) => {
-        const own = classes.find(({ start }) => clause.subject.some((token) => token.start === start));
-        const items = itemsAskedIn({ ...read, clauses: [clause] });
-        return own && items.length > 0 ? [{ from, targets: own.bands, time: null, items }] : [];
-      });
-    }
-    const [only] = classes;
-    const [time = null] = startTimesIn(read).map((found) => found.time);
-    const items = itemsAskedIn(read);
-    return only && (time ?? items.length > 0) ? [{ from, targets: only.bands, time, items }] : [];
-  });
-  return new Set(groups.map(({ targets }) => String(targets))).size > 1 ? groups : [];
-}
+/** A row with an event and a date cell is an event, even when that cell could not be read. */
+const isScheduledRow = ({ parts, prose }: Statement): boolean =>
+  !prose &&
+  parts.some(({ role }) => role === 'what') &&
+  parts.some(({ role, label }) => role === 'when' && !labelsTime(label));
 
-/** What is worth reading beyond the fields: every sentence that is more than a title, a date or a list of things. */
-function detailsOf(said: Said[], title: string): string[] {
-  const known = new Set(title.toLowerCase().match(/[\p{L}\d]+/gu));
-  return said.flatMap(({ part, read }) => {
-    const addsWords = (read.rest.toLowerCase().match(/[\p{L}\d]{3,}/gu) ?? []).some(
-      (word) => !known.has(word),
-    );
-    const hasEndTime =
-      read.times.length > 1 ||
-      read.times.some((time) => /\d.*(?:[-–~]|to).*\w/.test(textAt(read.text, time)));
-    const isPlainList = part.role === 'bring' && !/[(.]|\b(?:for|if|no|with)\b/i.test(read.text);
-    if (isPlainList || !(addsWords || hasEndTime)) return [];
-    const isTelling =
-      part.label &&
-      part.role !== 'what' &&
-      !/^(?:notes?|remarks?|details?|comments?|when|date|info\w*)$/i.test(part.label);
-    return [
-      isTelling && part.text.startsWith(read.text.slice(0, 4)) ? `${part.label}: ${read.text}` : read.text,
-    ];
-  });
-}
-
-/** The entries that one statement makes: one for each of its days, and for each group that it treats differently. */
+/** The entries that one statement makes: one for each of its days, and for each class that it treats differently. */
 export function draftsOf(statement: Statement, notice: Notice, previous: Day | undefined): Draft[] {
   const said = statement.parts.flatMap(sentencesOf);
-  const core = said.filter(({ part }) => part.role === 'what' || part.role === 'when');
-  const standings = (statement.prose ? core : said).map(({ read }) => standingOf(read));
-  const main = said.find(({ part }) => part.role === 'what');
-  const isHistory = statement.prose !== undefined && standings.some(({ isPast }) => isPast);
-  const isDeadline = core.some(
-    ({ part, read }) =>
-      standingOf(read).isDeadline ||
-      (part.role === 'when' && read.times.length === 0 && namesDeadline(part.label ?? '')),
-  );
+  const isProse = statement.prose !== undefined;
+  const { isHistory, isDeadline, isUnconfirmed, isCancelled } = statusOf(said, isProse);
   const { occurrences, movedFrom } = datingOf(said, statement, {
     ...notice.setting,
     previous,
     looksBack: isHistory,
   });
-  const isUnconfirmed =
-    standings.some((standing) => standing.isUnconfirmed) ||
-    said.some(
-      ({ read }) =>
-        read.dates.length === 0 && /\b(?:date|day)\b/i.test(read.text) && standingOf(read).isUnconfirmed,
-    );
+  const isAddition =
+    occurrences.length === 0 && !isUnconfirmed && movedFrom === null && !isScheduledRow(statement);
 
   const groups = groupsIn(said, notice);
   const common = said.filter((each) => !groups.some(({ from }) => from === each));
-  const asked = (some: Said[]): string[] =>
-    some.flatMap((each) =>
-      itemsIn(each, statement, notice).map((item) =>
-        isFaint(item, each.part.passage) ? withoutSum(item) : item,
-      ),
-    );
-  const earlier = said.slice(0, main ? said.indexOf(main) : 0).map(({ read }) => read);
-  const isOwing =
-    statement.prose ??
-    (asked(said).length === 0 &&
-      (standingOf(main?.read ?? parse('')).isDeadline || isPaperwork(main?.read.text ?? '')));
-  const owed =
-    isDeadline && main && isOwing ? [...itemsReferredTo(main.read, earlier), ...asked([main])] : [];
-  const items = [
-    ...owed,
-    ...asked(common).filter(
-      (item) => !owed.includes(item) && (!statement.prose || owed.length === 0 || isPaperwork(item)),
-    ),
-  ];
-  const title = titleFor(said, statement, isDeadline ? items : [], notice);
+  const items = (isDeadline ? itemsOfDeadline : itemsOfEvent)(common, isProse, notice);
   const time = timeOf(groups.some((group) => group.time) ? common : said, isDeadline);
-  const isUndated = occurrences.length === 0;
-  const isAddition =
-    isUndated &&
-    !isUnconfirmed &&
-    movedFrom === null &&
-    (statement.prose !== undefined ||
-      !main ||
-      !said.some(({ part }) => part.role === 'when' && !/time/i.test(part.label ?? '')));
-  const targets = targetsOf(said, statement, notice);
+  const title = titleFor(said, statement, isDeadline ? items : [], notice);
+  const audiences =
+    groups.length > 0
+      ? groups
+      : [{ targets: targetsOf(said, statement, notice), time: undefined, items: [] }];
+  const isSplitOff = statement.parts.some(({ role, guessed }) => role === 'what' && guessed);
+  const doubts = [
+    ...(isUnconfirmed ? [doubtBetween('unconfirmed', REASONS.unconfirmed)] : []),
+    ...time.doubts,
+    ...(isSplitOff ? [doubtBetween('unclear-meaning', REASONS.split)] : []),
+    ...(title.text === UNTITLED_ENTRY ? [doubtBetween('unclear-meaning', REASONS.noTitle)] : []),
+  ];
+  const details = detailsOf(said, title.text);
+  const isWantedDaily = said.some(({ part, read }) => isDaily(`${part.label ?? ''} ${read.text}`));
 
-  const days = isUndated
-    ? [{ day: null, lastDay: null, evidence: 0, doubts: [doubtBetween('no-date', REASONS.noDate)] }]
-    : occurrences;
-  return days.flatMap(({ day, lastDay, evidence, doubts }) =>
-    (groups.length > 0 ? groups : [{ targets, time: null, items: [] }]).map((group): Draft => ({
+  return (occurrences.length > 0 ? occurrences : [UNDATED]).flatMap((occurrence) =>
+    audiences.map((group): Draft => ({
       kind: isAddition ? 'addition' : isDeadline ? 'deadline' : 'event',
-      day,
-      lastDay,
+      day: occurrence.day,
+      lastDay: occurrence.lastDay,
       time: group.time ?? time.time,
       title,
-      details: detailsOf(said, title.text),
+      details,
       items: [...group.items, ...items],
       targets: group.targets,
-      doubts: [
-        ...(isUnconfirmed ? [doubtBetween('unconfirmed', REASONS.unconfirmed)] : []),
-        ...doubts,
-        ...time.doubts,
-        ...(main?.part.guessed ? [doubtBetween('unclear-meaning', REASONS.split)] : []),
-        ...(title.text === UNTITLED_ENTRY ? [doubtBetween('unclear-meaning', REASONS.noTitle)] : []),
-      ],
-      evidence: evidence * (title.kind === 'name' ? 1 : 0.8),
-      daily: lastDay !== null && said.some(({ part, read }) => isDaily(`${part.label ?? ''} ${read.text}`)),
+      doubts: [...occurrence.doubts, ...doubts],
+      evidence: occurrence.evidence * (title.kind === 'name' ? 1 : 0.8),
+      daily: isWantedDaily,
       movedFrom,
-      cancelled: standings.some(({ isCancelled }) => isCancelled),
+      cancelled: isCancelled,
       isHistory,
       statements: [statement],
     })),

@@ -2,6 +2,7 @@ import {
   isName,
   joinTitles,
   keywordsOf,
+  setsLimit,
   titleOfDeadline,
   titleOfHeading,
   titleOfSentence,
@@ -37,7 +38,7 @@ function titleOfProse(
   const main = said.findIndex(({ part }) => part.role === 'what');
   const read = said[main]?.read;
   const own = read && titleOfSentence(read);
-  const isTitleAlready = own && isName(read) && !/\b(?:by|before)\b/i.test(read.text);
+  const isTitleAlready = own && isName(read) && !setsLimit(read.text);
   if (owed.length > 0 && !isTitleAlready) return titleOfDeadline(owed);
   const title = own ? headed(own, topic) : topic;
   const notes = said.filter(({ part }) => part.role === 'note' && !part.label);

@@ -4,6 +4,8 @@ import {
   isGenericHeading,
   isName,
   itemsAskedIn,
+  labelsDate,
+  labelsTime,
   listIntroducedBy,
   namesDeadline,
   parse,
@@ -16,7 +18,7 @@ import {
 } from '../../language/index.ts';
 import { enclose } from '../../geometry.ts';
 import type { Passage } from '../../layout/types.ts';
-import type { Part } from '../statement.ts';
+import type { Part, Role } from '../statement.ts';
 import type { Line } from './lines.ts';
 
 /** One sentence, or one labelled value, of a stretch of prose. */
@@ -32,6 +34,8 @@ export interface Remark {
   /** A name from the start of its paragraph or sentence. */
   topic?: string;
 }
+
+const MOST_RUN_IN_WORDS = 5;
 
 const inkIn = (text: string): number => text.replace(/\s/g, '').length;
 
@@ -54,36 +58,27 @@ function passageAround(piece: string, { text, passage }: Line): Passage {
     : passage;
 }
 
-/** "Paperwork: The form ..." and "Camp. We need ..." open with a heading of their own. */
+/** "Paperwork: The form is due ..." opens with a heading of its own, where "Book fair: 5 May" is one remark. */
+function splitAtColon(text: string): { topic: string; sentences: string[] } | undefined {
+  const { label = '', value = '' } = splitLabel(text) ?? {};
+  const [name, sentences] = [parse(label), splitSentences(value)];
+  if (!sentences[0] || name.rest === '' || name.dates.length > 0 || labelsDate(label)) return undefined;
+  const first = parse(sentences[0]);
+  const headsSentence =
+    isName(name) && name.audiences.length === 0 && !isName(first) && parse(value).rest.split(' ').length > 3;
+  return headsSentence || isGenericHeading(label) ? { topic: label, sentences } : undefined;
+}
+
+/** So does "Camp. We need the form back ...". */
 function splitRunIn(line: Line): { topic?: string; sentences: string[] } {
-  const split = line.day ? undefined : splitLabel(line.text);
-  const label = split && parse(split.label);
-  const isClause =
-    split &&
-    !isName(parse(splitSentences(split.value)[0] ?? '')) &&
-    parse(split.value).rest.split(' ').length > 3;
-  if (
-    split &&
-    label &&
-    label.dates.length === 0 &&
-    split.value &&
-    (isGenericHeading(split.label) || (isClause && isName(label) && label.audiences.length === 0)) &&
-    label.rest !== '' &&
-    !/date|deadline/i.test(split.label)
-  ) {
-    return { topic: split.label, sentences: splitSentences(split.value) };
-  }
   const sentences = splitSentences(line.text);
-  const [first = ''] = sentences;
-  const opener = parse(first.replace(/[.!]$/, ''));
-  const isRunIn =
-    !line.day &&
-    sentences.length > 1 &&
-    first.split(' ').length <= 5 &&
-    opener.dates.length === 0 &&
-    opener.clauses[0]?.verb === -1 &&
-    (first.endsWith('.') || line.isListItem);
-  return isRunIn ? { topic: opener.text, sentences } : { sentences };
+  const [first = '', second] = sentences;
+  if (line.day) return { sentences };
+  const isShort =
+    second && first.split(' ').length <= MOST_RUN_IN_WORDS && (first.endsWith('.') || line.isListItem);
+  const opener = isShort ? parse(first.replace(/[.!]$/, '')) : undefined;
+  const isRunIn = opener?.dates.length === 0 && opener.clauses[0]?.verb === -1;
+  return splitAtColon(line.text) ?? { topic: isRunIn ? opener.text : undefined, sentences };
 }
 
 function sentencesOf(line: Line): Remark[] {
@@ -109,12 +104,12 @@ function sentencesOf(line: Line): Remark[] {
   });
 }
 
-function valueOf(line: Line, role: 'when' | 'who' | 'bring', label: string): Remark {
+function valueOf(line: Line, role: Role, label: string): Remark {
   const { read, text, passage } = line;
   const opens =
     role === 'when' &&
     (read.dates.some(({ points }) => points.length > 0) ||
-      (standingOf(read).isUnconfirmed && !/time/i.test(label)));
+      (standingOf(read).isUnconfirmed && !(labelsTime(label) && !labelsDate(label))));
   return { part: { role, text, passage, label }, read, line, opens, isDeadline: namesDeadline(label) };
 }
 
@@ -122,15 +117,7 @@ function valueOf(line: Line, role: 'when' | 'who' | 'bring', label: string): Rem
 function remarksUnder(line: Line, label: { text: string; introduces: Label }): Remark[] {
   const { introduces, text } = label;
   const isDated = line.read.dates.some(isExact);
-  if (introduces === 'leave')
-    return isDated
-      ? sentencesOf(line)
-      : [
-          {
-            ...valueOf(line, 'bring', text),
-            part: { role: 'note', text: line.text, passage: line.passage, label: text },
-          },
-        ];
+  if (introduces === 'leave') return isDated ? sentencesOf(line) : [valueOf(line, 'note', text)];
   if (introduces === 'note' || introduces === 'what')
     return sentencesOf({ ...line, label: isGenericHeading(text) ? undefined : label });
   const isValue =
@@ -150,14 +137,12 @@ export function remarksOf(lines: Line[]): Remark[] {
       line.isListItem || isName(line.read) || line.read.rest === '' || itemsAskedIn(line.read).length > 0;
     const remarks =
       above && (isEntry || above.introduces !== 'bring') ? remarksUnder(line, above) : sentencesOf(line);
-    const introduces = listIntroducedBy(remarks.at(-1)?.part.text ?? '');
-    if (introduces)
-      above = {
-        text: introduces === 'leave' ? (remarks.at(-1)?.part.text.replace(/:$/, '') ?? '') : '',
-        introduces,
-      };
-    else if (!/^(?:bring|leave)$/.test(above?.introduces ?? '') || remarks.some(({ opens }) => opens))
-      above = undefined;
+    const last = remarks.at(-1)?.part.text ?? '';
+    const introduces = listIntroducedBy(last);
+    const listGoesOn =
+      (above?.introduces === 'bring' || above?.introduces === 'leave') && !remarks.some(({ opens }) => opens);
+    if (introduces) above = { text: introduces === 'leave' ? last.replace(/:$/, '') : '', introduces };
+    else if (!listGoesOn) above = undefined;
     return remarks;
   });
 }

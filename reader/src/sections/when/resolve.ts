@@ -32,6 +32,7 @@ export interface Resolved {
 /** A notice looks further ahead than back, so a day gone by counts as this many days to come. */
 const PAST_WEIGHT = 2.7;
 const USUAL_REACH = 150;
+const FURTHEST_UNVOUCHED = 220;
 /** The longest step from one date of a calendar to the next. */
 const CALENDAR_STEP = 100;
 
@@ -83,6 +84,19 @@ function checked(day: Day, weekday: number | undefined, doubts: ReadingDoubt[] =
   };
 }
 
+/** A lone date most of a year away, with no year or weekday to vouch for it, is as likely one that has passed. */
+function doubtsAboutDistance(
+  day: Day,
+  { year, weekday }: DatePoint,
+  { now, previous = now, span, month }: Setting,
+): ReadingDoubt[] {
+  const isVouchedFor =
+    (year ?? weekday ?? span ?? month?.year) !== undefined || Math.abs(day - previous) < CALENDAR_STEP;
+  return day - now > FURTHEST_UNVOUCHED && !isVouchedFor
+    ? [doubtBetween('ambiguous-date', REASONS.farAhead)]
+    : [];
+}
+
 function withMonth(point: DatePoint, setting: Setting): Resolved {
   const readings = !point.reversible
     ? [point]
@@ -95,7 +109,8 @@ function withMonth(point: DatePoint, setting: Setting): Resolved {
     const [{ day = 0, month = 0 } = {}] = readings.filter((reading) => (reading.month ?? 0) <= 12);
     return { day: null, doubts: [doubtBetween('no-date', REASONS.noSuchDay(day, month), [])] };
   }
-  if (other === undefined || weekdayOf(usual) === point.weekday) return checked(usual, point.weekday);
+  if (other === undefined || weekdayOf(usual) === point.weekday)
+    return checked(usual, point.weekday, doubtsAboutDistance(usual, point, setting));
   const otherIsNear = isWithinReach(other, setting.now);
   if (weekdayOf(other) === point.weekday && (otherIsNear || !isWithinReach(usual, setting.now)))
     return checked(other, point.weekday);

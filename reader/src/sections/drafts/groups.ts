@@ -1,0 +1,42 @@
+import type { Band } from '@newsletter/shared';
+import { classesIn, itemsAskedIn, startTimesIn } from '../../language/index.ts';
+import type { Notice } from '../notice.ts';
+import type { Said } from './draft.ts';
+
+/** A class that has a time or things of its own at a shared event. */
+export interface Group {
+  from: Said;
+  targets: Band[];
+  time?: string;
+  items: string[];
+}
+
+function groupsOf(from: Said, notice: Notice): Group[] {
+  const { read, part } = from;
+  const classes = part.role === 'who' ? [] : classesIn(read, notice.letterhead);
+  if (classes.length === 1) {
+    return classes.map(({ bands }) => ({
+      from,
+      targets: bands,
+      time: startTimesIn(read)[0]?.time,
+      items: itemsAskedIn(read),
+    }));
+  }
+  return classes.map(({ bands, start }, index) => ({
+    from,
+    targets: bands,
+    time: classes.length === read.times.length ? read.times[index]?.time : undefined,
+    items: itemsAskedIn({
+      ...read,
+      clauses: read.clauses.filter(({ subject }) => subject.some((token) => token.start === start)),
+    }),
+  }));
+}
+
+/** "KS1 5pm, KS2 7pm" and "Year 1 need gloves. Year 2 need boots." make one entry for each class. */
+export function groupsIn(said: Said[], notice: Notice): Group[] {
+  const groups = said
+    .flatMap((each) => groupsOf(each, notice))
+    .filter(({ time, items }) => time ?? items.length > 0);
+  return new Set(groups.map(({ targets }) => String(targets))).size > 1 ? groups : [];
+}
