@@ -76,11 +76,29 @@ function ScanDraft({ navigation, route }: StackProps<'Scan'>): ReactElement {
       await forgetScan(scanId);
   };
 
+  const footer = (scan || busy) && (
+    <View style={styles.buttons}>
+      {scan && room > 0 && !cameraDenied && (
+        <Button
+          label="Take photo"
+          icon="camera"
+          variant="tinted"
+          onPress={() => pick(camera.takePhoto)}
+          style={styles.button}
+        />
+      )}
+      <Button
+        label="Analyse"
+        icon="scan"
+        disabled={busy}
+        busy={busy}
+        onPress={analyse}
+        style={styles.button}
+      />
+    </View>
+  );
   const sources = room > 0 && (
     <Group>
-      {scan && !cameraDenied && (
-        <Row icon="camera-outline" label="Take photo" onPress={() => pick(camera.takePhoto)} />
-      )}
       <Row icon="images-outline" label="Choose photos" onPress={() => pick(() => pickPhotos(room))} />
       <Row icon="document-outline" label="Choose a PDF" onPress={() => pick(pickFiles)} />
       {isFirstScan && !scan && (
@@ -95,9 +113,7 @@ function ScanDraft({ navigation, route }: StackProps<'Scan'>): ReactElement {
       actions={
         scan && <IconButton icon="trash-outline" size={22} label="Remove all pages" onPress={startOver} />
       }
-      footer={
-        (scan || busy) && <Button label="Analyse" icon="scan" disabled={busy} busy={busy} onPress={analyse} />
-      }
+      footer={footer}
     >
       {(cameraDenied || cameraRefused) && (
         <Banner
@@ -146,4 +162,9 @@ function ScanDraft({ navigation, route }: StackProps<'Scan'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ pages: { gap: spacing.sm }, caption: { paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+  pages: { gap: spacing.sm },
+  caption: { paddingHorizontal: spacing.xs },
+});

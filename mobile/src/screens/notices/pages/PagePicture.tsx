@@ -35,7 +35,7 @@ export function PagePicture({ uri, label, region, zoom }: PagePictureProps): Rea
   const page = (size: Size): ReactElement => (
     <View style={size}>
       <Image aria-label={label} source={{ uri }} style={size} />
-      {region && <RegionMark box={boxOf(region, size)} bleed={6} />}
+      {region && <RegionMark box={boxOf(region, size)} weight={4} />}
     </View>
   );
   const content = (): ReactElement | null => {

@@ -6,7 +6,8 @@ import type { Box } from '../../../lib/notices/strip';
 const HIGHLIGHTER = '#F5A300';
 
 /** A highlighter's stroke over part of a page. */
-export function RegionMark({ box, bleed = 3 }: { box: Box; bleed?: number }): ReactElement {
+export function RegionMark({ box, weight = 1.5 }: { box: Box; weight?: number }): ReactElement {
+  const bleed = 2 * weight;
   const { left, top, width, height } = box;
   const around = {
     left: left - bleed,
@@ -14,14 +15,14 @@ export function RegionMark({ box, bleed = 3 }: { box: Box; bleed?: number }): Re
     width: width + 2 * bleed,
     height: height + 2 * bleed,
   };
-  return <View testID="region-mark" style={[styles.mark, around]} />;
+  return <View testID="region-mark" style={[styles.mark, around, { borderWidth: weight }]} />;
 }
 
 const styles = StyleSheet.create({
   mark: {
     position: 'absolute',
     borderRadius: 4,
-    borderWidth: 1.5,
+
     borderColor: HIGHLIGHTER,
     backgroundColor: `${HIGHLIGHTER}1F`,
   },

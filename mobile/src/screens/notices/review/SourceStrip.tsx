@@ -17,7 +17,8 @@ interface SourceStripProps {
 }
 
 /** The piece of the page that an entry was read from. Tapping it opens the page. */
-export function SourceStrip({ noticeId, source, page, width }: SourceStripProps): ReactElement {
+export function SourceStrip({ noticeId, source, page, width: outerWidth }: SourceStripProps): ReactElement {
+  const width = outerWidth - 2;
   const styles = useStyles();
   const navigation = useNavigation();
   const { data: uri, failureCount } = useQuery(pictureQuery(noticeId, source.page));
@@ -50,7 +51,13 @@ export function SourceStrip({ noticeId, source, page, width }: SourceStripProps)
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  window: { overflow: 'hidden', borderRadius: radius.sm, backgroundColor: colors.raised },
+  window: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.sm,
+    backgroundColor: colors.raised,
+  },
   frame: { overflow: 'hidden', justifyContent: 'center' },
   placed: { position: 'absolute' },
 }));
