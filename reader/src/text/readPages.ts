@@ -16,8 +16,8 @@ export interface ReadPage {
   picture?: Uint8Array;
 }
 
-/** While one page is prepared on this thread, the others keep the networks' threads busy. */
-const PAGES_AT_ONCE = 3;
+/** While one page is prepared on this thread, another keeps the networks' threads busy. */
+const PAGES_AT_ONCE = 2;
 
 async function toJpeg({ draw }: SheetText): Promise<Uint8Array> {
   const { toSharp } = await import('../pages/raster.ts');

@@ -7,8 +7,8 @@ import { lengthOf, type TextLine } from '../textLine.ts';
 export type Paper = (point: Point) => boolean;
 
 const THUMBNAIL_PIXELS = 110_000;
-/** A change in brightness over two thumbnail pixels, as a share of it, that blank paper does not make. */
-const EDGE_STEP = 0.03;
+/** A change in brightness over two thumbnail pixels that blank paper does not make. */
+const edgeStep = (brightness: number): number => 4 + 0.015 * brightness;
 
 function blankPixels({ data, width, height }: Raster): Uint8Array {
   const blank = new Uint8Array(data.length);
@@ -19,7 +19,7 @@ function blankPixels({ data, width, height }: Raster): Uint8Array {
     Math.min(Math.abs(change(at, by)), 1.5 * Math.abs(change(at, by) - change(at, 3 * by) / 3));
   for (let y = 1; y < height - 1; y++)
     for (let at = y * width + 1; at < (y + 1) * width - 1; at++)
-      blank[at] = Number(step(at, 1) + step(at, width) < EDGE_STEP * data[at]!);
+      blank[at] = Number(step(at, 1) + step(at, width) < edgeStep(data[at]!));
   return blank;
 }
 

@@ -18,7 +18,7 @@ const DICTIONARY = ['', ...asset('ppocr_keys_v1.txt').toString().trimEnd().split
 /** Other forms under which it knows characters that notices print. */
 const VARIANTS: Record<string, string> = {
   ...{ '￡': '£', '￠': '¢', '￥': '¥', '～': '~', '〃': '"', '″': '"', '，': ',', '：': ':', '；': ';' },
-  ...{ '（': '(', '）': ')', '！': '!', '？': '?', '－': '-', '、': ',', '。': '.', '∶': ':' },
+  ...{ '（': '(', '）': ')', '！': '!', '？': '?', '－': '-', 一: '-', '、': ',', '。': '.', '∶': ':' },
   ...{
     '●': '•',
     '·': '•',

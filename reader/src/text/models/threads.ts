@@ -20,7 +20,12 @@ interface Thread {
   jobs: Waiting[];
 }
 
-const MOST_THREADS = Math.min(4, availableParallelism());
+/** Each thread holds its own copy of a network that it runs, and the detector has a fifth of the work. */
+const MOST_THREADS = {
+  recogniser: Math.min(4, availableParallelism()),
+  detector: Math.min(2, availableParallelism()),
+};
+const JOBS_IN_HAND = 3;
 
 const threads: Thread[] = [];
 const queue: Waiting[] = [];
@@ -28,7 +33,11 @@ let networks: ReturnType<typeof prepareNetworks> | undefined;
 
 function spawnWorker(): Worker {
   process.env.ORT_DISABLE_TELEMETRY = '1';
-  const options = { workerData: (networks ??= prepareNetworks()), execArgv: [] };
+  const options = {
+    workerData: (networks ??= prepareNetworks()),
+    execArgv: [],
+    resourceLimits: { maxYoungGenerationSizeMb: 2 },
+  };
   if (!import.meta.url.endsWith('.ts'))
     return new Worker(new URL('inference.worker.js', import.meta.url), options);
   // Run from source, a thread has to load TypeScript for itself.
@@ -51,13 +60,19 @@ function startThread(): Thread {
   return thread;
 }
 
+/** An idle thread, else a new one, else one with room for a next job, so that none waits on this thread. */
+function threadFor({ network }: Job): Thread | undefined {
+  const most = MOST_THREADS[network];
+  const able = threads.slice(0, most);
+  const idle = able.find(({ jobs }) => !jobs.length);
+  return idle ?? (able.length < most ? startThread() : able.find(({ jobs }) => jobs.length < JOBS_IN_HAND));
+}
+
 function dispatch(): void {
-  while (queue.length) {
-    const thread =
-      threads.find(({ jobs }) => !jobs.length) ??
-      (threads.length < MOST_THREADS ? startThread() : threads.find(({ jobs }) => jobs.length < 2));
-    if (!thread) break;
-    const waiting = queue.shift()!;
+  for (const waiting of [...queue]) {
+    const thread = threadFor(waiting.job);
+    if (!thread) continue;
+    queue.splice(queue.indexOf(waiting), 1);
     thread.jobs.push(waiting);
     thread.worker.postMessage(waiting.job, [waiting.job.pixels.buffer]);
   }

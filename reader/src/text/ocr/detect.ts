@@ -1,6 +1,5 @@
-import { heightOf, widthOf, type Box } from '../../geometry.ts';
 import { turning, type Point } from '../../pages/points.ts';
-import { toRaster, toSharp, type Raster } from '../../pages/raster.ts';
+import { resized, type Raster } from '../../pages/raster.ts';
 import { regionsOf } from '../../pages/regions.ts';
 import { mean } from '../../pages/statistics.ts';
 import type { TextLine } from '../../pages/textLine.ts';
@@ -25,7 +24,7 @@ const BAND_PIXELS = 160_000;
 const BAND_OVERLAP = 16;
 
 async function likelihoods({ data, width, height }: Raster): Promise<Float32Array> {
-  const count = Math.ceil((width * height) / BAND_PIXELS);
+  const count = Math.min(Math.ceil((width * height) / BAND_PIXELS), Math.ceil(height / (4 * GRID)));
   const rows = Math.min(height, Math.ceil((height + 2 * BAND_OVERLAP * (count - 1)) / count / GRID) * GRID);
   const tops = Array.from({ length: count }, (_, band) =>
     Math.round((band * (height - rows)) / Math.max(1, count - 1)),
@@ -103,27 +102,21 @@ function toLine(core: Core, prevailing: number, pixel: number): TextLine {
   return { spine, em };
 }
 
-/** Finds the lines of print in an area of a picture, looked at under the given scale. */
+/** Finds the lines of print in a picture, looked at under the given scale. */
 export async function detectLines(
   picture: Raster,
-  area: Box,
   scale: number,
 ): Promise<{ lines: TextLine[]; angle: number }> {
-  const [left, top] = [Math.floor(area.left), Math.floor(area.top)];
-  const part = { left, top, width: Math.floor(widthOf(area)), height: Math.floor(heightOf(area)) };
-  const [width, height] = [part.width, part.height].map(
-    (side) => Math.max(1, Math.round((side * scale) / GRID)) * GRID,
-  ) as [number, number];
-  const scores = await likelihoods(
-    await toRaster(toSharp(picture).extract(part).resize(width, height, { fit: 'fill' }), 1),
-  );
+  const onGrid = (side: number): number => Math.max(1, Math.round((side * scale) / GRID)) * GRID;
+  const [width, height] = [onGrid(picture.width), onGrid(picture.height)];
+  const scores = await likelihoods(await resized(picture, { width, height }));
   const marked = new Uint8Array(scores.length);
   for (let index = 0; index < scores.length; index++) if (scores[index]! > MARKED) marked[index] = 1;
 
-  const [stepX, stepY] = [part.width / width, part.height / height];
+  const [stepX, stepY] = [picture.width / width, picture.height / height];
   const toPoint = (index: number): Point => ({
-    x: left + ((index % width) + 0.5) * stepX,
-    y: top + (Math.floor(index / width) + 0.5) * stepY,
+    x: ((index % width) + 0.5) * stepX,
+    y: (Math.floor(index / width) + 0.5) * stepY,
   });
   const cores = regionsOf(marked, width)
     .filter(

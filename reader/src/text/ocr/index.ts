@@ -1,9 +1,9 @@
 import { heightOf, type Box } from '../../geometry.ts';
 import { coverageOf } from '../../pages/coverage.ts';
 import { traceEdges } from '../../pages/edges.ts';
-import { areaOf, grown, middleOf } from '../../pages/points.ts';
-import { frameOf, toGrey, warped, type Raster } from '../../pages/raster.ts';
-import { median, quantile } from '../../pages/statistics.ts';
+import { grown, middleOf } from '../../pages/points.ts';
+import { scaleToArea, toGrey, warped, type Raster } from '../../pages/raster.ts';
+import { clamp, median, quantile } from '../../pages/statistics.ts';
 import { straighten, unchanged, type FlatView } from '../../pages/straighten/index.ts';
 import { stretchesOf } from '../../pages/textLine.ts';
 import type { SheetText } from '../sheetText.ts';
@@ -12,7 +12,7 @@ import { edgesToRulings } from './edgesToRulings.ts';
 import { problemWith } from './legibility.ts';
 import { findBlots } from './looseInk.ts';
 import { marksAmong, readBlots } from './readBlots.ts';
-import { readLine } from './readLine.ts';
+import { readLines } from './readLine.ts';
 import { splitAtRulings } from './splitLines.ts';
 import { survey } from './survey.ts';
 import { styleWords } from './typeStyles.ts';
@@ -30,11 +30,11 @@ const LEAST_SCORE = 0.55;
 async function readFlat(photo: Raster, view: FlatView, smallEm: number, known: Box[]): Promise<Findings> {
   const source = { photo, toPhoto: view.toPhoto };
   const flat = warped(photo, view, view.toPhoto);
-  const area = frameOf(view);
-  const [least, most] = [DETECTOR_PIXELS.least, DETECTOR_PIXELS.most].map((pixels) =>
-    Math.sqrt(pixels / areaOf(area)),
+  const { least, most } = DETECTOR_PIXELS;
+  const { lines } = await detectLines(
+    flat,
+    clamp(DETECTED_EM / smallEm, scaleToArea(flat, least), scaleToArea(flat, most)),
   );
-  const { lines } = await detectLines(flat, area, Math.min(most!, Math.max(least!, DETECTED_EM / smallEm)));
   const edges = [...traceEdges(flat, 'horizontal'), ...traceEdges(flat, 'vertical')];
   const firstRulings = edgesToRulings(edges, lines.flatMap(stretchesOf), smallEm, view);
   const isKnown = coverageOf(
@@ -44,7 +44,7 @@ async function readFlat(photo: Raster, view: FlatView, smallEm: number, known: B
   const pieces = lines
     .flatMap((line) => splitAtRulings(line, firstRulings))
     .filter((line) => !stretchesOf(line).map(middleOf).every(isKnown));
-  const read = await Promise.all(pieces.map((line) => readLine(source, line)));
+  const read = await readLines(source, pieces);
 
   const legible = read.filter(({ score }) => score >= LEAST_SCORE);
   const boxes = styleWords(legible.map(({ words }) => words)).map(({ box }) => box);

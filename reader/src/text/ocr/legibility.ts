@@ -22,12 +22,6 @@ export function problemWith(lines: ReadLine[]): PageProblem | null {
   const long = lines.filter((line) => emsOf(line) > 3);
   if (!long.length) return lines.some(isClear) ? null : 'no-text';
   const unclear = long.filter((line) => !isClear(line));
-  if (process.env.LEG)
-    console.error(
-      'LEG',
-      sum(unclear.map(emsOf)) / sum(long.map(emsOf)),
-      median(long.map(({ blur }) => blur)),
-    );
   if (sum(unclear.map(emsOf)) <= (1 - LEAST_CLEAR_SHARE) * sum(long.map(emsOf))) return null;
   return median(unclear.map(({ blur }) => blur)) > MOST_BLUR ? 'blurred' : 'not-english';
 }

@@ -6,7 +6,7 @@ import { listMarks } from '../listMarks.ts';
 import { boxOfRuling } from '../rulings.ts';
 import type { Ruling, Word } from '../types.ts';
 import type { Blot } from './looseInk.ts';
-import { readLine, type ReadLine } from './readLine.ts';
+import { readLines, type ReadLine } from './readLine.ts';
 import type { Source } from './strip.ts';
 
 /** Drawings break into any number of blots; print that the detector skipped does not. */
@@ -29,9 +29,7 @@ export async function readBlots(source: Source, blots: Blot[], em: number): Prom
     ({ box, density }) =>
       heightOf(box) > 0.45 * em && heightOf(box) < 2.2 * em && widthOf(box) < 15 * em && density > 0.2,
   );
-  const lines = await Promise.all(
-    likely.slice(0, MOST_BLOTS_READ).map((blot) => readLine(source, toLine(blot))),
-  );
+  const lines = await readLines(source, likely.slice(0, MOST_BLOTS_READ).map(toLine));
   return lines.filter(
     ({ words, score }) => score > SURELY_PRINT && words.some(({ text }) => /\d|\p{L}{2}/u.test(text)),
   );

@@ -1,5 +1,6 @@
+import pLimit from 'p-limit';
 import { mean } from '../../pages/statistics.ts';
-import { angleOf, reversed, type TextLine } from '../../pages/textLine.ts';
+import { angleOf, lengthOf, reversed, type TextLine } from '../../pages/textLine.ts';
 import { fitToInk } from './fitToInk.ts';
 import { blurOf } from './ink.ts';
 import { recognise } from './recognise.ts';
@@ -42,10 +43,22 @@ const merit = ({ score, words }: ReadLine): number =>
 
 const better = (a: ReadLine, b: ReadLine): ReadLine => (merit(b) > merit(a) ? b : a);
 
-export async function readLine(source: Source, found: TextLine): Promise<ReadLine> {
+async function readLine(source: Source, found: TextLine): Promise<ReadLine> {
   const line = fitToInk(source, found);
   const first = await readAt(source, line, FIRST);
   const standsOnEnd = Math.abs(Math.cos(angleOf(line))) < 0.5;
   if (standsOnEnd) return better(first, await readAt(source, reversed(line), FIRST));
   return isDoubtful(first) ? better(first, await readAt(source, line, SECOND)) : first;
+}
+
+/** Enough to keep every thread busy, without a whole page of strips waiting in memory. */
+const inTurn = pLimit(24);
+
+/** Reads the longest first, so that the threads finish together. */
+export function readLines(source: Source, lines: TextLine[]): Promise<ReadLine[]> {
+  const ems = (line: TextLine): number => lengthOf(line) / line.em;
+  return inTurn.map(
+    lines.toSorted((a, b) => ems(b) - ems(a)),
+    (line) => readLine(source, line),
+  );
 }

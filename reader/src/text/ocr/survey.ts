@@ -1,6 +1,6 @@
-import { frameOf, scaleToArea, type Raster } from '../../pages/raster.ts';
+import { scaleToArea, toRaster, toSharp, type Raster } from '../../pages/raster.ts';
 import { sum } from '../../pages/statistics.ts';
-import { lengthOf, partOf, reversed, type TextLine } from '../../pages/textLine.ts';
+import { lengthOf, mappedLine, partOf, reversed, type TextLine } from '../../pages/textLine.ts';
 import { detectLines } from './detect.ts';
 import { recognise } from './recognise.ts';
 import { cutStrip, type Resolution } from './strip.ts';
@@ -37,8 +37,20 @@ async function isUpsideDown(photo: Raster, lines: TextLine[]): Promise<boolean> 
   return lead < 0;
 }
 
+const glance = (picture: Raster): Promise<Survey> =>
+  detectLines(picture, scaleToArea(picture, SURVEY_PIXELS));
+
+/** The detector misses much of a page that lies on its side, so such a page is turned and looked at again. */
+async function findPrint(photo: Raster): Promise<Survey> {
+  const asTaken = await glance(photo);
+  if (asTaken.lines.length && Math.abs(asTaken.angle) < Math.PI / 4) return asTaken;
+  const turned = await glance(await toRaster(toSharp(photo).rotate(90), 1));
+  const lines = turned.lines.map((line) => mappedLine(line, ({ x, y }) => ({ x: y, y: photo.height - x })));
+  return { lines, angle: turned.angle - Math.PI / 2 };
+}
+
 export async function survey(photo: Raster): Promise<Survey> {
-  const { lines, angle } = await detectLines(photo, frameOf(photo), scaleToArea(photo, SURVEY_PIXELS));
+  const { lines, angle } = await findPrint(photo);
   return (await isUpsideDown(photo, lines))
     ? { lines: lines.map(reversed), angle: angle + Math.PI }
     : { lines, angle };
