@@ -4,7 +4,7 @@ import getPort from 'get-port';
 import { StartupError } from '../lib/errors.ts';
 import { type DataFolder, openDataFolder } from './dataFolder.ts';
 import { findMongod } from './findMongod.ts';
-import { launchMongod, type MongodLaunch, type MongodProcess } from './mongodProcess.ts';
+import { launchMongod, type MongodLaunch, type MongodProcess, signalProcess } from './mongodProcess.ts';
 import { prepareReplicaSet, privateUri } from './replicaSet.ts';
 
 const READY_WITHIN_MS = 120_000;
@@ -70,7 +70,7 @@ async function launchUntilReady(
     const complaint = await running.ended;
     const isLocked = complaint.includes('DBPathInUse');
     // With its server gone, the lock's holder is a mongod that is still shutting down.
-    if (isLocked && (isRunning(folder.lastRun().pid) || attempt === LAUNCH_ATTEMPTS)) {
+    if (isLocked && (signalProcess(folder.lastRun().pid, 0) || attempt === LAUNCH_ATTEMPTS)) {
       throw new StartupError(
         `Another server is using the data folder ${dir}; stop it or set another DATA_DIR.`,
       );
@@ -81,13 +81,5 @@ async function launchUntilReady(
       );
     }
     await sleep(RELAUNCH_MS);
-  }
-}
-
-function isRunning(pid: number | undefined): boolean {
-  try {
-    return pid !== undefined && process.kill(pid, 0);
-  } catch {
-    return false;
   }
 }

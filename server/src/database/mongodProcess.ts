@@ -19,6 +19,15 @@ export interface MongodLaunch {
   port: number;
 }
 
+/** Whether there was such a process. Signal 0 only asks. */
+export function signalProcess(pid: number | undefined, signal: NodeJS.Signals | 0): boolean {
+  try {
+    return pid !== undefined && process.kill(pid, signal);
+  } catch {
+    return false;
+  }
+}
+
 export async function launchMongod({ program, dbPath, keyFile, port }: MongodLaunch): Promise<MongodProcess> {
   const args = [
     ...['--dbpath', dbPath, '--port', String(port), '--bind_ip', '127.0.0.1'],
@@ -43,6 +52,8 @@ export async function launchMongod({ program, dbPath, keyFile, port }: MongodLau
     else ({ complaint } = message);
   });
   const ended = Promise.all([once(keeper, 'exit'), once(keeper, 'disconnect')]).then(() => complaint);
+  // A keeper that was killed leaves its mongod behind, which would hold the folder against its replacement.
+  keeper.on('exit', (_status, signal) => signal && signalProcess(pid, 'SIGTERM'));
   await Promise.race([once(keeper, 'message'), ended]);
   return {
     pid,

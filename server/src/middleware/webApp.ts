@@ -1,8 +1,11 @@
 import path from 'node:path';
-import type { RequestHandler } from 'express';
+import type { Request, RequestHandler } from 'express';
 import expressStaticGzip from 'express-static-gzip';
 
 const HAS_CONTENT_HASH = /[.-][\da-f]{16,}(@\dx)?\./;
+
+const isPageVisit = (request: Request): boolean =>
+  !/^Bearer /i.test(request.get('Authorization') ?? '') && request.accepts('json', 'html') === 'html';
 
 /** Serves the browser build. A page visit to any other path gets the app, even where the API has the same path. */
 export function serveWebApp(webDir: string): RequestHandler {
@@ -22,9 +25,9 @@ export function serveWebApp(webDir: string): RequestHandler {
 
   return (request, response, next) => {
     if (request.method !== 'GET' && request.method !== 'HEAD') return next();
-    // No path of the API or the app has an extension, so their calls never touch the disk.
+    // Only files have an extension, so the API's calls never touch the disk.
     if (path.posix.extname(request.path)) return files(request, response, next);
-    if (request.path !== '/' && request.accepts('json', 'html') !== 'html') return next();
+    if (request.path !== '/' && !isPageVisit(request)) return next();
     const { url } = request;
     request.url = '/index.html';
     return files(request, response, (error?: unknown) => {

@@ -4,6 +4,9 @@ import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { mongo } from 'mongoose';
+import { openDataFolder } from '../database/dataFolder.ts';
+import { privateUri } from '../database/replicaSet.ts';
 import { confirmationOf, scriptedPage, stamp } from './client.ts';
 import { eventually } from './eventually.ts';
 import { startMailbox } from './mailbox.ts';
@@ -118,6 +121,23 @@ for (const [victim, strike] of Object.entries(FAULTS)) {
     if (victim === 'the server') assert.ok(!isRunning(reading.pid));
   });
 }
+
+test('a reminder that is under way when the server is killed goes out after the restart, once', async (t) => {
+  const folder = openDataFolder(dir);
+  const client = new mongo.MongoClient(privateUri(folder.lastRun().port, folder.password));
+  t.after(() => client.close());
+  const reminders = client.db().collection('reminders');
+  const { owner } = await server.family();
+  await owner.put('/me/push-token', { token: 'install' }).expect(204);
+  await owner.saveEntry({ date: stamp(3 * 86_400_000).slice(0, 10), remindMorning: false });
+  const app = await owner.openApp({ showsReminders: false });
+  await reminders.updateMany({ userId: owner.user.id }, { $set: { actAt: new Date() } });
+  await eventually(() => app.reminders.length > 0);
+
+  await FAULTS['the server']();
+  await eventually(async () => !(await reminders.findOne({ userId: owner.user.id })).actAt);
+  assert.equal(mailbox.remindersTo(owner.user.email).length, 1);
+});
 
 test('nothing that a family stores, and no token, reaches the log, even in a fault', async () => {
   const { owner } = await server.family();
