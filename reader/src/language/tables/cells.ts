@@ -34,10 +34,6 @@ export const addsToEvent = (text: string): boolean =>
   ) &&
     text.split(' ').length <= 3);
 
-/** Reads as a thing, as in "A baby picture", where an event would have a name. */
-export const namesAThing = (text: string): boolean =>
-  /^(?:an?|some|something|any|anything|your|one|two|three)\s/i.test(text);
-
 export const namesAMenu = (text: string): boolean =>
   /\bmenus?\b|\b(?:lunch|meal|dinner)s? (?:plan|calendar|choices)\b/i.test(text);
 

@@ -1,3 +1,4 @@
 export * from './cells.ts';
 export * from './dates.ts';
 export * from './topics.ts';
+export * from './likeness.ts';

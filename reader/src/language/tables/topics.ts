@@ -8,6 +8,7 @@ export type Topic =
   | 'week'
   | 'part-of-day'
   | 'what'
+  | 'category'
   | 'who'
   | 'bring'
   | 'meal'
@@ -32,7 +33,7 @@ const TOPICS: [Topic, RegExp][] = [
   ['start', only('from, start(?:s|ing)?(?: date| on)?, begin(?: date)?, first \\w+, open')],
   ['end', only('to, until, return, back at, (?:end|finish|finishe)(?: date| on| time)?, last \\w+, close')],
   ['week', only('(?:term |school )?(?:week|wk)(?: no| number)?, no, term')],
-  ['note', mentions('not, dont, leave at home, provided, we (?:will )?(?:provide|supply)')],
+  ['note', mentions('(?:not|dont)(?! forget), leave at home, provided, we (?:will )?(?:provide|supply)')],
   [
     'date',
     only(
@@ -42,10 +43,13 @@ const TOPICS: [Topic, RegExp][] = [
   [
     'bring',
     mentions(`need, needed, required, preparation, kit, equipment, supplies, material, belonging, dress code,
-      attire, clothing, clothes, item, from home, collecting, packed lunch, please can, to (?:${BRING})`),
+      attire, clothing, clothes, from home, collecting, packed lunch, please can, to (?:${BRING})`),
   ],
   ['bring', endsIn(`(?:${BRING})(?: in| at home| along| to school| on the day| with you| this| please)?`)],
-  ['bring', only('dress, uniform, costume, outfit, gear, thing, homework, (?:dont|do not) forget')],
+  [
+    'bring',
+    only('dress, uniform, costume, outfit, gear, homework, \\w+wear, (?:please )?(?:dont|do not) forget'),
+  ],
   ['time', endsIn('time, timing, hour, arrive by, arrive at, leaves, departs')],
   [
     'time',
@@ -59,7 +63,7 @@ const TOPICS: [Topic, RegExp][] = [
   ['part-of-day', only('(?:morning|afternoon|evening|am|pm|(?:before|after) school|lunchtime)(?: \\w+)?')],
   [
     'who',
-    only(`who(?: \\w+){0,3}, for(?: whom)?, class(?:es|room)?, year(?: group| level)?, yr, grade(?: level)?,
+    only(`who(?: \\w+){0,3}, for whom, class(?:es|room)?, year(?: group| level)?, yr, grade(?: level)?,
       age(?: group)?, group, level, (?:key )?stage, phase, room, cohort, division, section, team, audience,
       participant, involve(?:d|ment), pupil, student, children, target(?: \\w+)?, applies to, open to`),
   ],
@@ -71,23 +75,24 @@ const TOPICS: [Topic, RegExp][] = [
   ],
   [
     'what',
-    only(
-      'what(?:s| is| we| are)?(?: \\w+){0,3}, title, name of \\w+, trip, club, lesson, session, visit, excursion, workshop, test, exam, assessment, project, sport, match, game, holiday, special, coming up, opponent, versus, vs, task, assignment, paper, action, plan, performance',
-    ),
+    only(`what(?:s| is| we| are)?(?: \\w+){0,3}, we (?:are|will|shall)(?: \\w+){0,2}, title, name of \\w+, trip, club,
+      visit, excursion, workshop, test, exam, assessment, project, sport, match, game, holiday, special, coming up,
+      opponent, versus, vs, task, job, assignment, paper, plan, performance, experiment, celebration`),
   ],
+  ['what', endsIn('event, activity, activities, occasion, fixture, happening, content, schedule, agenda')],
   [
-    'what',
+    'category',
     endsIn(
-      'event, activity, activities, occasion, fixture, programme, program, happening, subject, topic, theme, focus, content, schedule, agenda',
+      'subject, topic, theme, focus, programme, program, session, lesson, unit, type, category, area, book, story, description',
     ),
   ],
-  ['remark', endsIn('note, remark, comment, detail, info, information, description, reminder, notice')],
-  ['place', endsIn('where, place, venue, location, destination')],
+  ['remark', endsIn('note, remark, comment, detail, info, information, reminder, notice')],
+  ['place', endsIn('where, place, venue, location, destination, meet at')],
   ['cost', endsIn('cost, price, fee, charge, amount')],
   [
     'note',
     endsIn(`contact,
-      teacher, staff, leader, led by, transport, travel, role, other, why, how, status`),
+      teacher, staff, leader, led by, transport, travel, role, other, why, how, status, length, duration, in charge, guest, speaker`),
   ],
 ];
 

@@ -4,10 +4,7 @@ import type { Panel } from '../panels/upright.ts';
 import type { Column } from './column.ts';
 import { withEndDates, withOtherDatesTold, withoutCounters, withSumsOwed } from './dateColumns.ts';
 import { plainUse } from './plainUse.ts';
-import { withOpenColumnsTold, withStandInForEvent } from './textColumns.ts';
-
-/** Each sees the columns together, as the steps before it left them. */
-const STEPS = [withStandInForEvent, withoutCounters, withEndDates, withOtherDatesTold, withSumsOwed];
+import { withEventTold, withLanesTold, withRepeatedLabelsInLanes, withThingsTold } from './textColumns.ts';
 
 const isQualifier = ({ topic, content, said }: Field): boolean =>
   topic === 'part-of-day' ||
@@ -42,5 +39,16 @@ export function readColumns({ head, body, isTurned }: Panel, caption: string): C
     const column: Column = { use: 'open', headers, topic, qualifiers, body: values };
     return { ...column, use: plainUse(column) };
   });
-  return STEPS.reduce((told, step) => step(told), withOpenColumnsTold(columns, isTurned, caption));
+  // Each step sees the columns together, as the steps before it left them.
+  const steps: ((columns: Column[]) => Column[])[] = [
+    (told) => withThingsTold(told, caption),
+    withRepeatedLabelsInLanes,
+    (told) => withLanesTold(told, isTurned),
+    withEventTold,
+    withoutCounters,
+    withEndDates,
+    withOtherDatesTold,
+    withSumsOwed,
+  ];
+  return steps.reduce((told, step) => step(told), columns);
 }

@@ -1,6 +1,6 @@
 import type { Topic } from '../../../language/tables/index.ts';
 import { shareOf } from '../../../layout/collections.ts';
-import { type Content, type Field, namesADay, wordCount } from '../fields.ts';
+import { type Content, type Field, isBareNumber, namesADay, wordCount } from '../fields.ts';
 import { type Column, isShared, mostly, type Use } from './column.ts';
 
 const USE_BY_TOPIC: Partial<Record<Topic, Use>> = {
@@ -34,6 +34,7 @@ export function plainUse(column: Column): Use {
   if (isShared(column) && headers.length > 0 && holds('tick', 'cross')) {
     return topic === 'bring' || topic === 'meal' ? 'bring' : 'note';
   }
+  if (topic === 'bring' && mostly(column, isBareNumber)) return 'note';
   if (labelled && (topic === 'former-date' || (topic !== 'what' && mostly(column, isFigure))))
     return labelled;
   if (!topic && shareOf(body, (field) => field.content === 'text' && isDatedEvent(field)) > 0.3)
