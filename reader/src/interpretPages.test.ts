@@ -72,6 +72,13 @@ describe('doubts', () => {
     it(`flags "${text}"`, () => assert.equal(doubtOf(text).kind, kind));
   }
 
+  it('flags a date of which only the weekday could be read', () => {
+    assert.equal(
+      doubtOf('1 October 2026\nDear all,\nThe disco will be on Friday, Nxvxmber 20.').kind,
+      'unclear-print',
+    );
+  });
+
   it('trusts faint digits that a weekday bears out', () => {
     assert.equal(doubtOf('The disco is on Wednesday ~18 November.'), undefined);
   });

@@ -2,7 +2,8 @@
 
 /** "For the concert, ..." says for itself which event it is about. */
 export const namesItsOccasion = (text: string): boolean => /^(?:for|at|during) (?:the|our)\b/i.test(text);
-export const goesOnAboutThem = (text: string): boolean => /^(?:\w+ ){0,4}they\b/i.test(text);
+export const goesOnAboutThem = (text: string): boolean =>
+  /^(?:[\w']+,? ){0,6}(?:they|their|she|he|it)\b/i.test(text);
 export const speaksOfDate = (text: string): boolean => /\b(?:date|day)\b/i.test(text);
 export const limitsAudience = (text: string): boolean => /\bonly\b|^(?:for|open to)\b/i.test(text);
 export const setsLimit = (text: string): boolean => /\b(?:by|before)\b/i.test(text);

@@ -1,3 +1,5 @@
+import { textAfter } from './spans.ts';
+import { WEEKDAY } from './dates/names.ts';
 import type { DateMention } from './dates/types.ts';
 import { is, says } from './grammar/phrases.ts';
 import type { Sentence } from './grammar/sentences.ts';
@@ -75,4 +77,19 @@ export function splitByDate(sentence: Sentence): string[] {
       .slice(start, cuts[index])
       .replace(/^(?:[\s,;(]|and\b|but\b|then\b|with\b|followed by\b)+|(?:[\s,;(]|\band|\bbut)+$/g, ''),
   );
+}
+
+const BROKEN_OFF = new RegExp(
+  String.raw`^(?:\s?(?:[-–—~]|to|through|until)\s?${WEEKDAY}|(?<bare>))[,\s]+(?:[^\s\d]{1,10}\s){0,2}[^\s\d]{0,10}(?=\d)`,
+  'i',
+);
+
+/** Digits follow that could not be read as part of the date, as in "Friday, Axril 9": some of it has been lost. */
+export function isBrokenOff({ text, dates, times, audiences, tokens }: Sentence, date: DateMention): boolean {
+  const match = BROKEN_OFF.exec(textAfter(text, date));
+  if (!match || (match.groups?.bare !== undefined && (isExact(date) || !/^,? [A-Z\d]/.test(match[0] + '0'))))
+    return false;
+  const digit = date.end + match[0].length;
+  const sums = tokens.filter((token) => is(token, 'MONEY'));
+  return ![...dates, ...times, ...audiences, ...sums].some(({ start, end }) => start <= digit && digit < end);
 }

@@ -54,7 +54,7 @@ export function labelOf(text: string): Label | undefined {
 /** Splits "Date: 5 May" and "Paperwork: the form ..." at the colon. */
 export function splitLabel(line: string): { label: string; value: string } | undefined {
   const match =
-    /^(?<label>\p{L}[\p{L}\d'&/ ()-]{0,45}?)\s*(?::(?!\d\d)|(?<=^(?:when|where|who|what))\?)\s*(?<value>.*)$/isu.exec(
+    /^(?<label>\p{L}[\p{L}\d'&/ ()-]{0,45}?)\s*(?::(?<!\d:(?=\d\d))|(?<=^(?:when|where|who|what))\?)\s*(?<value>.*)$/isu.exec(
       line,
     );
   const { label = '', value = '' } = match?.groups ?? {};

@@ -17,7 +17,7 @@ const HEADING_FILLER = new Set(
   announcement announcements update updates look looking ahead glance week month term year happening happenings schedule newsletter bulletin letter
   please following few quick friendly things thing more also finally lastly principal principal's head headteacher headteacher's director
   director's desk message office school class classroom home families parents all everyone autumn fall winter spring summer weekly monthly don't forget
-  family heads new re subject room holiday holidays term dates mark these guide attachment overview plan planner list sometime soon p.s ps nb n.b help wanted needed request big`.split(
+  family heads new one bit paperwork admin housekeeping re subject room holiday holidays term dates mark these guide attachment overview plan planner list sometime soon p.s ps nb n.b help wanted needed request big`.split(
     /\s+/,
   ),
 );

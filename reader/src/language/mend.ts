@@ -13,6 +13,13 @@ const LEADER = new RegExp(
   String.raw`(?<![. ]) ?(?:\. ?){4,}(?=\d|${NAME})|(?<=\d(?:st|nd|rd|th)?) ?(?:\. ?){4,}(?=[a-z])`,
   'gi',
 );
+/** A name with stray spaces in it, as in "Apri l" and "Oct . 13". */
+const BROKEN_NAME = new RegExp(
+  String.raw`\b(?:${NAMES.filter((name) => name.length > 3)
+    .map((name) => [...name].join(' ?'))
+    .join('|')}|Fr i)\b|${NAME} \.(?= \d)`,
+  'gi',
+);
 const BESIDE_NUMBER =
   /(?<=\d(?:st|nd|rd|th)?,? )[a-z\d]{3,10}\b|\b[a-z\d]{3,10}(?=[.,]? (?:\d|[A-Z][a-z]+\.? \d))/gi;
 const LETTER_FOR_DIGIT =
@@ -43,6 +50,8 @@ export const mend = (text: string): string =>
     .replace(/[‐‑−]/g, '-')
     .replace(/[〜∼]/g, '~')
     .replace(/[^\S\n]+/g, ' ')
+    .replace(BROKEN_NAME, (name) => name.replaceAll(' ', ''))
+    .replace(/(?<=[a-z]{2}|[A']l) l\b(?!['.]\w)/g, 'l')
     .replace(LEADER, ' – ')
     .replace(GLUED, ' ')
     .replace(LETTER_FOR_DIGIT, mendNumber)

@@ -11,15 +11,15 @@ const MOVES =
   /\b(?:moved?|moving|re-?schedul\w+|re-?arranged|postponed|changed?|brought forward|put back|pushed back|switched|delayed|shifted|now)\b/i;
 const POSTPONED = /\b(?:postponed|put off|will be re-?(?:scheduled|arranged))\b/i;
 const CANCELLED =
-  /(?<!\b(?:not|never|n't|if|may|might|could|unless)\b[^.,]{0,25})\b(?:cancell?ed|called off|(?:to|must) cancel|(?:not|no longer) (?:be )?(?:go(?:ing)? ahead|tak(?:e|ing) place|running|happening))\b/i;
+  /(?<!\b(?:not|never|n't|if|may(?= be| have| need)|might|could|unless)\b[^.,]{0,25})\b(?:cancell?ed|called off|(?:to|must) cancel|(?:not|no longer) (?:be )?(?:go(?:ing)? ahead|tak(?:e|ing) place|running|happening))\b/i;
 const FORMER =
-  /\b(?:originally|previously|formerly|instead of|rather than|in place of|(?:old|original|previous) date|(?:was|were|had been) (?:\w+ )?(?:due|scheduled|planned|booked|set|going|meant|supposed|to)|cancell?ed on)\b[^,;.()]{0,32}$|\b(?:not|was)(?: on)?:? $/i;
+  /\b(?:originally|previously|formerly|instead of|rather than|in place of|(?:old|original|previous) date|(?:was|were|had been) (?:\w+ )?(?:due|scheduled|planned|booked|set|going|meant|supposed|to)|cancell?ed on|(?:cannot|can't|no longer) (?:make|do|come))\b[^,;.()]{0,32}$|\b(?:not|was)(?: on)?:? $/i;
 const FALLBACK =
   /\b(?:rain|snow|reserve|back-?up|postponement|alternat(?:e|ive)|contingency|wet[- ]weather|fall-?back|rain-?out)[- ](?:date|day)\b(?! make)|\bin (?:the )?(?:case|event) of\b|\b(?:if|should) (?:it|the (?:weather|field|ground)|wet|rain\w*|there is (?:rain|snow)|we (?:have|need) to)\b/i;
 const DEADLINE_LEAD =
   /\b(?:by|(?<!\b(?:day|night|week) )before|no later than|not later than|due(?: back| in)?(?: on)?|deadline\b[^.]{0,25}|closing date\b[^.]{0,25}|until)(?: the)?(?: (?:end of (?:the )?(?:school )?day|morning of|noon|[\d.:]+ ?[ap]\.?m\.?),?(?: on)?)?\W*$/i;
 const DEADLINE_WORD =
-  /\b(?:due(?! to)|deadline|closing date|payable|to be (?:returned|handed in|paid|submitted)|(?:be|please) (?:return|submit|hand|turn)(?:ed|ted)?)\b/i;
+  /\b(?:due(?! to)|deadline|cut-off|closing date|payable|to be (?:returned|handed in|paid|submitted)|(?:be|please) (?:return|submit|hand|turn)(?:ed|ted)?)\b/i;
 const BACKGROUND =
   /\b(?:since|born(?: on)?(?: or \w+)?(?: between)?|as (?:of|at)|dated|printed|issued|updated|revised|reviewed|valid until|letter of|after|ahead of|expires?(?: on)?):? $/i;
 const NOT_THE_START =
@@ -99,7 +99,7 @@ export function standingOf(sentence: Sentence): Standing {
   const isPutOff =
     POSTPONED.test(text) &&
     fallback === Infinity &&
-    !/\b(?:may|might|could|if)\b/i.test(text) &&
+    !/\b(?:may (?:be|have|need)|might|could|if)\b/i.test(text) &&
     !standing.some((date) => /\b(?:to|until|now\b.*|new date.*)\W*$/i.test(textBefore(text, date)));
   const dates = isPutOff && !moved.former ? [] : standing;
   const clause = dates[0] && clauseAt(sentence, dates[0]);

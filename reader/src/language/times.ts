@@ -1,5 +1,5 @@
 import { CARDINAL_WORD, numberOf } from './numbers.ts';
-import { findAll, pattern, type Recogniser, type Span } from './spans.ts';
+import { BLANK, findAll, pattern, type Recogniser, type Span } from './spans.ts';
 
 interface ClockTime {
   /** HH:mm. For a span of time, its start. */
@@ -17,6 +17,8 @@ const CLOCK = String.raw`(?:[01]?\d|2[0-3])(?:(?:\s?:\s?|[.h])[0-5]\d|[0-5]\d(?=
 const LINK = String.raw`\s*(?:[-–—~]|to|until|till?|and(?<=between\s.{1,14}))\s*`;
 const CALLS_FOR_TIME = /(?:\b(?:at|from|by|until|till|around|between|before|time:?)|@)\s*$/i;
 const ENDS_PHRASE = /^(?!\s*[a-z-])|^\s+(?:on|in|at|and|for|to|with|so|sharp|until|if|or|please)\b/i;
+/** "From 12 to 16 October", whose second half has been read already. */
+const RUNS_INTO_DATE = new RegExp(String.raw`^\s*(?:[-–—~&]|to|and|until|till|through)\s*${BLANK}`, 'i');
 const EVENING = /\b(?:evening|night|tonight|dinner|supper|disco|dance|concert|meeting|bingo|movie|agm)\b/i;
 const MORNING =
   /\b(?:morning|breakfast|dawn|sunrise|before[-\s]school|drop[-\s]?off|depart\w*|leaves?|donuts|muffins)\b/i;
@@ -56,7 +58,9 @@ const digits: Recogniser<ClockTime> = {
     (?:${LINK}(?:(?<to>${CLOCK})\s?(?<toHalf>${HALF}|o'?clock)?|(?<toNoon>noon|midday)))?(?:\s?~)?`,
   read: ({ lead, from = '', mark, half = lead, to, toNoon, toHalf = toNoon }, { before, after }) => {
     const hasMinutes = (clock = ''): boolean => /[:h]|\.\d[05]$/.test(clock);
-    const isCalledFor = CALLS_FOR_TIME.test(before) && ENDS_PHRASE.test(after) && minutesOf(from) < 13 * 60;
+    const opensDays = /(?:from|between) $/i.test(before) && RUNS_INTO_DATE.test(after);
+    const isCalledFor =
+      CALLS_FOR_TIME.test(before) && !opensDays && ENDS_PHRASE.test(after) && minutesOf(from) < 13 * 60;
     const isAmount = from.includes('.') && /^\s*(?:each|per|dollars|pounds|euros?|km|kg|m\b)/i.test(after);
     if (!(half ?? mark ?? toHalf) && (isAmount || !(hasMinutes(from) || hasMinutes(to) || isCalledFor)))
       return null;

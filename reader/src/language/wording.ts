@@ -51,6 +51,7 @@ export const REASONS = {
   morningOrEvening: 'The notice does not say morning or evening.',
   oddHour: 'This is an unusual hour for school.',
   faintDate: (printed: string): string => `The print is hard to read here. It looks like “${printed}”.`,
+  brokenDate: 'Part of this date could not be read.',
   guessed: 'This was taken from a neighbouring row, so it may not apply.',
   split: 'This may be part of the entry before it.',
   noTitle: 'It is not clear what happens on this day.',

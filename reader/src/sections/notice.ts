@@ -62,7 +62,16 @@ function printedLines(blocks: Block[]): Printed[] {
       return { ...read, passage, block, isBody: block.kind === 'table' || isRunningText(read.text) };
     }),
   );
-  const bodyStart = lines.findIndex(({ isBody }, index) => isBody || index === MOST_OPENING_LINES);
+  const greeting = lines.findIndex(({ text }) => isSalutation(text));
+  // After a greeting comes at most a subject line, or the rest of a memo's head.
+  const isPastGreeting = (text: string, index: number): boolean =>
+    greeting >= 0 &&
+    index > greeting + 1 &&
+    readLabel(text, false)?.introduces !== 'what' &&
+    !/^\p{Lu}{2,}:/u.test(text);
+  const bodyStart = lines.findIndex(
+    ({ isBody, text }, index) => isBody || index === MOST_OPENING_LINES || isPastGreeting(text, index),
+  );
   return lines.map((line, index) => ({ ...line, isOpening: bodyStart < 0 || index < bodyStart }));
 }
 
@@ -97,8 +106,9 @@ function findAudience(lines: Printed[], opening: Printed[], letterhead: string):
 }
 
 /** "Week of 8 March" and "Class 1-B · October 11–15" say what the notice covers, where "Book Week, 8–12 March" is an event. */
-const namesOnlyPeriod = ({ text, dates, rest, audiences }: Printed): boolean =>
-  dates[0]?.form === 'week' ||
+const namesOnlyPeriod = ({ text, dates, rest, audiences, block }: Printed): boolean =>
+  (dates[0]?.form === 'week' &&
+    (rest === '' || block.kind === 'heading' || audiences.length > 0 || /[|·•]/.test(text))) ||
   (rest !== '' && isGenericHeading(rest)) ||
   numbersWeek(text) ||
   (audiences.length > 0 && /[|·•]/.test(text));

@@ -16,7 +16,7 @@ export const classesIn = ({ text, audiences }: Recognised, letterhead: string): 
       textAt(text, mention),
       textAfter(text, mention),
     ];
-    const isPlace = /^[a-z]/.test(name) && /\b(?:to|from|in) (?:the )?$/.test(before);
+    const isPlace = /^(?:nursery|kind|pre)/.test(name) && /\b(?:to|from|in) (?:the )?$/.test(before);
     const isSchool =
       mention.loose && (letterhead.includes(name.toLowerCase()) || isPlace || SPEAKS_OF_SCHOOL.test(after));
     return mention.bands.length > 0 && !isSchool && !LEAVES_OUT.test(before) && !OWNS_SOMETHING.test(after);

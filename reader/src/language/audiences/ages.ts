@@ -50,5 +50,8 @@ export const underAge: Recogniser<Levels> = {
 /** "3s & 4s", "Twos", "2/3's". */
 export const pluralAges: Recogniser<Levels> = {
   pattern: pattern`\b(?<list>(?:(?:${PLURAL_AGE}|[1-5])${LINK}){0,4}${PLURAL_AGE})`,
-  read: (groups, around) => (/^[a-z]/.test(groups.list ?? '') ? null : read(groups, around)),
+  read: (groups, around) =>
+    /^[a-z]/.test(groups.list ?? '') && (groups.list === 'ones' || !/\b(?:the|our) $/i.test(around.before))
+      ? null
+      : read(groups, around),
 };

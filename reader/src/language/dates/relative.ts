@@ -56,7 +56,8 @@ export const weekday: Recogniser<Candidate> = {
   read: ({ weekBefore, which = '', name = '', weekAfter }, { before, after }) => {
     const isFeastDay = /\b(Good|Easter|Shrove|Ash|Maundy|Palm|Mothering|Holy|Black)\s$/i.test(before);
     if (isFeastDay || /^(sun|sat|wed|mon)\.?$/.test(name)) return null;
-    const word = (weekBefore ?? weekAfter ?? which).toLowerCase();
+    const isThatWeek = /\b(?:that|the same) week,? (?:on )?(?:the )?$/i.test(before);
+    const word = isThatWeek ? 'following' : (weekBefore ?? weekAfter ?? which).toLowerCase();
     const relative: Relative | undefined = /^next$/i.test(which)
       ? { unit: 'next' }
       : WEEKS[word.endsWith('past') ? 'last' : word.endsWith('coming') ? 'this' : word];

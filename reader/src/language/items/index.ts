@@ -59,7 +59,7 @@ function listedThing(tokens: Token[], position: number): string[] {
   const kept = says(first, /^something$/)
     ? tokens
     : takeUntil(tokens, (token, index) => index > 0 && (says(token, QUALIFIES) || is(token, 'TIME', 'DATE')));
-  return [labelOf(kept)].filter((label) => /[\p{L}\d]/u.test(label));
+  return [labelOf(kept)].filter((label) => /\p{L}{2}|[$£€¥]\d|\d[pc]/u.test(label));
 }
 
 /** The things in text that is known to list them, such as a cell under "Bring" or a bullet of a packing list. */
@@ -133,7 +133,7 @@ export function itemsReferredTo(sentence: Sentence, earlier: readonly Sentence[]
   const subjects = earlier.flatMap(({ clauses: [main] }) =>
     main && main.verb >= 0 ? thingsFrom(main.subject) : [],
   );
-  const isOpen = refersBack || /^the (?:\w+ )?deadline is/i.test(sentence.text);
+  const isOpen = refersBack || /\bthe (?:\w+ )?(?:deadline|cut-off|closing date) is/i.test(sentence.text);
   const others = (things: string[]): string[] => things.filter((thing) => !own.includes(thing));
   const thing =
     others(mentioned).find(isPaperwork) ??
@@ -142,7 +142,11 @@ export function itemsReferredTo(sentence: Sentence, earlier: readonly Sentence[]
   // With no verb of asking, as in "Photo orders to Sue by Friday", the thing is what the sentence opens with.
   const [main] = sentence.clauses;
   const closes = /\b(?:clos|end|open|start|begin|rsvp|arriv|registration|last day)/i.test(sentence.text);
-  return main && !closes && own.length === 0 ? thingsFrom(main.verb < 0 ? main.tokens : main.subject) : [];
+  const isDoer =
+    main && is(main.tokens[main.verb], 'VERB') && is(main.tokens[main.verb + 1], 'DET', 'NOUN', 'PRON');
+  return main && !closes && !isDoer && own.length === 0
+    ? thingsFrom(main.verb < 0 ? main.tokens : main.subject)
+    : [];
 }
 
 /** "Payment" says nothing more where another item gives the sum. */

@@ -12,7 +12,7 @@ const IS_WELCOME = new RegExp(
   String.raw`^${HEDGES}(?:appreciated|encouraged|useful|helpful|handy|best|ideal|perfect|a good idea|a help|sensible|wise|great|lovely|wonderful|the order of the day|the way to go|suggested|preferred|received|come in (?:handy|useful))\b`,
 );
 const IS_HANDED_OVER =
-  /^(?:(?:should|must|needs?|has|have|is|are|can|may|to|also|all) )+(?:be )?(?:\w+ and )?(?:worn|brought|packed|sent(?! home| out)|returned|submitted|handed(?! out)|turned in|paid|deposited|transferred|completed|signed|posted in|dropped off|delivered|reach|come (?:back|in)|(?<=be )(?:back|in|with|received|on file))\b|^needs? (?:returning|handing|paying)|^(?:falls?|becomes?) due|^(?:come|go)e?s? back\b|^to be (?:returned|paid|handed|worn)/;
+  /^(?:(?:should|must|needs?|has|have|is|are|can|could|may|to|also|all) )+(?:be )?(?:\w+ and )?(?:worn|brought|packed|sent(?! home| out)|returned|submitted|handed(?! out)|turned in|paid|deposited|transferred|completed|signed|posted in|dropped off|delivered|reach|come (?:back|in)|(?<=be )(?:back|in|with|received|on file))\b|^needs? (?:returning|handing|paying)|^(?:falls?|becomes?) due|^(?:come|go)e?s? back\b|^to be (?:returned|paid|handed|worn)/;
 const SAYS_WHAT_TO_BRING =
   /^(?:all|what) (?:\S+ ){1,5}(?:needs?|requires?|bring)(?: from \w+)?$|\b(?:attire|belongings|supplies|materials|preparations|things to bring|dress code|dress|uniform|outfit|kit|admission|entry|entry fee|price of \w+|only thing(?: \w+){1,4})$/;
 

@@ -39,7 +39,7 @@ const TURNS_UP = verbs(
   'come arrive dress turn send sent put bundle wrap equip arm outfit kit provide entrust return attend be meet report show',
 );
 const SCHOOL_WANTS =
-  /(?:^| )(?:needs?|requires?|(?:would|'d) (?:\w+ )?(?:love|like|appreciate|welcome)|(?:ask|asking|appealing|grateful|glad) (?:for|of)|to borrow|request(?:ing)?|collect(?:ing)?|accepting|short of|(?:must|have to|need to|like to|grateful to) (?:have|receive))$/;
+  /(?:^| )(?:needs?|wants?|requires?|(?:would|'d) (?:\w+ )?(?:love|like|appreciate|welcome)|(?:ask|asking|appealing|grateful|glad) (?:for|of)|to borrow|request(?:ing)?|collect(?:ing)?|accepting|short of|(?:must|have to|need to|like to|grateful to) (?:have|receive))$/;
 const IS_ASKED =
   /\b(?:please|kindly|should|must|ought|could|can|may|might|would|needs? to|(?:is|are|has|have) to|ask\w*|invite\w*|encourag\w*|request\w*|expect\w*|remind\w*|requir\w*|advis\w*|welcome to|d (?:like|love)|hoping|sure|ensure|suggest|recommend|see)\b/;
 const IS_INDEFINITE = /^(?:an?|some|something|\d+|one|two|three|four|five|six)$/;
@@ -68,7 +68,13 @@ function isFamilyDoing({ tokens, subject, verb: finite }: Clause, verb: number):
   const head = headOf(subject);
   if (says(tokens[verb - 1], /^(?:we|i)$/)) return false;
   if (subject.length === 0 || tokens.slice(Math.max(finite, 0), verb).some(isFamily)) return true;
-  if (isFamily(head) || isFamily(subject[0]) || isSchool(head)) return !isSchool(head);
+  if (
+    isFamily(head) ||
+    isFamily(subject[0]) ||
+    (isFamily(subject.at(-1)) && subject.some(({ word }) => word === 'and')) ||
+    isSchool(head)
+  )
+    return !isSchool(head);
   const isObliged =
     says(head, /s$/) &&
     /^(?:should|must|(?:will )?need (?!to be)|are (?:asked|to|invited))/.test(wordsOf(tokens.slice(finite)));
@@ -151,6 +157,12 @@ function objectsOf(clause: Clause, verb: number): Request {
     /^(?:bring|send|tak)/.test(word)
   )
     return NONE;
+  // "They could do with a coat"
+  const coulds = /\bcould (?:do with|use)$/.exec(
+    wordsOf(clause.tokens.slice(0, verb + 1 + Number(word === 'do'))),
+  );
+  if (coulds) return implied(thingsFrom(after.slice(Number(word === 'do'))));
+  if (/^ha[sv]/.test(word) && isVerb(after[0]) && !is(after[1], 'NOUN')) return NONE;
   if (HANDS_OVER.has(word)) return plain(thingsFrom(rest));
   const isBare =
     !/ing$/.test(word) ||

@@ -142,5 +142,5 @@ export function thingsFrom(tokens: readonly Token[], allowsPeople = false): stri
     while (says(tokens[index], SEPARATOR) || isPairedBy(tokens, index) > 0)
       index += isPairedBy(tokens, index) || 1;
   }
-  return things.filter(Boolean);
+  return things.filter((thing) => thing.length > 1);
 }

@@ -151,7 +151,8 @@ export function activityIn({ tokens, verb }: Clause): Title | null {
     const isPlace =
       says(before, /^(?:in|at|by|from|on|of)$/) &&
       !/^(?:part|participat|embark)/.test(lastVerb) &&
-      !(before?.word === 'on' && !says(token, /^the$/));
+      !(before?.word === 'on' && !says(token, /^the$/)) &&
+      !(before?.word === 'at' && says(token, /^(?:an?|our|their)$/));
     if (isEventLike(phrase) && !isPlace) {
       const stretch = stretchFrom(tokens, index);
       if (/^(?:go|head|travel|off$)/.test(lastVerb) && says(before, /^to$/))
@@ -162,7 +163,7 @@ export function activityIn({ tokens, verb }: Clause): Title | null {
         means > 0 &&
         /^(?:begin|start|launch|finish|end|kick|round|wrap|celebrat|conclud|mark)/.test(lastVerb) &&
         says(stretch[means + 1], /^(?:an?|our)$/);
-      const isNamed = HOSTS.has(lastVerb) || lastVerb === 'part' || BE.has(lastVerb);
+      const isNamed = HOSTS.has(lastVerb) || /^(?:part|put)/.test(lastVerb) || BE.has(lastVerb);
       return titleFrom(isOpening ? stretch.slice(means + 1) : stretch, isNamed ? 'name' : 'activity');
     }
     index += Math.max(0, phrase.length - 1);

@@ -1,3 +1,4 @@
+import { requestsIn } from '../items/requests.ts';
 import { isCapitalised } from '../grammar/corrections.ts';
 import type { Clause } from '../grammar/clauses.ts';
 import {
@@ -72,7 +73,9 @@ function titleOfClause(clause: Clause): Title | null {
   if (
     subject.length === 0 ||
     is(head, 'PRON', 'DATE', 'DET') ||
-    (isPeople(phrase) && !isLesson && !isOwnName)
+    ((isPeople(phrase) || (subject[phrase.length]?.word === 'and' && isPeople(subject))) &&
+      !isLesson &&
+      !isOwnName)
   )
     return told;
   if (says(head, POINTS_AHEAD) && told) return told;
@@ -101,12 +104,13 @@ function titleOfClause(clause: Clause): Title | null {
   if (named && isStated && !hasPurpose && !(named.kind === 'vague' && told?.kind === 'name'))
     return withTurningPoint(named, clause);
   if (!named || named.kind === 'vague') return told ?? named;
-  if (told && told.kind !== 'vague') return { ...(joinTitles(named, told) ?? told), kind: told.kind };
+  const visits = /\b(?:(?:drop|stop|pop)\w* (?:by|in)|com\w+ (?:in|to)|visit\w*|join\w*)\b/.test(
+    wordsOf(tokens),
+  );
+  if (told && told.kind !== 'vague' && !(visits && !told.text.includes(' ')))
+    return { ...(joinTitles(named, told) ?? told), kind: told.kind };
   return {
-    text:
-      says(action, /^(?:visit|join|pop)/) || /\bcom\w+ (?:in|to)\b/.test(wordsOf(tokens))
-        ? `${named.text} visit`
-        : named.text,
+    text: visits ? `${named.text} visit` : named.text,
     kind: 'activity',
   };
 }
@@ -117,7 +121,10 @@ export function titleOfSentence(sentence: Sentence): Title | null {
   const { clauses } = sentence;
   const dated = Math.max(0, clauses.findIndex(hasDate));
   const order = [...clauses.slice(0, dated + 1).reverse(), ...clauses.slice(dated + 1)];
-  const titles = order.map(titleOfClause);
+  // A clause that only asks for things, beside the dated one, names no event.
+  const titles = order.map((clause, index) =>
+    index > 0 && requestsIn(clause).length > 0 ? null : titleOfClause(clause),
+  );
   const [own, following] = [titles[0], titles[dated + 1]];
   const closure = closureIn(sentence);
   if (
@@ -136,6 +143,12 @@ export function titleOfSentence(sentence: Sentence): Title | null {
       !/^(?:bring|wear|need)/i.test(following.text);
     return (goesOn && joinTitles(own, following, ' and')) || own;
   }
+  if (own?.kind === 'vague' && order[0]?.subject.length)
+    return (
+      titles.slice(0, dated + 1).find((title) => title && title.kind !== 'vague') ??
+      properNameIn(sentence.tokens) ??
+      own
+    );
   return titles.find((title) => title && title.kind !== 'vague') ?? titles.find(Boolean) ?? null;
 }
 

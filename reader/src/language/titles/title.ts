@@ -1,4 +1,4 @@
-import { is, print, says, trim } from '../grammar/phrases.ts';
+import { is, isPerson, print, says, trim } from '../grammar/phrases.ts';
 import type { Token } from '../grammar/tokens.ts';
 import { nouns } from '../grammar/vocabulary.ts';
 
@@ -13,7 +13,8 @@ const MOST_WORDS = 9;
 const STANDS_FOR_EVENT =
   nouns(`event day date time session activity occasion celebration ceremony programme program fun week evening
   night morning afternoon one lesson class visit trip outing excursion meeting show performance workshop deadline door gate coach bus
-  first next last final new big special main actual whole exact second third following detail thing bus buses reminder arrangement start`);
+  next final new big special main actual whole exact second third following detail thing bus buses reminder arrangement start showtime curtain pick-up pickup drop-off cut-off kick-off
+  departure arrival gathering call period`);
 
 const isLeadingFiller = (token: Token): boolean =>
   (is(token, 'PUNCT', 'CCONJ') && token.text !== '"') ||
@@ -72,7 +73,10 @@ export function titleFrom(tokens: readonly Token[], kind: Title['kind'], lead = 
     .replace(/^([^"]*)"([^"]*)$/, '$1$2');
   if (!/\p{L}{2}/u.test(text)) return null;
   const isVague = kept.every(
-    (token) => STANDS_FOR_EVENT.has(token.word) || is(token, 'DET', 'PRON', 'ADP', 'NUM', 'PUNCT'),
+    (token) =>
+      STANDS_FOR_EVENT.has(token.word) ||
+      is(token, 'DET', 'PRON', 'ADP', 'NUM', 'PUNCT', 'WHO') ||
+      isPerson(token),
   );
   return { text: capitalise(calm(`${lead} ${text}`.trim())), kind: isVague ? 'vague' : kind };
 }
@@ -81,5 +85,7 @@ export function titleFrom(tokens: readonly Token[], kind: Title['kind'], lead = 
 export function joinTitles(first: Title, second: Title, joint = ':'): Title | null {
   const rest = second.text.replace(/^[A-Z](?=[a-z-]+(?: [a-z]|$))/, (letter) => letter.toLowerCase());
   const text = `${first.text}${joint} ${rest}`;
-  return text.split(' ').length <= MOST_WORDS ? { text, kind: joint === ':' ? 'name' : first.kind } : null;
+  return text.split(' ').length <= MOST_WORDS && text.split(':').length < 3
+    ? { text, kind: joint === ':' ? 'name' : first.kind }
+    : null;
 }

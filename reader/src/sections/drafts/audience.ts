@@ -6,9 +6,6 @@ import type { Notice } from '../notice.ts';
 import type { Statement } from '../statement.ts';
 import type { Said } from './draft.ts';
 
-/** A class named this early in a sentence is its subject. */
-const SUBJECT_REACH = 12;
-
 /** Empty for the whole school, and null where the text names no one. */
 function bandsIn(read: Recognised, notice: Notice): Band[] | null {
   if (read.audiences.some(({ bands, loose }) => bands.length === 0 && !loose)) return [];
@@ -36,12 +33,10 @@ export function targetsOf(said: Said[], { inherited, prose }: Statement, notice:
   const named = unique(stated.flatMap((bands) => bands ?? []));
   if (named.length > 0) return named;
   const main = said.findIndex(({ part }) => part.role === 'what');
-  const opensWithClass = ({ read }: Said): boolean =>
-    classesIn(read, notice.letterhead).some(({ start }) => start < SUBJECT_REACH);
   const nearestFirst = [
     ...said.filter(({ part }) => part.role === 'what' || part.role === 'when'),
     ...said.filter(isRestriction),
-    ...(prose ? said.slice(0, Math.max(0, main)).filter(opensWithClass).reverse() : []),
+    ...(prose ? said.slice(0, Math.max(0, main)).reverse() : []),
   ];
   const own = nearestFirst.map(({ read }) => bandsIn(read, notice)).find(Boolean);
   const headings = [prose?.sequelTo ?? '', prose?.topic ?? '', ...inherited.map(textOf)];

@@ -1,5 +1,6 @@
 import {
   eventDatesIn,
+  isBrokenOff,
   isExact,
   REASONS,
   recognise,
@@ -22,6 +23,7 @@ interface Printed {
   mention: DateMention;
   text: string;
   part: Part;
+  isBroken?: boolean;
 }
 
 export interface Dating {
@@ -44,7 +46,12 @@ function printedIn({ part, read }: Said, isProse: boolean): Printed[] {
       : isProse && part.role !== 'when'
         ? eventDatesIn(read)
         : standingOf(read).dates;
-  return mentions.map((mention) => ({ mention, text: textAt(cell.text, mention), part }));
+  return mentions.map((mention) => ({
+    mention,
+    text: textAt(cell.text, mention),
+    part,
+    isBroken: cell === read && isBrokenOff(read, mention),
+  }));
 }
 
 /** The dates that a statement is about, from its `when` parts, its own words, or a heading that is one date. */
@@ -100,12 +107,13 @@ export function datingOf(said: Said[], statement: Statement, outer: Setting): Da
       ? points.map((point, index) => ({ ...point, weekday: point.weekday ?? named[index]?.weekday }))
       : points;
   };
-  const occurrences = chosen.flatMap(({ mention, text, part }) => {
+  const occurrences = chosen.flatMap(({ mention, text, part, isBroken }) => {
     const score = printScore(text, part.passage);
     return occurrencesOf({ ...mention, points: withWeekday(mention.points) }, setting).map((found) => ({
       ...found,
       doubts: [
         ...found.doubts,
+        ...(isBroken ? [doubtBetween('unclear-print', REASONS.brokenDate)] : []),
         ...(found.isConfirmed ? [] : doubtsAboutPrint(text, score)),
         ...(part.guessed && !found.isConfirmed ? [doubtBetween('unclear-meaning', REASONS.guessed)] : []),
       ],

@@ -1,7 +1,9 @@
 import {
+  eventInLabel,
   isName,
   joinTitles,
   keywordsOf,
+  parse,
   setsLimit,
   titleOfDeadline,
   titleOfHeading,
@@ -40,16 +42,19 @@ function titleOfProse(
   const own = read && titleOfSentence(read);
   const isTitleAlready = own && isName(read) && !setsLimit(read.text);
   if (owed.length > 0 && !isTitleAlready) return titleOfDeadline(owed);
+  const labelled = read ? undefined : said.map(({ part }) => eventInLabel(part.label ?? '')).find(Boolean);
+  if (labelled) return (topic && joinTitles(topic, labelled)) ?? labelled;
   const title = own ? headed(own, topic) : topic;
   const notes = said.filter(({ part }) => part.role === 'note' && !part.label);
   const before = notes.filter((note) => said.indexOf(note) < main).reverse();
   const spoken = [...before, ...notes.filter((note) => !before.includes(note)).slice(0, 1)].map((note) =>
     titleOfSentence(note.read),
   );
-  const named = spoken.slice(0, before.length).find((each) => each?.kind === 'name');
+  const nearest = spoken.slice(0, Math.min(2, before.length)).find((each) => each?.kind === 'name');
+  const named = nearest && headed({ ...nearest, kind: 'activity' }, topic);
   // "The nativity is nearly ready. We perform on Friday."
   if (own?.kind === 'activity' && title === own && named) return joinTitles(named, own) ?? own;
-  const isOwn = own ?? topic?.kind === 'name';
+  const isOwn = own ?? (topic?.kind === 'name' && !named);
   const [earlier, later] = [spoken.slice(0, before.length), spoken.slice(before.length)];
   const placed = own && above && (joinTitles(above, own) ?? above);
   const candidates = read
@@ -67,7 +72,10 @@ export function titleFor(
 ): Title {
   const ofHeading = (text: string): Title | null => titleOfHeading(text, notice.letterhead);
   const headings = [...inherited.map(textOf), notice.title];
-  const above = headings.map(ofHeading).find(saysWhat);
+  const above = [
+    prose?.sequelTo ? titleOfSentence(parse(prose.sequelTo)) : null,
+    ...headings.map(ofHeading),
+  ].find(saysWhat);
   const title = prose
     ? titleOfProse(said, ofHeading(prose.topic ?? ''), above, owed)
     : titleOfRow(said, above, owed);

@@ -4,6 +4,7 @@ import {
   isExact,
   isGenericHeading,
   mend,
+  recogniseWho,
   speaksOfDate,
   standingOf,
   titleOfSentence,
@@ -33,6 +34,12 @@ function repeatsDate({ read, line, part }: Remark, earlier: Remark[]): boolean {
   return point.weekday !== undefined && !point.relative && weekdays.includes(point.weekday);
 }
 
+/** "The fair was to be on the 5th. It is now on the 12th." is one piece of news. */
+const isAnswered = ({ read, line }: Remark, later: Remark[]): boolean =>
+  standingOf(read).former !== undefined &&
+  eventDatesIn(read).length === 0 &&
+  later.some((other) => other.line === line && other.opens && goesOnAboutThem(other.read.text));
+
 /** Marks what is over. Where everything is, the notice is an old one, and only the tense can tell. */
 function withHistoryMarked(remarks: Remark[], setting: Setting): Remark[] {
   const isOver = ({ read }: Remark): boolean => {
@@ -60,7 +67,7 @@ function headedOpener(openers: Remark[], isNoticeTitle: boolean): Remark | undef
  */
 export function proseStatements(lines: Line[], inherited: Passage[], notice: Notice): Statement[] {
   const remarks = withHistoryMarked(remarksOf(lines), notice.setting).map((remark, index, all): Remark =>
-    repeatsDate(remark, all.slice(0, index))
+    repeatsDate(remark, all.slice(0, index)) || (remark.opens && isAnswered(remark, all.slice(index + 1)))
       ? { ...remark, opens: false, part: { ...remark.part, role: 'note' } }
       : remark,
   );
@@ -73,9 +80,10 @@ export function proseStatements(lines: Line[], inherited: Passage[], notice: Not
     const { line, part, read, topic, isDeadline } = opener;
     const parts = remarks.filter((remark) => owners.get(remark) === opener).map((remark) => remark.part);
     const isHeaded = part.role === 'when' || (opener === headed && !line.day);
-    const before = openers[index - 1];
+    const before = openers.slice(0, index).findLast(({ isHistory }) => !isHistory);
     const prose = {
-      topic: topic && !isGenericHeading(topic) ? topic : isHeaded ? heading : undefined,
+      topic:
+        topic && (!isGenericHeading(topic) || recogniseWho(topic)) ? topic : isHeaded ? heading : undefined,
       sequelTo:
         before?.line === line && (isDeadline || goesOnAboutThem(read.text)) ? before.part.text : undefined,
     };
