@@ -19,7 +19,7 @@ const outline = (box: Box, colour: string): string =>
   `<path d="M${box.left} ${box.top}H${box.right}V${box.bottom}H${box.left}z" fill="none" stroke="${colour}" stroke-width="2"/>`;
 
 function label(text: string, box: Box, colour: string, bold = false): string {
-  const size = Math.min(heightOf(box), (1.9 * widthOf(box)) / text.length);
+  const size = Math.min(heightOf(box), (1.6 * widthOf(box)) / text.length);
   const style = `font-family="sans-serif" font-size="${size}" font-weight="${bold ? 700 : 400}" fill="${colour}"`;
   return `<text x="${box.left}" y="${box.bottom - 0.2 * heightOf(box)}" ${style}>${escaped(text)}</text>`;
 }

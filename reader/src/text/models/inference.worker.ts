@@ -1,24 +1,26 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { parentPort } from 'node:worker_threads';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import type { NetworkName } from './networks.ts';
 import type { Job } from './threads.ts';
 
-const files = workerData as Record<NetworkName, Uint8Array>;
-const sessions: Partial<Record<NetworkName, InferenceSession>> = {};
+const sessions = new Map<NetworkName, InferenceSession>();
 
 /** One thread a session: lines spread over threads far better than one line's layers do. */
 const OPTIONS = {
   intraOpNumThreads: 1,
   enableMemPattern: false,
-
+  enableCpuMemArena: false,
   logSeverityLevel: 3,
 } as const;
 
-async function infer({ network, pixels, width, height }: Job): Promise<Float32Array> {
-  const session = (sessions[network] ??= await InferenceSession.create(files[network], OPTIONS));
-  const outputs = await session.run({ x: new Tensor(pixels, [1, 1, height, width]) });
-  return Object.values(outputs)[0]!.data as Float32Array;
+async function infer({ network, pixels, width, height }: Job, file?: Uint8Array): Promise<void> {
+  if (file) sessions.set(network, await InferenceSession.create(file, OPTIONS));
+  const outputs = await sessions.get(network)!.run({ x: new Tensor(pixels, [1, 1, height, width]) });
+  parentPort!.postMessage(Object.values(outputs)[0]!.data);
 }
 
-// A failure ends the thread, which fails its job.
-parentPort!.on('message', (job: Job) => void infer(job).then((output) => parentPort!.postMessage(output)));
+// Answers go back in the order of the jobs. A failure ends the thread, which fails them.
+let finished = Promise.resolve();
+parentPort!.on('message', ({ job, file }: { job: Job; file?: Uint8Array }) => {
+  finished = finished.then(() => infer(job, file));
+});

@@ -18,12 +18,13 @@ interface Waiting {
 interface Thread {
   worker: Worker;
   jobs: Waiting[];
+  loaded: Set<NetworkName>;
 }
 
 /** Each thread holds its own copy of a network that it runs, and the detector has a fifth of the work. */
 const MOST_THREADS = {
   recogniser: Math.min(4, availableParallelism()),
-  detector: Math.min(2, availableParallelism()),
+  detector: 1,
 };
 const JOBS_IN_HAND = 3;
 
@@ -34,7 +35,6 @@ let networks: ReturnType<typeof prepareNetworks> | undefined;
 function spawnWorker(): Worker {
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const options = {
-    workerData: (networks ??= prepareNetworks()),
     execArgv: [],
     resourceLimits: { maxYoungGenerationSizeMb: 2 },
   };
@@ -47,7 +47,7 @@ function spawnWorker(): Worker {
 }
 
 function startThread(): Thread {
-  const thread: Thread = { worker: spawnWorker(), jobs: [] };
+  const thread: Thread = { worker: spawnWorker(), jobs: [], loaded: new Set() };
   thread.worker.on('message', (output: Float32Array) => {
     thread.jobs.shift()!.resolve(output);
     dispatch();
@@ -64,8 +64,16 @@ function startThread(): Thread {
 function threadFor({ network }: Job): Thread | undefined {
   const most = MOST_THREADS[network];
   const able = threads.slice(0, most);
-  const idle = able.find(({ jobs }) => !jobs.length);
-  return idle ?? (able.length < most ? startThread() : able.find(({ jobs }) => jobs.length < JOBS_IN_HAND));
+  const idle = able.findLast(({ jobs }) => !jobs.length);
+  return (
+    idle ?? (able.length < most ? startThread() : able.findLast(({ jobs }) => jobs.length < JOBS_IN_HAND))
+  );
+}
+
+function send({ worker, loaded }: Thread, job: Job): void {
+  const file = loaded.has(job.network) ? undefined : (networks ??= prepareNetworks())[job.network];
+  loaded.add(job.network);
+  worker.postMessage({ job, file }, [job.pixels.buffer]);
 }
 
 function dispatch(): void {
@@ -74,7 +82,7 @@ function dispatch(): void {
     if (!thread) continue;
     queue.splice(queue.indexOf(waiting), 1);
     thread.jobs.push(waiting);
-    thread.worker.postMessage(waiting.job, [waiting.job.pixels.buffer]);
+    send(thread, waiting.job);
   }
   for (const { worker, jobs } of threads) worker[jobs.length ? 'ref' : 'unref']();
 }

@@ -19,7 +19,7 @@ const FEWEST_PIXELS = 6;
 const DIRECTED = 3.5;
 /** The network halves its input five times. */
 const GRID = 32;
-/** It runs on bands of about this many pixels, which spreads a page over threads and keeps each one small. */
+/** It runs on bands of about this many pixels, which keeps its feature maps small. */
 const BAND_PIXELS = 160_000;
 const BAND_OVERLAP = 16;
 

@@ -5,6 +5,8 @@ const POSSIBLE_SIGN = 0.004;
 /** The score of a number whose sign or first digit is a guess. */
 const GUESSED = 0.5;
 
+const LEADER_DOTS = /^[.…]{2,}(?=\w)|(?<=\w)[.…]{3,}$/g;
+
 /** Characters that most typefaces draw alike, told apart by their neighbours. */
 const LOOKALIKES: [RegExp, (match: string) => string][] = [
   [
@@ -28,9 +30,16 @@ export function spell(
   characters: Character[],
   startsWithUnreadInk: boolean,
 ): { text: string; score: number } {
-  const read = characters.map((character) => character.text).join('');
+  const read = characters
+    .map((character) => character.text)
+    .join('')
+    .replace(LEADER_DOTS, '');
   const text = LOOKALIKES.reduce((mended, [pattern, mend]) => mended.replace(pattern, mend), read);
-  const score = Math.min(...characters.map((character) => character.score));
+  // Whether a word ends in a comma or a full stop says nothing of how well it was read.
+  const last = characters.findLastIndex((character) => !/[.,;:…]/.test(character.text));
+  const first = characters.findIndex((character) => character.text !== '.');
+  const core = last < 0 ? characters : characters.slice(first, last + 1);
+  const score = Math.min(...core.map((character) => character.score));
   const amount = /^(\(?)([SsEfF]?)(\d[\d,]*(\.\d\d)?[).,;!]*)$/.exec(text);
   if (!amount) return { text, score };
 
