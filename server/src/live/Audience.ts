@@ -47,8 +47,12 @@ export class Audience implements DatabaseListener {
     return this.byUser.get(userId);
   }
 
+  familyChanged(familyId: string): void {
+    for (const { socket } of this.byFamily.get(familyId)) send(socket, { type: 'changed' });
+  }
+
   /** Someone who is no longer a member hears of it this once, so that their app finds out. */
-  familyChanged(familyId: string, memberIds: string[]): void {
+  membersChanged(familyId: string, memberIds: string[]): void {
     const members = memberIds.flatMap((userId) => this.byUser.get(userId));
     for (const app of new Set([...members, ...this.byFamily.get(familyId)])) {
       this.byFamily.delete(app);

@@ -7,6 +7,8 @@ export interface SessionRow {
   /** The digest of its token. */
   _id: string;
   userId: string;
+  /** A copy of the user's, written in the same transaction, so that knowing the caller takes one look-up. */
+  familyId: string | null;
   pushToken: string | null;
   armed: ArmedReminder[];
   expiresAt: Date;
@@ -16,6 +18,7 @@ const schema = new Schema<SessionRow>(
   {
     _id: String,
     userId: { type: String, index: true },
+    familyId: String,
     pushToken: String,
     armed: Object,
     expiresAt: { type: Date, index: true },

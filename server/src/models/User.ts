@@ -9,6 +9,7 @@ export interface UserRow {
   familyId: string | null;
   preferences: Preferences;
   createdAt: Date;
+  signIns: number;
 }
 
 const schema = new Schema<UserRow>(
@@ -19,6 +20,7 @@ const schema = new Schema<UserRow>(
     familyId: String,
     preferences: Object,
     createdAt: Date,
+    signIns: Number,
   },
   MODEL_OPTIONS,
 );

@@ -3,3 +3,5 @@ export const idsUnder = (ownerId: string): { $gte: string; $lt: string } => ({
   $gte: `${ownerId}/`,
   $lt: `${ownerId}0`,
 });
+
+export const ownerOf = (id: string): string => id.slice(0, id.indexOf('/'));

@@ -117,6 +117,7 @@ test('an open app is nudged by its own family’s changes, also one that it join
   const [{ owner, family }, joiner] = await Promise.all([server.family(), server.signIn()]);
   const app = await joiner.openApp();
   await joiner.post('/family/join', { code: family.inviteCode }).expect(200);
+  await eventually(() => app.nudges > 0);
   for (let round = 0; round < 5; round++) {
     const heard = app.nudges;
     await owner.saveEntry();

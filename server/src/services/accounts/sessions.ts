@@ -4,7 +4,7 @@ import { digestOf, randomSecret } from '../../lib/secrets.ts';
 import { SERVER_LIMITS } from '../../limits.ts';
 import { collectionOf } from '../../models/collectionOf.ts';
 import { Sessions } from '../../models/Session.ts';
-import { Users } from '../../models/User.ts';
+import type { UserRow } from '../../models/User.ts';
 
 /** Who is making a call. */
 export interface Caller {
@@ -16,7 +16,10 @@ export interface Caller {
 const freshExpiry = (): Date => addDays(new Date(), SERVER_LIMITS.sessionIdleDays);
 
 /** Signs a device in, and the user's least recently used devices out if there are too many. */
-export async function openSession(userId: string, session: ClientSession): Promise<string> {
+export async function openSession(
+  { _id: userId, familyId }: UserRow,
+  session: ClientSession,
+): Promise<string> {
   const surplus = await Sessions.find({ userId }, { _id: 1 }, { session })
     .sort({ expiresAt: -1 })
     .skip(SERVER_LIMITS.sessionsPerUser - 1)
@@ -24,7 +27,7 @@ export async function openSession(userId: string, session: ClientSession): Promi
   if (surplus.length > 0) await Sessions.deleteMany({ _id: surplus.map(({ _id }) => _id) }, { session });
   const token = randomSecret();
   await Sessions.insertOne(
-    { _id: digestOf(token), userId, pushToken: null, armed: [], expiresAt: freshExpiry() },
+    { _id: digestOf(token), userId, familyId, pushToken: null, armed: [], expiresAt: freshExpiry() },
     { session },
   );
   return token;
@@ -32,18 +35,12 @@ export async function openSession(userId: string, session: ClientSession): Promi
 
 export async function callerOf(token: string): Promise<Caller | null> {
   const sessionId = digestOf(token);
-  const [found] = await collectionOf(Sessions)
-    .aggregate<{ userId: string; expiresAt: Date; user: { familyId: string | null }[] }>([
-      { $match: { _id: sessionId } },
-      { $lookup: { from: Users.collection.name, localField: 'userId', foreignField: '_id', as: 'user' } },
-      { $project: { userId: 1, expiresAt: 1, 'user.familyId': 1 } },
-    ])
-    .toArray();
-  if (!found?.user[0] || found.expiresAt <= new Date()) return null;
+  const found = await collectionOf(Sessions).findOne({ _id: sessionId }, { projection: { armed: 0 } });
+  if (!found || found.expiresAt <= new Date()) return null;
 
   const expiresAt = freshExpiry();
   if (addDays(found.expiresAt, 1) < expiresAt) await Sessions.updateOne({ _id: sessionId }, { expiresAt });
-  return { sessionId, userId: found.userId, familyId: found.user[0].familyId };
+  return { sessionId, userId: found.userId, familyId: found.familyId };
 }
 
 export async function closeSession({ sessionId }: Caller): Promise<void> {

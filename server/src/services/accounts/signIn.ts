@@ -70,10 +70,11 @@ export async function signIn(email: string, code: string, address: string): Prom
       { session },
     );
     if (deletedCount === 0) throw wrongCode();
-    const known = await Users.findOne({ email }, null, { session }).lean();
+    // Writing the user makes this conflict with a join, a removal or a deletion, so the session is never stale.
+    const known = await Users.findOneAndUpdate({ email }, { $inc: { signIns: 1 } }, { session }).lean();
     const row = known ?? newUser(email);
     if (!known) await Users.insertOne(row, { session });
-    return { user: row, token: await openSession(row._id, session) };
+    return { user: row, token: await openSession(row, session) };
   });
   return { token, user: await userOf(user) };
 }
@@ -88,5 +89,6 @@ function newUser(email: string): UserRow {
     familyId: null,
     preferences: DEFAULT_PREFERENCES,
     createdAt: new Date(),
+    signIns: 1,
   };
 }

@@ -4,6 +4,7 @@ import type { ClientSession } from 'mongoose';
 import { inSnapshot, inTransaction } from '../../database/connection.ts';
 import { noFamily, Refusal, signedOut } from '../../lib/errors.ts';
 import { Families, type FamilyRow } from '../../models/Family.ts';
+import { Sessions } from '../../models/Session.ts';
 import { type UserRow, Users } from '../../models/User.ts';
 import { type Commit, commitTo, familyFilter, type Membership } from './commit.ts';
 import { newInvitation } from './invitations.ts';
@@ -42,6 +43,7 @@ export async function enrol(userId: string, familyId: string, session: ClientSes
   const user = await Users.findByIdAndUpdate(userId, { familyId }, { session }).lean();
   if (!user) throw signedOut();
   if (user.familyId) throw new Refusal(409, 'in-a-family', 'You are already in a family. Leave it first.');
+  await Sessions.updateMany({ userId }, { familyId }, { session });
   return user;
 }
 

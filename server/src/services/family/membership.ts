@@ -5,6 +5,7 @@ import { idsUnder } from '../../models/idRange.ts';
 import { Notices } from '../../models/Notice.ts';
 import { Receipts } from '../../models/Receipt.ts';
 import { Children, Entries, Items } from '../../models/records.ts';
+import { Sessions } from '../../models/Session.ts';
 import { Users } from '../../models/User.ts';
 import { eraseLoosePages, releasePages } from '../notices/pageStore.ts';
 import { dropMemberReminders, planMemberReminders } from '../reminders/planning.ts';
@@ -49,6 +50,7 @@ export function removeMember(owner: Membership, userId: string): Promise<Family>
 export async function withdrawMember(commit: Commit, userId: string): Promise<void> {
   const { family, session } = commit;
   await Users.updateOne({ _id: userId }, { familyId: null }, { session });
+  await Sessions.updateMany({ userId }, { familyId: null, armed: [] }, { session });
   await dropMemberReminders(userId, session);
   const members = family.members.filter((member) => member.userId !== userId);
   const [senior] = members;

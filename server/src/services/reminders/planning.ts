@@ -5,7 +5,6 @@ import { collectionOf } from '../../models/collectionOf.ts';
 import { idsUnder } from '../../models/idRange.ts';
 import { Entries, recordOf } from '../../models/records.ts';
 import { Reminders } from '../../models/Reminder.ts';
-import { Sessions } from '../../models/Session.ts';
 import { type UserRow, Users } from '../../models/User.ts';
 import type { Commit } from '../family/commit.ts';
 import { memberIdsOf } from '../family/families.ts';
@@ -70,5 +69,4 @@ export async function planMemberReminders({ family, session }: Commit, user: Use
 
 export async function dropMemberReminders(userId: string, session: ClientSession): Promise<void> {
   await Reminders.deleteMany({ _id: idsUnder(userId) }, { session });
-  await Sessions.updateMany({ userId }, { armed: [] }, { session });
 }
