@@ -70,6 +70,21 @@ test('a range spans months, and there is always a way back to today', async ({ s
   await expect(heading(page, 'Today · Wednesday, March 10')).toBeVisible();
 });
 
+test('a swipe across the grid turns the month', async ({ site }) => {
+  const { owner } = await site.family();
+  const page = await openCalendar(site, owner);
+  const { y } = await day(page, TODAY).boundingBox();
+  const finger = await page.context().newCDPSession(page);
+  for (const [index, x] of [60, 100, 160, 220, 280].entries()) {
+    await finger.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x, y }],
+    });
+  }
+  await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect(heading(page, 'February 2027')).toBeVisible();
+});
+
 test('the week starts as the locale has it', async ({ site }) => {
   const { owner } = await site.family();
   for (const [locale, initials, first] of [

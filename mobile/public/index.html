@@ -16,6 +16,7 @@
         height: 100%;
       }
       html {
+        overscroll-behavior-x: none;
         background: var(--page, #121212);
         color: #a3a9ae;
         font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;

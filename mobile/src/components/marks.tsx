@@ -36,9 +36,9 @@ export function Avatar({
   return (
     <View aria-hidden style={[styles.centred, disc(size, ground)]}>
       <Text
-        variant={size < 32 ? 'small' : size < 44 ? 'row' : 'heading'}
+        variant={size < 40 ? 'row' : 'heading'}
         weight="700"
-        color={inkOn(ground)}
+        color={color ? inkOn(color) : colors.onFill}
         maxScale={1}
       >
         {[...name][0]?.toUpperCase()}

@@ -43,7 +43,15 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
               style={styles.tab}
             >
               <Icon name={ICONS[name as keyof TabRoutes][active ? 1 : 0]} size={24} tone={tone} />
-              <Text variant="small" weight="500" tone={tone} maxScale={1.25} numberOfLines={1}>
+              <Text
+                variant="small"
+                weight="500"
+                tone={tone}
+                maxScale={1.25}
+                numberOfLines={1}
+                center
+                style={styles.label}
+              >
                 {name}
               </Text>
             </Tappable>
@@ -72,6 +80,7 @@ export function Tabs(): ReactElement {
 
 const useStyles = themedStyles(({ colors }) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.page },
+  label: { alignSelf: 'stretch' },
   tabs: { flexDirection: 'row' },
   tab: {
     flex: 1,

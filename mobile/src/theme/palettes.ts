@@ -175,8 +175,8 @@ export function wash(color: string): string {
   return twin ? `${twin}2E` : `${color}21`;
 }
 
-/** For a colour that no palette chose, such as a child's: white where that meets AA, else black. */
-export const inkOn = (color: string): string => (luminance(color) > 0.183 ? '#000000' : '#FFFFFF');
+/** For a tick or a large initial on any colour, such as a child's: white where that reaches 4:1, else black. */
+export const inkOn = (color: string): string => (luminance(color) > 0.21 ? '#000000' : '#FFFFFF');
 
 /** WCAG's relative luminance. */
 export function luminance(color: string): number {

@@ -39,6 +39,13 @@ test('an edit settles the doubt that it answers, and no other', () => {
   expect(draft()).toMatchObject({ kind: 'announcement', doubts: [], childIds: ['mia'] });
 });
 
+test('an undated entry shows no date, and can be given the day that it sits on', () => {
+  const draft = editing({ kind: 'needs_check', doubts: [{ kind: 'no-date', reason: 'No date', fixes: [] }] });
+  expect(screen.getByRole('button', { name: 'Date, Choose' })).toBeOnTheScreen();
+  chooseDate('2027-03-12');
+  expect(draft()).toMatchObject({ kind: 'announcement', date: '2027-03-12', doubts: [] });
+});
+
 test('a typed item is kept without a second tap, and a reworded one remembers what it was', () => {
   const draft = editing({ lines: [{ label: 'hat', was: 'hat' }] });
   fireEvent.changeText(screen.getByLabelText('Item 1'), 'sun hat');

@@ -1,4 +1,4 @@
-import { editEntry, endDateAfterMove, isUndated } from '@newsletter/shared';
+import { editEntry, endDateAfterMove, isUndated, withoutDoubts } from '@newsletter/shared';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FieldErrors } from '../../lib/fieldErrors';
@@ -29,6 +29,11 @@ export function EntryEditor<T extends EntryDraft>({
 }: EntryEditorProps<T>): ReactElement {
   const hasChildren = useChildren().length > 0;
   const edit = (fields: Partial<EntryDraft>): void => onChange(editEntry(value, fields as Partial<T>));
+  // An undated entry only sits on its day, so choosing that very day answers the doubt too.
+  const moveTo = (date: string): void => {
+    const moved = editEntry(value, { date, endDate: endDateAfterMove(value, date) } as Partial<T>);
+    onChange(withoutDoubts(moved, ({ kind }) => kind === 'no-date'));
+  };
   return (
     <View style={styles.form}>
       <Group>
@@ -54,9 +59,10 @@ export function EntryEditor<T extends EntryDraft>({
       <Group>
         <DateField
           label="Date"
-          value={value.date}
+          value={isUndated(value) ? null : value.date}
+          suggestion={value.date}
           error={errors.date}
-          onChange={(date) => edit({ date, endDate: endDateAfterMove(value, date) })}
+          onChange={moveTo}
         />
         <TimeField
           label="Time"

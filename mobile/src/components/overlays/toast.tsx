@@ -14,8 +14,8 @@ interface Toast {
 
 const BRIEF_MS = 3500;
 const WITH_ACTION_MS = 8000;
-/** Clear of a tab bar or a screen's pinned button. */
-const BOTTOM_CLEARANCE = 84;
+/** Clear of a tab bar with a floating button above it, and of a screen's pinned button. */
+const BOTTOM_CLEARANCE = 140;
 
 const useShown = create<{ toast?: Toast }>(() => ({}));
 
@@ -62,6 +62,6 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.raised,
     boxShadow: '0 4px 16px #00000040',
   },
-  passive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: 14 },
+  passive: { maxWidth: '100%', alignSelf: 'center', pointerEvents: 'none' },
+  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md, paddingVertical: 14 },
 }));

@@ -1,4 +1,4 @@
-import { type Entry, linesOf } from '@newsletter/shared';
+import { type Entry, isUndated, linesOf } from '@newsletter/shared';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -33,6 +33,7 @@ export const DayEntry = memo(function DayEntry({ entry, today }: { entry: Entry;
           {entry.title}
         </Text>
         <View style={styles.facts}>
+          {isUndated(entry) && <Text variant="label">No date yet</Text>}
           {entry.time && <Text variant="label">{formatTime(entry.time)}</Text>}
           {isRange && <Text variant="secondary">{formatDays(entry, today)}</Text>}
           <Audience entry={entry} variant="secondary" />

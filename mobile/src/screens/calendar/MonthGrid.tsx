@@ -5,7 +5,7 @@ import { KindMark, Tappable, Text } from '../../components';
 import { entriesOn, marksOf, weeksOf } from '../../lib/calendar/month';
 import { weekStart } from '../../lib/device/locale';
 import { countOf, formatDay } from '../../lib/format';
-import { spacing, themedStyles, useTheme } from '../../theme';
+import { radius, spacing, themedStyles, useTheme } from '../../theme';
 
 const SWIPE_DISTANCE = 48;
 
@@ -111,8 +111,8 @@ const DayCell = memo(function DayCell({ day, entries, isSelected, isToday, onSel
       <View
         style={[
           styles.disc,
-          isToday && styles.today,
-          isSelected && { backgroundColor: isToday ? colors.accentFill : colors.text, borderWidth: 0 },
+          isToday && !isSelected && styles.today,
+          isSelected && { backgroundColor: isToday ? colors.accentFill : colors.text },
         ]}
       >
         <Text variant="row" weight="600" color={ink} maxScale={1.5}>
@@ -129,11 +129,19 @@ const DayCell = memo(function DayCell({ day, entries, isSelected, isToday, onSel
 });
 
 const useStyles = themedStyles(({ colors }) => ({
-  grid: { paddingHorizontal: spacing.sm, userSelect: 'none' },
+  // Left to a browser, a sideways swipe would go back or forward a page.
+  grid: { paddingHorizontal: spacing.sm, userSelect: 'none', touchAction: 'pan-y pinch-zoom' },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, paddingVertical: 6 },
   cell: { flex: 1, minHeight: 52, alignItems: 'center', gap: 3, paddingTop: 3 },
-  disc: { width: 34, height: 34, borderRadius: 17, alignItems: 'center', justifyContent: 'center' },
-  today: { borderWidth: 1.5, borderColor: colors.accent },
+  disc: {
+    minWidth: 34,
+    minHeight: 34,
+    paddingHorizontal: 5,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  today: { boxShadow: `inset 0 0 0 1.5px ${colors.accent}` },
   marks: { flexDirection: 'row', gap: 3 },
 }));

@@ -82,7 +82,9 @@ function ThemeTile({ name, chosen }: { name: ThemeName; chosen: boolean }): Reac
         ))}
         <View style={styles.tick}>{chosen && <Icon name="checkmark-circle" tone="accent" />}</View>
       </View>
-      <Text variant="label">{THEME_LABELS[name]}</Text>
+      <Text variant="label" maxScale={1.6}>
+        {THEME_LABELS[name]}
+      </Text>
     </Tappable>
   );
 }
@@ -91,7 +93,7 @@ const useStyles = themedStyles(({ colors }) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: 12 },
   tile: {
     flexGrow: 1,
-    minWidth: '48%',
+    flexBasis: '45%',
     gap: spacing.sm,
     padding: 10,
     borderRadius: radius.md,
