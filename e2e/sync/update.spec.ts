@@ -24,16 +24,26 @@ test('a new version of the browser app replaces the old, and keeps what is unsen
     const index = path.join(webDir, 'index.html');
     await fs.writeFile(index, (await fs.readFile(index, 'utf8')).replace('<body', '<body data-version="2"'));
     await addServiceWorker(webDir);
-    await page.evaluate(() => {
+    await page.evaluate(async () => void (globalThis.oldWorker = navigator.serviceWorker.controller));
+    const hasFetchedOnResume = async () => {
       document.dispatchEvent(new Event('visibilitychange'));
-      return new Promise((resolve) => (navigator.serviceWorker.oncontrollerchange = () => resolve(null)));
-    });
+      const { waiting, active } = await navigator.serviceWorker.ready;
+      return (waiting ?? active) !== globalThis.oldWorker;
+    };
+    await expect.poll(() => page.evaluate(hasFetchedOnResume)).toBe(true);
 
-    await page.context().setOffline(true);
-    await page.goto('/app/calendar');
-    await expect(page.locator('body')).toHaveAttribute('data-version', '2');
-    await page.goto('/');
-    await expect(box(page, 'gym shoes')).toBeChecked();
+    // A browser may keep the old worker for as long as a page is using it.
+    const context = page.context();
+    await context.setOffline(true);
+    await page.close();
+    const reopened = await context.newPage();
+    await expect(async () => {
+      await reopened.goto('about:blank');
+      await reopened.goto('/app/calendar');
+      expect(await reopened.locator('body').getAttribute('data-version')).toBe('2');
+    }).toPass({ timeout: 60_000 });
+    await reopened.goto('/');
+    await expect(box(reopened, 'gym shoes')).toBeChecked();
   } finally {
     await site.close();
   }

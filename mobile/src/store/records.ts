@@ -20,7 +20,6 @@ export const currentRecords = (): FamilyView => useCopy.getState().view;
 export const onRecordsChange = (listener: () => void): (() => void) => useCopy.subscribe(listener);
 
 export const useChildren = (): Child[] => useRecords((view) => view.children());
-export const useChild = (id = ''): Child | undefined => useRecords((view) => view.child(id));
 export const useEntry = (id = ''): Entry | undefined => useRecords((view) => view.entry(id));
 export const useEntriesBetween = (first: string, last: string): Entry[] =>
   useRecords((view) => view.entriesBetween(first, last));

@@ -29,7 +29,6 @@ export const useSession = create<Session>(() => ({ ...SIGNED_OUT, status: 'loadi
 
 /** The prefix for storage keys that belong to this user and family: parked on a 401, cleared on a wipe. */
 export const storageScope = (): string | null => scopeOf(useSession.getState().user);
-export const useStorageScope = (): string | null => useSession(({ user }) => scopeOf(user));
 
 /** Fires when the token or the family is no longer what it was. */
 export const sessionChanged = createSignal();
