@@ -2,7 +2,7 @@ import type { TextRun } from '../text/types.ts';
 import { splitBefore } from './collections.ts';
 import { joinRuns, lineText, runOf } from './lines.ts';
 
-const BULLET = /^[•·●○◦▪■□‣⁃▸►▶➢➤→✓✔★☆◆◇♦❖*※\uE000-\uF8FF]$/u;
+const BULLET = /^[•·●○◦▪■□☐‣⁃▸►▶➢➤→✓✔★☆◆◇♦❖*※\uE000-\uF8FF]$/u;
 const DASH = /^[-–—]$/;
 const NUMBERING = /^(\(?(\d{1,2}|[a-z])[.)]|[①-⑳])$/u;
 

@@ -19,15 +19,20 @@ const LEADER = /(?:[._…] ?){6}/;
 /** A few words, then a colon, or a figure and a dash. */
 const LABELLED = /^(?!\p{Ll})(?:\S+ ){0,3}\S*(?::|\d\S* ?[-–—]) \D/u;
 
+function isMidSentence(line: TextRun, next: TextRun): boolean {
+  const endsOpen =
+    line.words.length > 7 && /^\p{Ll}+$|,$/u.test(line.words.at(-1)!.text) && !isBold(line.words);
+  return endsOpen || startsInLowerCase(next);
+}
+
 function differInStyle(line: TextRun, next: TextRun): boolean {
   const sizes = [emOf([line]), emOf([next])];
   const ratio = Math.max(...sizes) / Math.min(...sizes);
-  const isMidSentence =
-    line.words.length > 7 && /^\p{Ll}+,?$/u.test(line.words.at(-1)!.text) && !isBold(line.words);
-  if (isMidSentence || startsInLowerCase(next)) return ratio > 1.4;
-  const changesWeight =
-    isBold(line.words) !== isBold(next.words) && line.words.at(-1)!.bold !== next.words[0]!.bold;
-  return ratio > 1.18 || changesWeight;
+  if (isMidSentence(line, next)) return ratio > 1.4;
+  return (
+    ratio > 1.18 ||
+    (isBold(line.words) !== isBold(next.words) && line.words.at(-1)!.bold !== next.words[0]!.bold)
+  );
 }
 
 /** Lines in one style, with nothing but leading between them. */
@@ -37,11 +42,9 @@ function linesToStanzas(lines: TextRun[], sheet: Sheet): TextRun[][] {
   const leading = wraps.length > 0 ? Math.min(1.2, median(wraps.map((pair) => gapOf(...pair)))) : 0.4;
   return splitBefore(lines, (next, line) => {
     const slack = startsInLowerCase(next) && !endsSentence(lineText(line.words)) ? 0.7 : 0.25;
-    return (
-      gapOf(line, next) > leading + slack ||
-      differInStyle(line, next) ||
-      isRuledBetween(line.box, next.box, sheet)
-    );
+    // A line through a sentence is a fold.
+    const isRuledOff = isRuledBetween(line.box, next.box, sheet) && !isMidSentence(line, next);
+    return gapOf(line, next) > leading + slack || differInStyle(line, next) || isRuledOff;
   });
 }
 

@@ -7,6 +7,9 @@ import { passageOf } from './passage.ts';
 import type { Sheet } from './sheet.ts';
 import type { Block } from './types.ts';
 
+const isProminent = ([first]: TextRun[], em: number): boolean =>
+  isBold(first!.words.slice(-2)) || emOf([first!]) > 1.15 * em;
+
 /** A photo often loses its bullets, and then only the items' shared indent is left. */
 function indentedItems(paragraphs: TextRun[][], em: number): TextRun[][] {
   const indentOf = (lines: TextRun[], above: TextRun[]): number =>
@@ -15,7 +18,7 @@ function indentedItems(paragraphs: TextRun[][], em: number): TextRun[][] {
   return neighbours(groups).flatMap(([above, group]) => {
     const indent = indentOf(group[0]!, above.at(-1)!);
     const isList = indent > 1 && indent < 4 && group.length > 1 && group.every(({ length }) => length <= 2);
-    return isList ? group : [];
+    return isList && !isProminent(group[0]!, em) ? group : [];
   });
 }
 
@@ -25,8 +28,10 @@ export function linesToProse(lines: TextRun[], sheet: Sheet): Block[] {
   const indented = indentedItems(paragraphs, sheet.em);
   const isItem = (paragraph: TextRun[]): boolean => {
     const first = paragraph[0]!;
-    const isProminent = isBold(first.words.slice(-2)) || emOf([first]) > 1.15 * sheet.em;
-    return !isProminent && (isBulleted(first) || isNumbered(first) || indented.includes(paragraph));
+    return (
+      !isProminent(paragraph, sheet.em) &&
+      (isBulleted(first) || isNumbered(first) || indented.includes(paragraph))
+    );
   };
 
   return splitBefore(paragraphs, (next, above) => !isItem(next) || !isItem(above)).map((group): Block => {

@@ -1,4 +1,4 @@
-import { type Box, centreX, centreY, enclose } from '../../geometry.ts';
+import { type Box, centreX, centreY, enclose, heightOf } from '../../geometry.ts';
 import type { TextRun } from '../../text/types.ts';
 import { groupBy, neighbours, splitBefore } from '../collections.ts';
 import { boxAround, gapBetween, startsInLowerCase } from '../lines.ts';
@@ -87,7 +87,11 @@ function joinDown(slots: Slot[][], grid: Grid, em: number): Slot[][] {
       splitBefore(column, (stretch, above) => {
         const { row } = stretch[0]!;
         const { left, right } = frameAround(stretch);
-        return row > above[0]!.row + 1 || coverage(grid.horizontals[row]!.pieces, left, right) > PRINTED;
+        const { at, pieces } = grid.horizontals[row]!;
+        const runsThroughText = runsIn([...above, ...stretch]).some(
+          ({ box }) => Math.abs(centreY(box) - at) < 0.25 * heightOf(box),
+        );
+        return row > above[0]!.row + 1 || (coverage(pieces, left, right) > PRINTED && !runsThroughText);
       }),
   );
   return stacks.flatMap((stack) => (lostItsRulings(stack, slots, em) ? stack : splitAtWideGaps(stack, em)));
