@@ -12,6 +12,7 @@ export const SERVER_LIMITS = {
   uploadBytesInMemory: 256 * MB,
   uploadsAtOncePerUser: 2,
   entriesPerFamily: 20_000,
+  itemsPerFamily: 50_000,
   noticesPerFamily: 2000,
   sessionsPerUser: 20,
   sessionIdleDays: 365,

@@ -17,7 +17,7 @@ export interface DataFolder {
   password: string;
   /** The port and the server process that the folder last ran with. */
   lastRun(): { port?: number; pid?: number };
-  recordRun(port: number): void;
+  noteStart(port: number): void;
 }
 
 export function openDataFolder(dir: string): DataFolder {
@@ -41,7 +41,7 @@ export function openDataFolder(dir: string): DataFolder {
         const [port, pid] = existsSync(runFile) ? readFileSync(runFile, 'utf8').split(' ').map(Number) : [];
         return { port: port || undefined, pid: pid || undefined };
       },
-      recordRun: (port) => writeFileSync(runFile, `${port} ${process.pid}`),
+      noteStart: (port) => writeFileSync(runFile, `${port} ${process.pid}`),
     };
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;

@@ -21,7 +21,7 @@ export interface PrivateMongod {
 export async function startMongod(dir: string): Promise<PrivateMongod> {
   const folder = openDataFolder(dir);
   const { launch, ...first } = await launchUntilReady(await findMongod(), folder, dir);
-  folder.recordRun(launch.port);
+  folder.noteStart(launch.port);
 
   let { running } = first;
   let isWanted = true;

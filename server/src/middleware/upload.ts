@@ -1,10 +1,10 @@
 import { promisify } from 'node:util';
+import type { NoticeFile } from '@newsletter/reader';
 import { LIMITS } from '@newsletter/shared';
 import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
 import { busy, Refusal } from '../lib/errors.ts';
 import { SERVER_LIMITS } from '../limits.ts';
-import type { NamedBytes } from '../services/notices/readers.ts';
 
 const FILE_NAME_LENGTH = 120;
 const PAGE_MB = LIMITS.pageBytes / 1024 / 1024;
@@ -46,7 +46,7 @@ export async function withUploadedPages<T>(
   request: Request,
   response: Response,
   userId: string,
-  use: (files: NamedBytes[]) => Promise<T>,
+  use: (files: NoticeFile[]) => Promise<T>,
 ): Promise<T> {
   const upload = { userId, bytes: Number(request.get('Content-Length') ?? SERVER_LIMITS.uploadBytes) };
   if (upload.bytes > SERVER_LIMITS.uploadBytes) {

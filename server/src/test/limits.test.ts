@@ -121,7 +121,7 @@ test('bodies and texts past their limit, and malformed ones, get a clear error',
   await owner.get('/notices/not-an-id').expect(404);
 });
 
-test('children and entries are counted, and deleted ones make room', async () => {
+test('children, entries and items are counted, and deleted ones make room', async () => {
   const { owner, family } = await server.family();
   const children = [];
   while (children.length < LIMITS.childrenPerFamily) children.push(await owner.saveChild());
@@ -130,13 +130,16 @@ test('children and entries are counted, and deleted ones make room', async () =>
   await owner.delete(`/children/${children[1].id}`).expect(204);
   await owner.saveChild();
 
-  const filler = Array.from({ length: SERVER_LIMITS.entriesPerFamily - 1 }, (_, index) => ({
-    _id: `${index}`,
-    familyId: family.id,
-  }));
-  await server.db.collection('entries').insertMany(filler);
-  await owner.saveEntry();
+  const fill = (name, count) =>
+    server.db
+      .collection(name)
+      .insertMany(Array.from({ length: count }, (_, index) => ({ _id: `${index}`, familyId: family.id })));
+  await fill('entries', SERVER_LIMITS.entriesPerFamily - 1);
+  const { id: entryId } = await owner.saveEntry();
   await assert.rejects(owner.saveEntry(), /409.*at most 20,000 entries/);
+  await fill('items', SERVER_LIMITS.itemsPerFamily - 1);
+  await owner.saveItem({ entryId });
+  await assert.rejects(owner.saveItem({ entryId }), /409.*at most 50,000 items/);
 });
 
 test('the largest confirmation is saved, and one more entry is refused', async () => {

@@ -102,6 +102,21 @@ test('confirming again makes no duplicate, revives nothing and keeps the ticks',
   assert.deepEqual(items.map(({ checked }) => checked).sort(), [false, true]);
 });
 
+test('a confirmation can move and remove entries that are already on the calendar, keeping ticks', async () => {
+  const { owner } = await server.family();
+  const [moved, cancelled] = [await owner.saveEntry(), await owner.saveEntry()];
+  const ticked = await owner.tick((await owner.saveItem({ entryId: moved.id })).id);
+  await owner.saveItem({ entryId: cancelled.id });
+  const { id } = await owner.scan();
+  const updatedAt = stamp(1000);
+  const entries = [{ ...moved, date: '2027-03-19', updatedAt }];
+  await owner
+    .post(`/notices/${id}/confirm`, { entries, removedEntryIds: [cancelled.id], updatedAt })
+    .expect(200);
+  const page = await owner.changes();
+  assert.deepEqual([page.entries.map(({ date }) => date), page.items], [['2027-03-19'], [ticked]]);
+});
+
 test('a confirmation is saved whole or not at all', async () => {
   const { owner } = await server.family();
   const { id } = await owner.scan();

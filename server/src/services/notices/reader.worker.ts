@@ -1,7 +1,8 @@
+import type { AdmittedFile, NoticeFile } from '@newsletter/reader';
 import workerpool from 'workerpool';
 import { confineProcess } from '../../lib/confineProcess.ts';
 import { SERVER_LIMITS } from '../../limits.ts';
-import type { AdmittedFile, Answer, NamedBytes, ReadRequest, ReadResult } from './readers.ts';
+import type { Answer, ReadRequest, ReadResult } from './readers.ts';
 
 confineProcess(SERVER_LIMITS.readerMemoryMb);
 const { admitFiles, readNotice, RefusedFile } = await import('@newsletter/reader');
@@ -16,7 +17,7 @@ async function answer<T>(work: Promise<T>): Promise<Answer<T>> {
 }
 
 workerpool.worker({
-  admit: (files: NamedBytes[]): Promise<Answer<AdmittedFile[]>> => answer(admitFiles(files)),
+  admit: (files: NoticeFile[]): Promise<Answer<AdmittedFile[]>> => answer(admitFiles(files)),
   read: ({ files, today, locale }: ReadRequest): Promise<Answer<ReadResult>> =>
     answer(
       readNotice(files, {

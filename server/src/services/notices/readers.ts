@@ -1,15 +1,12 @@
 /** The reader, kept in child processes, where a file that hangs or crashes it can harm nothing else. */
+import type { AdmittedFile, NoticeFile } from '@newsletter/reader';
 import type { Reading } from '@newsletter/shared';
 import workerpool, { type Pool } from 'workerpool';
 import { Refusal } from '../../lib/errors.ts';
 import { type WorkerEntry, workerEntry } from '../../lib/workerEntry.ts';
 import { SERVER_LIMITS } from '../../limits.ts';
-import type { PageFile } from './pageStore.ts';
 
 const ADMITTING_PROCESSES = 2;
-
-export type NamedBytes = Pick<PageFile, 'name' | 'bytes'>;
-export type AdmittedFile = PageFile & { pageCount: number };
 
 export interface ReadResult {
   reading: Reading;
@@ -17,7 +14,7 @@ export interface ReadResult {
 }
 
 export interface ReadRequest {
-  files: NamedBytes[];
+  files: NoticeFile[];
   today: string;
   locale: string;
 }
@@ -35,7 +32,7 @@ export interface ReaderOptions {
 export class ReadingTimeout extends Error {}
 
 export interface Readers {
-  admit(files: NamedBytes[]): Promise<AdmittedFile[]>;
+  admit(files: NoticeFile[]): Promise<AdmittedFile[]>;
   read(request: ReadRequest, onPage: (page: number) => void, signal: AbortSignal): Promise<ReadResult>;
   stop(): Promise<void>;
 }

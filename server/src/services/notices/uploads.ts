@@ -1,3 +1,4 @@
+import type { NoticeFile } from '@newsletter/reader';
 import type { Notice, NoticeUpload } from '@newsletter/shared';
 import type { ClientSession } from 'mongoose';
 import { notFound, overLimit } from '../../lib/errors.ts';
@@ -5,7 +6,7 @@ import { SERVER_LIMITS } from '../../limits.ts';
 import { noticeOf, type NoticeRow, Notices, WITHOUT_READING } from '../../models/Notice.ts';
 import { commitTo, type Membership } from '../family/commit.ts';
 import { holdPages, withStoredPages } from './pageStore.ts';
-import type { NamedBytes, Readers } from './readers.ts';
+import type { Readers } from './readers.ts';
 import { newJob, spendReading } from './readingQueue.ts';
 
 async function earlierUpload(
@@ -22,7 +23,7 @@ async function earlierUpload(
 export async function uploadNotice(
   member: Membership,
   upload: NoticeUpload,
-  files: NamedBytes[],
+  files: NoticeFile[],
   readers: Readers,
 ): Promise<Notice> {
   const { familyId, userId } = member;

@@ -54,7 +54,7 @@ export class StoredShelf<T extends { id: string; familyId: string }> implements 
     const { family, session } = this.commit;
     const exceeds = async (filter: mongo.Document): Promise<boolean> =>
       (await this.collection.countDocuments({ familyId: family._id, ...filter }, { session })) > count;
-    return (await exceeds({})) && exceeds({ deleted: { $ne: true } });
+    return (await exceeds({})) && exceeds({ deleted: { $ne: true }, entryDeleted: { $ne: true } });
   }
 
   async save(): Promise<void> {

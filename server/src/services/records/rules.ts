@@ -10,6 +10,7 @@ export async function checkRules(ledger: StoredLedger): Promise<void> {
   checkChecklists(ledger);
   await checkCount(ledger.children, LIMITS.childrenPerFamily, 'children');
   await checkCount(ledger.entries, SERVER_LIMITS.entriesPerFamily, 'entries');
+  await checkCount(ledger.items, SERVER_LIMITS.itemsPerFamily, 'items');
 }
 
 /** The parent's today may be the server's yesterday or tomorrow. */
@@ -37,7 +38,7 @@ async function checkCount<T extends { id: string; familyId: string; deleted?: bo
   limit: number,
   noun: string,
 ): Promise<void> {
-  const isLive = (record: T | undefined): boolean => record !== undefined && !record.deleted;
+  const isLive = (record: T | undefined): boolean => record !== undefined && !isGone(record);
   const added = [...shelf.written.values()].filter(
     (record) => isLive(record) && !isLive(shelf.stored.get(record.id)),
   );

@@ -49,19 +49,17 @@ export async function loadLedger(commit: Commit, change: Change): Promise<Stored
   }
   if (entries.stored.size > 0) await items.load({ entryId: { $in: [...entries.stored.keys()] } });
 
-  const storedItemIds = new Map<string, string[]>();
-  for (const { id, entryId } of items.all()) {
-    storedItemIds.set(entryId, [...(storedItemIds.get(entryId) ?? []), id]);
+  // A change can ask about thousands of entries, so each entry's possible items are listed beforehand.
+  const candidates = new Map<string, Set<string>>();
+  for (const { id, entryId } of [...items.all(), ...(change.type === 'confirm' ? change.fields.items : [])]) {
+    candidates.set(entryId, (candidates.get(entryId) ?? new Set<string>()).add(id));
   }
   return {
     ...shelves,
-    itemsOfEntry(entryId) {
-      // Deleting a child asks for thousands of entries but moves no item, so it may go by where they were stored.
-      const ids = change.type === 'delete-child' ? (storedItemIds.get(entryId) ?? []) : null;
-      return (
-        ids?.flatMap((id) => items.get(id) ?? []) ?? items.all().filter((item) => item.entryId === entryId)
-      );
-    },
+    itemsOfEntry: (entryId) =>
+      [...(candidates.get(entryId) ?? [])]
+        .flatMap((id) => items.get(id) ?? [])
+        .filter((item) => item.entryId === entryId),
     entriesOfChild: (childId) =>
       ledgerOf(children.stored, entries.stored, items.stored).entriesOfChild(childId),
   };
