@@ -26,3 +26,4 @@ export function splitBareDay(text: string): { day: string; rest: string } | unde
   const { day, rest } = BARE_DAY.exec(text)?.groups ?? {};
   return day && rest ? { day, rest } : undefined;
 }
+export const endsInTurningPoint = (title: string): boolean => / (?:begin|start)s?$/.test(title);

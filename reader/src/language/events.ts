@@ -1,3 +1,4 @@
+import { isPast } from './grammar/clauses.ts';
 import { textAfter } from './spans.ts';
 import { WEEKDAY } from './dates/names.ts';
 import type { DateMention } from './dates/types.ts';
@@ -92,4 +93,15 @@ export function isBrokenOff({ text, dates, times, audiences, tokens }: Sentence,
   const digit = date.end + match[0].length;
   const sums = tokens.filter((token) => is(token, 'MONEY'));
   return ![...dates, ...times, ...audiences, ...sums].some(({ start, end }) => start <= digit && digit < end);
+}
+
+/** It announces something, where another sentence would only chat or look back. */
+export function looksAhead({ text, clauses }: Sentence): boolean {
+  const isNews =
+    /\b(?:will|going to|off to|planning|putting on|hosting|holding|having|booked|arranged|offered|promised|agreed|coming|invited|look(?:ing)? forward|there is|time (?:for|to)|with an?|is our|almost here|on (?:their|its) way|are \w+ing)\b|'ll\b|'re\b|!$/i;
+  return (
+    isNews.test(text) &&
+    !clauses.every(isPast) &&
+    !/\b(?:thank|congrat|well done|hope|hello|welcome back)/i.test(text)
+  );
 }

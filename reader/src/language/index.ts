@@ -3,7 +3,7 @@ export { recogniseWho, type AudienceMention } from './audiences/index.ts';
 export * from './cues.ts';
 export type { DateMention, DatePoint } from './dates/types.ts';
 export { isEnglish } from './english.ts';
-export { eventDatesIn, isBrokenOff, isExact, splitByDate } from './events.ts';
+export { eventDatesIn, isBrokenOff, isExact, looksAhead, splitByDate } from './events.ts';
 export { parse, splitSentences, type Sentence } from './grammar/sentences.ts';
 export {
   withoutRepeatedPayment,

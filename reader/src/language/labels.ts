@@ -36,6 +36,7 @@ const LONGEST_LONE_LABEL = 50;
 export function labelOf(text: string): Label | undefined {
   if (NOT_TO_BRING.test(text)) return 'leave';
   if (/^(?:re|subject)$/i.test(text)) return 'what';
+  if (/^for$/i.test(text)) return 'who';
   if (namesFallback(text) || /\bdates\b.*\b(?:remember|diary|note)/i.test(text)) return undefined;
   if (/^(?:when|what time) (?:is|are|do|does|will)\b/i.test(text)) return 'when';
   if (/^(?:where|how much|how) (?:is|are|do|does|will)\b/i.test(text)) return 'note';
@@ -90,12 +91,12 @@ export function labelledListIn(text: string): string | undefined {
 }
 
 export const labelsTime = (label = ''): boolean => /time|start/i.test(label);
-export const labelsEnd = (label = ''): boolean =>
-  /\b(?:end|finish|return|back|pick|collect|until)/i.test(label);
+export const labelsReminder = (label = ''): boolean => /^reminders?:?$/i.test(label);
+export const labelsEnd = (label = ''): boolean => /\b(?:end|finish|return|back|until)/i.test(label);
 export const labelsDate = (label = ''): boolean => /date|deadline/i.test(label);
 /** "Notes" and "Remarks" could hold anything, and say nothing themselves. */
 export const labelsRemark = (label = ''): boolean =>
-  /^(?:notes?|remarks?|comments?|reminders?|details?|others?|info\w*|when|date)?$/i.test(label);
+  /^(?:notes?|remarks?|comments?|reminders?|details?|others?|info\w*|when|date)?:?$/i.test(label);
 /** Under "Time", a bare "930" or "2" is an hour. */
 export const asTime = (text: string, label?: string): string =>
   labelsTime(label) && /^\d\d?(?:[.:]?\d\d)?$/.test(text) ? `at ${text}` : text;

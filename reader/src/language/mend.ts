@@ -20,6 +20,11 @@ const BROKEN_NAME = new RegExp(
     .join('|')}|Fr i)\b|${NAME} \.(?= \d)`,
   'gi',
 );
+/** A blurred comma loses its tail: "Friday. March 5". */
+const STOP_FOR_COMMA = new RegExp(
+  String.raw`(?<=(?:${WEEKDAY_NAMES.join('|')}))\.(?= ?(?:${MONTH} ?\d|\d\d?(?:st|nd|rd|th)? ${MONTH}))`,
+  'gi',
+);
 const BESIDE_NUMBER =
   /(?<=\d(?:st|nd|rd|th)?,? )[a-z\d]{3,10}\b|\b[a-z\d]{3,10}(?=[.,]? (?:\d|[A-Z][a-z]+\.? \d))/gi;
 const LETTER_FOR_DIGIT =
@@ -56,4 +61,5 @@ export const mend = (text: string): string =>
     .replace(GLUED, ' ')
     .replace(LETTER_FOR_DIGIT, mendNumber)
     .replace(BESIDE_NUMBER, mendName)
+    .replace(STOP_FOR_COMMA, ',')
     .trim();

@@ -90,6 +90,10 @@ describe('mend', () => {
     assert.equal(mend('Tues13th ctober at 1O:3Oam'), 'Tues 13th October at 10:30am');
   });
 
+  it('closes up a broken name, and restores a comma', () => {
+    assert.equal(mend('Friday. Apri l 9'), 'Friday, April 9');
+  });
+
   it('leaves other words alone', () => {
     assert.equal(mend('Match 5 is a 2l bottle on Mondays'), 'Match 5 is a 2l bottle on Mondays');
   });

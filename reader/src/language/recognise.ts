@@ -5,6 +5,7 @@ import { findDateParts, findFullDates } from './dates/points.ts';
 import type { DateMention } from './dates/types.ts';
 import { boundRepeats, findRepeats, widenToWeek } from './dates/weeks.ts';
 import { mend } from './mend.ts';
+import { remembered } from './remembered.ts';
 import { BLANK, blankOut, byPosition } from './spans.ts';
 import { findTimes, type TimeMention } from './times.ts';
 
@@ -37,7 +38,7 @@ function read(printed: string, isDateCell: boolean): Recognised {
 }
 
 /** The dates, times and audiences in any text. */
-export const recognise = (text: string): Recognised => read(text, false);
+export const recognise = remembered((text: string): Recognised => read(text, false));
 
 /** As `recognise`, for text that says when: there a bare "24–26", "10.22" or "Th" is a date too. */
 export function recogniseWhen(text: string): Recognised {

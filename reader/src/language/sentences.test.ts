@@ -65,7 +65,7 @@ describe('titles', () => {
     ['We would like to invite you to our spring concert on 4 May.', 'Spring concert'],
     ['Year 2 walk to the park for a bug hunt on 9 June.', 'Bug hunt'],
     ['On 9 February we will be making pancakes.', 'Making pancakes'],
-    ['The school will be closed on Monday 3 May for the bank holiday.', 'School closed: Bank holiday'],
+    ['The school will be closed on Monday 3 May for the bank holiday.', 'School closed: bank holiday'],
     ['Ticket orders close on 27 August.', 'Ticket orders close'],
     ['Pantomime trip (Years 3-4), 9.15am, bring a packed lunch', 'Pantomime trip'],
   ]) {

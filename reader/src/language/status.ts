@@ -19,7 +19,7 @@ const FALLBACK =
 const DEADLINE_LEAD =
   /\b(?:by|(?<!\b(?:day|night|week) )before|no later than|not later than|due(?: back| in)?(?: on)?|deadline\b[^.]{0,25}|closing date\b[^.]{0,25}|until)(?: the)?(?: (?:end of (?:the )?(?:school )?day|morning of|noon|[\d.:]+ ?[ap]\.?m\.?),?(?: on)?)?\W*$/i;
 const DEADLINE_WORD =
-  /\b(?:due(?! to)|deadline|cut-off|closing date|payable|to be (?:returned|handed in|paid|submitted)|(?:be|please) (?:return|submit|hand|turn)(?:ed|ted)?)\b/i;
+  /\b(?:payments?\b.{0,20}\bcloses?|due(?! to)|deadline|cut-off|closing date|payable|to be (?:returned|handed in|paid|submitted)|(?:be|please) (?:return|submit|hand|turn)(?:ed|ted)?)\b/i;
 const BACKGROUND =
   /\b(?:since|born(?: on)?(?: or \w+)?(?: between)?|as (?:of|at)|dated|printed|issued|updated|revised|reviewed|valid until|letter of|after|ahead of|expires?(?: on)?):? $/i;
 const NOT_THE_START =
@@ -94,7 +94,11 @@ export function standingOf(sentence: Sentence): Standing {
     BACKGROUND.test(textBefore(text, date)) ||
     /^'s\b/.test(textAfter(text, date));
   const isCancelled = CANCELLED.test(text) && fallback === Infinity && !/\bwill be held\b/.test(text);
-  const named = moved.dates.filter((date) => !isAside(date));
+  const isRecalled = (date: DateMention): boolean => {
+    const clause = clauseAt(sentence, date);
+    return moved.dates.length > 1 && clause?.link === 'which' && isPast(clause) && !isFormer(date);
+  };
+  const named = moved.dates.filter((date) => !isAside(date) && !isRecalled(date));
   const standing = named.filter((date) => isCancelled || !isFormer(date));
   const isPutOff =
     POSTPONED.test(text) &&

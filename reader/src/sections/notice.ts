@@ -2,6 +2,7 @@ import type { Band } from '@newsletter/shared';
 import {
   classesIn,
   isContactLine,
+  isExact,
   isGenericHeading,
   isSalutation,
   isSchoolName,
@@ -83,7 +84,8 @@ function findTitle(lines: Printed[], opening: Printed[]): string {
   const early = lines
     .slice(0, opening.length + 3)
     .filter(
-      ({ text, rest, isBody }) => rest !== '' && !isBody && !isContactLine(text) && !isSalutation(text),
+      ({ text, rest, isBody, dates }) =>
+        (rest !== '' || !dates.every(isExact)) && !isBody && !isContactLine(text) && !isSalutation(text),
     );
   const rank = ({ block, text, isOpening }: Printed): number =>
     (block.kind === 'heading' ? 10 - block.level : 0) - (isSchoolName(text) ? 9.5 : 0) - (isOpening ? 0 : 3);

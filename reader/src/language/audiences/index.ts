@@ -58,7 +58,10 @@ export function findAudiences(text: string): AudienceMention[] {
 export function recogniseWho(text: string, label = ''): Band[] | null {
   const line = text.replace(/\s+/g, ' ').trim();
   if (/^(?:(?:\d\d?(?:st|nd|rd|th|[a-r])?|pre-?k|[kr]|and|to)\b[\s,&/+~–-]*){1,12}$/i.test(line)) {
-    const bands = /\broom/i.test(label) ? [] : bandsOf(/\bage/i.test(label) ? agesIn(line) : gradesIn(line));
+    const bands =
+      /\broom/i.test(label) && /^\d/.test(line)
+        ? []
+        : bandsOf(/\bage/i.test(label) ? agesIn(line) : gradesIn(line));
     return bands.length > 0 ? bands : null;
   }
   const mentions = findAudiences(line);

@@ -47,7 +47,8 @@ function startsWithSubject(tokens: readonly Token[], start: number): boolean {
     ? Math.max(start + 1, endOfNounPhrase(tokens, start))
     : endOfNounPhrase(tokens, start);
   if (index === start) return false;
-  if (says(tokens[index], /^(?:and|of|for)$/)) index = Math.max(index, endOfNounPhrase(tokens, index + 1));
+  if (says(tokens[index], /^(?:and|of|for|from)$/))
+    index = Math.max(index, endOfNounPhrase(tokens, index + 1));
   while (is(tokens[index], 'ADV')) index++;
   return isFinite(tokens, index) && (is(tokens[index], 'AUX') || index + 1 < tokens.length - 1);
 }
@@ -134,6 +135,11 @@ function clauseOf(all: Token[], link: string, previous?: Clause): Clause {
       Math.max(endOfNounPhrase(tokens, verb + 1), verb + 1 + Number(is(tokens[verb + 1], 'PRON'))),
     );
     if (asked.length > 0 && verb === 0 && !previous) return { tokens, verb, subject: asked, link };
+  }
+  if (link === 'which' && subject.length === 0 && previous) {
+    // "... in reports, which go home on Friday": it is about the noun just before.
+    const start = previous.tokens.findLastIndex((token) => !is(token, 'NOUN', 'PROPN', 'ADJ'));
+    return { tokens, verb, subject: previous.tokens.slice(start + 1), link };
   }
   if (link === 'that' && previous && subject.length > 0)
     return { tokens, verb, subject, link, continues: previous };

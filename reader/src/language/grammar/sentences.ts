@@ -1,5 +1,6 @@
 import { MONTH, WEEKDAY } from '../dates/names.ts';
 import { recognise, type Recognised } from '../recognise.ts';
+import { remembered } from '../remembered.ts';
 import { clausesOf, type Clause } from './clauses.ts';
 import { tokensOf, type Token } from './tokens.ts';
 
@@ -33,8 +34,8 @@ export function splitSentences(text: string): string[] {
   );
 }
 
-export function parse(text: string): Sentence {
+export const parse = remembered((text: string): Sentence => {
   const recognised = recognise(text);
   const tokens = tokensOf(recognised);
   return { ...recognised, tokens, clauses: clausesOf(tokens) };
-}
+});

@@ -136,12 +136,14 @@ export function itemsReferredTo(sentence: Sentence, earlier: readonly Sentence[]
   const isOpen = refersBack || /\bthe (?:\w+ )?(?:deadline|cut-off|closing date) is/i.test(sentence.text);
   const others = (things: string[]): string[] => things.filter((thing) => !own.includes(thing));
   const thing =
-    others(mentioned).find(isPaperwork) ??
-    (isOpen ? others([...earlier.flatMap(itemsAskedIn), ...subjects])[0] : undefined);
+    others([...earlier.flatMap(itemsAskedIn), ...mentioned]).find(isPaperwork) ??
+    (isOpen ? others([...earlier.flatMap(itemsAskedIn), ...subjects, ...mentioned])[0] : undefined);
   if (thing && isOpen) return [thing];
   // With no verb of asking, as in "Photo orders to Sue by Friday", the thing is what the sentence opens with.
   const [main] = sentence.clauses;
-  const closes = /\b(?:clos|end|open|start|begin|rsvp|arriv|registration|last day)/i.test(sentence.text);
+  const closes =
+    /\b(?:clos|end|open|start|begin|rsvp|arriv|registration|last day)/i.test(sentence.text) &&
+    !/^payment/i.test(sentence.text);
   const isDoer =
     main && is(main.tokens[main.verb], 'VERB') && is(main.tokens[main.verb + 1], 'DET', 'NOUN', 'PRON');
   return main && !closes && !isDoer && own.length === 0

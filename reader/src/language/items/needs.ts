@@ -2,7 +2,7 @@ import { isPast, type Clause } from '../grammar/clauses.ts';
 import { endOfNounPhrase, is, says, wordsOf } from '../grammar/phrases.ts';
 import { NEGATIONS } from '../grammar/vocabulary.ts';
 import type { Request } from './requests.ts';
-import { thingsFrom } from './things.ts';
+import { labelOf, thingsFrom } from './things.ts';
 
 const HEDGES = String.raw`(?:(?:is|are|will|would|'ll|might|may|be|also|all|very|much|most|the|really|strongly|highly|greatly|gratefully|definitely|still|now|always|both|therefore|absolutely) )*`;
 const IS_NEEDED = new RegExp(
@@ -12,7 +12,7 @@ const IS_WELCOME = new RegExp(
   String.raw`^${HEDGES}(?:appreciated|encouraged|useful|helpful|handy|best|ideal|perfect|a good idea|a help|sensible|wise|great|lovely|wonderful|the order of the day|the way to go|suggested|preferred|received|come in (?:handy|useful))\b`,
 );
 const IS_HANDED_OVER =
-  /^(?:(?:should|must|needs?|has|have|is|are|can|could|may|to|also|all) )+(?:be )?(?:\w+ and )?(?:worn|brought|packed|sent(?! home| out)|returned|submitted|handed(?! out)|turned in|paid|deposited|transferred|completed|signed|posted in|dropped off|delivered|reach|come (?:back|in)|(?<=be )(?:back|in|with|received|on file))\b|^needs? (?:returning|handing|paying)|^(?:falls?|becomes?) due|^(?:come|go)e?s? back\b|^to be (?:returned|paid|handed|worn)/;
+  /^(?:(?:should|must|needs?|has|have|is|are|can|could|may|to|also|all) )+(?:be )?(?:\w+ and )?(?:worn|brought|packed|sent(?! home| out)|returned|submitted|handed(?! out)|turned in|paid|deposited|transferred|completed|signed|posted in|dropped off|delivered|arrive(?= that| in a)|reach|come (?:back|in)|(?<=be )(?:back|in|with|received|on file))\b|^needs? (?:returning|handing|paying)|^(?:falls?|becomes?) due|^(?:come|go)e?s? back\b|^to be (?:returned|paid|handed|worn)/;
 const SAYS_WHAT_TO_BRING =
   /^(?:all|what) (?:\S+ ){1,5}(?:needs?|requires?|bring)(?: from \w+)?$|\b(?:attire|belongings|supplies|materials|preparations|things to bring|dress code|dress|uniform|outfit|kit|admission|entry|entry fee|price of \w+|only thing(?: \w+){1,4})$/;
 
@@ -48,8 +48,15 @@ export function needIn(clause: Clause, isDenied: boolean): Request[] {
       !is(token, 'DATE', 'TIME', 'PUNCT', 'CCONJ') &&
       !(index === 0 && says(token, /^(?:this|these)$/) && says(named[1], /^and$/)),
   );
-  const things = thingsFrom(named.slice(first)).filter((thing) => !/^\w+ing$/.test(thing));
-  const predicate = wordsOf(tokens.slice(start));
+  // The verb is singular, so "the arts and crafts money" is one thing.
+  const isOne =
+    says(tokens[verb], /^(?:is|has|needs)$/) &&
+    says(named[first + 2], /^(?:and|&)$/) &&
+    is(named[first + 3], 'NOUN', 'PROPN');
+  const things = (isOne ? [labelOf(named)] : thingsFrom(named.slice(first))).filter(
+    (thing) => !/^\w+ing$/.test(thing),
+  );
+  const predicate = wordsOf(tokens.slice(start)).replace(/ , (?:\w+ ){1,2},/, '');
   if (IS_NEEDED.test(predicate) || IS_HANDED_OVER.test(predicate) || /^(?:please|daily)$/.test(predicate))
     return [{ things, isPlain: true }];
   // "An old towel would save the car seats": a thing that is only supposed is a thing to bring.

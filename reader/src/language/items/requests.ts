@@ -28,7 +28,7 @@ const CARRIES = verbs('supply lend carry want add');
 /** These hand something over only when they are asked for. */
 const MAY_HAND_OVER =
   verbs(`have has take put pop tuck toss slip grab drop turn provide prepare choose pick find dig root rustle save
-  collect gather include apply complete sign fill label decorate enclose spare hunt track`);
+  collect gather include apply complete sign fill label decorate enclose spare hunt track think rinse wash`);
 /** A family may be asked to do these to something without having to bring it. */
 const HANDS_NOTHING =
   verbs(`be call phone ring contact email text ask tell let see look watch read hear listen visit join attend enjoy meet

@@ -124,9 +124,11 @@ export function thingsFrom(tokens: readonly Token[], allowsPeople = false): stri
       phrase.some(({ word }) => word === 'of') &&
       !isNothing(phrase.at(-1)) &&
       says(head, /^(?:plenty|lots?|items?|one|\d+)$/);
+    const isDescribed =
+      says(head, /^(?:items?|things?)$/) && phrase.some((token) => is(token, 'NUM')) && phrase.length > 2;
     const isRemark =
       things.length > 0 && (says(phrase[0], /^any$/) || (phrase.length === 1 && says(head, /ed$/)));
-    if (phrase.length > 0 && !isRemark && (isQuantity || allowsPeople || !isNothing(head)))
+    if (phrase.length > 0 && !isRemark && (isQuantity || isDescribed || allowsPeople || !isNothing(head)))
       things.push(labelOf(phrase));
     else if (things.length === 0 && phrase.length === 0) break;
     const skipped = takeUntil(

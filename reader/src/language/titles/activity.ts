@@ -22,15 +22,15 @@ const HOSTS =
 const LEADS_UP =
   verbs(`come welcome like love hope want look continue do try get help give offer remind note mark save forget remember see
   introduce gather meet agree promise expect ask need tell let know inform show put take confirm decide write wish wait support set teach use
-  spend experience round wrap excite delight please thrill go head travel treat made pin pinned call ready stay tuned`);
+  spend experience round wrap excite delight please thrill go head travel treat made pin pinned board leave depart arrive call ready stay tuned`);
 const GOES = verbs(
   'go head travel walk wander leave depart ride return visit join gather meet come be off back',
 );
 const NO_EVENT =
   nouns(`part place forward calendar diary pleasure opportunity chance turn reminder note help rest detail information luck way lot fun
-  treat arrangement date home school advance`);
+  treat arrangement bus coach date home school advance`);
 const STOPS =
-  /^(?:[,;:!.?]|[-–—]|so|as|because|when|where|which|who|that|if|starting|beginning|leaving|departing|led|run|followed|instead|again|together|from|please)$/;
+  /^(?:[,;:!.?]|[-–—]|so|as|because|when|where|which|who|that|if|starting|setting|beginning|leaving|departing|led|run|followed|instead|again|together|from|please)$/;
 const JOINS_NAME = /^(?:of|and|&|the|with|in|for|or|to|a)$/;
 
 /** "A Baby Signs class" is an event, where "our class" is people. */
@@ -70,9 +70,11 @@ function stretchFrom(tokens: readonly Token[], start: number): Token[] {
       says(next[0], /^(?:the|our|school)$/) &&
       !next.some(isCapitalised);
     const listsVerbs = token.word === ',' && says(after, /ing$/) && says(tokens[start + index - 1], /ing$/);
+    const bringsGuest = token.word === 'from' && says(tokens[start + index - 1], /^visit$/);
     return (
       index > 0 &&
       !listsVerbs &&
+      !bringsGuest &&
       (says(token, STOPS) || is(token, 'DATE', 'TIME', 'AUX') || turnsAside || isPlace)
     );
   });

@@ -1,7 +1,7 @@
 import { headOf, is, isFamily, says, takeUntil, wordsOf } from '../grammar/phrases.ts';
 import type { Sentence } from '../grammar/sentences.ts';
 import type { Token } from '../grammar/tokens.ts';
-import { capitalise, titleFrom, type Title } from './title.ts';
+import { capitalise, joinTitles, titleFrom, type Title } from './title.ts';
 
 /** The ways of saying that school is off, or on again, and what a parent would write for each. */
 const WORDINGS: [RegExp, string][] = [
@@ -59,7 +59,10 @@ export function closureIn(sentence: Sentence): Title | null {
     );
     const opening = name.replace('_', isPlace ? capitalise(subject?.word ?? '') : 'School');
     const cause = causeIn(sentence, match.index);
-    return { text: cause ? `${opening}: ${cause.text}` : opening, kind: cause ? 'name' : 'activity' };
+    return {
+      text: cause ? (joinTitles({ text: opening, kind: 'name' }, cause)?.text ?? opening) : opening,
+      kind: cause ? 'name' : 'activity',
+    };
   }
   return null;
 }

@@ -53,7 +53,7 @@ function withTurningPoint(title: Title, clause: Clause): Title {
 function titleOfClause(clause: Clause): Title | null {
   const { tokens, subject, verb } = clause;
   if (verb < 0)
-    return is(tokens[0], 'ADP', 'PART', 'ADV', 'SCONJ') || clause.link === '('
+    return is(withoutWhen(tokens)[0], 'ADP', 'PART', 'ADV', 'SCONJ') || clause.link === '('
       ? properNameIn(tokens)
       : titleFrom(withoutWhen(tokens), 'name');
   const [head, action] = [headOf(subject), mainVerbOf(clause)];

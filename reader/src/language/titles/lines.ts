@@ -5,7 +5,7 @@ import { titleFrom, type Title } from './title.ts';
 
 const INTRODUCES = /^(?:on|at|from|by|between|until|starting|beginning|@|for|of|,|[-–—])$/;
 const OPENS_REMARK =
-  /^(?:please|bring|wear|send|remember|see|come|dress|don't|do|byo|weather|date|if|details|more|all|parents|families)$/;
+  /^(?:please|bring|wear|send|remember|see|come|dress|don't|do|byo|weather|date|if|details|more|all|parents|families|leaving|departing|starting|setting|arriving)$/;
 
 /** The tokens without the dates and times, and the small words that bring those in. */
 export function withoutWhen(tokens: readonly Token[]): Token[] {

@@ -8,7 +8,6 @@ import {
   speaksOfDate,
   splitSentences,
   standingOf,
-  UNTITLED_ENTRY,
 } from '../../language/index.ts';
 import { doubtBetween } from '../doubts.ts';
 import type { Notice } from '../notice.ts';
@@ -89,7 +88,7 @@ export function draftsOf(statement: Statement, notice: Notice, previous: Day | u
     ...(isUnconfirmed ? [doubtBetween('unconfirmed', REASONS.unconfirmed)] : []),
     ...time.doubts,
     ...(isSplitOff ? [doubtBetween('unclear-meaning', REASONS.split)] : []),
-    ...(title.text === UNTITLED_ENTRY ? [doubtBetween('unclear-meaning', REASONS.noTitle)] : []),
+    ...(title.kind === 'vague' ? [doubtBetween('unclear-meaning', REASONS.noTitle)] : []),
   ];
   const details = detailsOf(said, title.text);
   const isWantedDaily = said.some(({ part, read }) => isDaily(`${part.label ?? ''} ${read.text}`));

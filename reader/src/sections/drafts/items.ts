@@ -7,6 +7,7 @@ import {
   labelledListIn,
   labelOf,
   labelsRemark,
+  labelsReminder,
   parse,
   standingOf,
   withoutSum,
@@ -22,7 +23,9 @@ function itemsInCell({ part, read, isFirst }: Said, notice: Notice): string[] {
   const asked = itemsAskedIn(read);
   if (asked.length > 0) return asked;
   const isRemark = part.role === 'note' ? labelsRemark(part.label) : part.role === 'what' && !isFirst;
-  const listed = isRemark ? itemsIfBareList(read) : [];
+  const isReminder =
+    labelsReminder(part.label) && read.tokens.every(({ tag }) => tag === 'NOUN' || tag === 'ADJ');
+  const listed = isReminder ? itemsListedIn(read.text) : isRemark ? itemsIfBareList(read) : [];
   return listed.length === 0 && bracketed ? itemsIfBareList(parse(bracketed)) : listed;
 }
 

@@ -44,6 +44,7 @@ export function titleOfRow(said: Said[], above: Title | undefined, owed: string[
     return under(caption, own);
   }
   const [cell] = [...unknown, ...notes].flatMap(({ read }) => titleOfCell(read) ?? []);
-  if (cell) return under(caption, cell);
+  if (cell)
+    return unknown.length > 0 || !caption ? under(caption, cell) : (joinTitles(caption, cell) ?? caption);
   return caption ?? (owed.length > 0 ? titleOfDeadline(owed) : undefined);
 }

@@ -6,7 +6,8 @@ import type { Draft, Said } from './draft.ts';
 const LIKELIEST_FIRST: Role[] = ['when', 'what', 'note', 'bring', 'who'];
 
 function timesIn({ part, read }: Said, isDeadline: boolean): TimeMention[] {
-  if (part.role === 'when') return labelsEnd(part.label) ? [] : read.times;
+  if (part.role !== 'what' && labelsEnd(part.label) && !isDeadline) return [];
+  if (part.role === 'when') return read.times;
   // Beside the event's name even a closing time is the news: "Term ends, 1.15pm".
   if (part.role === 'what') return [...startTimesIn(read), ...read.times];
   return isDeadline ? [] : startTimesIn(read);

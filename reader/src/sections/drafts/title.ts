@@ -1,8 +1,10 @@
 import {
+  endsInTurningPoint,
   eventInLabel,
   isName,
   joinTitles,
   keywordsOf,
+  looksAhead,
   parse,
   setsLimit,
   titleOfDeadline,
@@ -30,6 +32,22 @@ function headed(title: Title, topic: Title | null): Title {
   return addsLittle ? topic : (joinTitles(topic, title) ?? topic);
 }
 
+/** "The parade" and "Opening day" lean on what was said before, where "Picture Day" does not. */
+const leansOnContext = ({ text, kind }: Title): boolean =>
+  kind !== 'name' ||
+  (!/ \p{Lu}/u.test(text) &&
+    text.split(' ').length <= 2 &&
+    (keywordsOf(text).size <= 1 || endsInTurningPoint(text)));
+
+/** What the sentences just before the dated one announce: "We are off to the farm! The bus leaves on Friday." */
+function announcedBefore(earlier: Said[], isNeeded: boolean): Title | undefined {
+  const titles = earlier
+    .filter(({ part, read }) => part.role === 'note' && !part.label && (isNeeded || looksAhead(read)))
+    .slice(-2)
+    .map(({ read }) => titleOfSentence(read));
+  return titles.findLast((title) => title?.kind === 'name') ?? titles.findLast(saysWhat) ?? undefined;
+}
+
 /** From the dated sentence where it names something, or else from its heading and the sentences around it. */
 function titleOfProse(
   said: Said[],
@@ -42,25 +60,29 @@ function titleOfProse(
   const own = read && titleOfSentence(read);
   const isTitleAlready = own && isName(read) && !setsLimit(read.text);
   if (owed.length > 0 && !isTitleAlready) return titleOfDeadline(owed);
-  const labelled = read ? undefined : said.map(({ part }) => eventInLabel(part.label ?? '')).find(Boolean);
-  if (labelled) return (topic && joinTitles(topic, labelled)) ?? labelled;
-  const title = own ? headed(own, topic) : topic;
-  const notes = said.filter(({ part }) => part.role === 'note' && !part.label);
-  const before = notes.filter((note) => said.indexOf(note) < main).reverse();
-  const spoken = [...before, ...notes.filter((note) => !before.includes(note)).slice(0, 1)].map((note) =>
-    titleOfSentence(note.read),
-  );
-  const nearest = spoken.slice(0, Math.min(2, before.length)).find((each) => each?.kind === 'name');
-  const named = nearest && headed({ ...nearest, kind: 'activity' }, topic);
-  // "The nativity is nearly ready. We perform on Friday."
-  if (own?.kind === 'activity' && title === own && named) return joinTitles(named, own) ?? own;
-  const isOwn = own ?? (topic?.kind === 'name' && !named);
-  const [earlier, later] = [spoken.slice(0, before.length), spoken.slice(before.length)];
-  const placed = own && above && (joinTitles(above, own) ?? above);
-  const candidates = read
-    ? [isOwn ? title : null, named, title, ...earlier, placed, ...later, above]
-    : [title, above, ...spoken];
-  return candidates.find(saysWhat) ?? title ?? undefined;
+  const following = said.slice(main + 1).find(({ part }) => part.role === 'note' && !part.label);
+  const explained = following && titleOfSentence(following.read);
+  if (!read) {
+    const labelled = said.map(({ part }) => eventInLabel(part.label ?? '')).find(Boolean);
+    return labelled
+      ? ((topic && joinTitles(topic, labelled)) ?? labelled)
+      : [topic, above, explained].find(saysWhat);
+  }
+  if (own && (isTitleAlready ? own.kind === 'name' : !leansOnContext(own))) return own;
+
+  const announced = announcedBefore(said.slice(0, main), !saysWhat(own));
+  const lead = announced && headed({ ...announced, kind: 'activity' }, topic);
+  if (!saysWhat(own)) {
+    const placed = own && above && (joinTitles(above, own) ?? above);
+    const found = [lead, own ? headed(own, topic) : topic, placed, explained].find(saysWhat) ?? own;
+    // A far heading alone is only a guess at what the sentence is about.
+    return found ?? (above && { ...above, kind: 'vague' });
+  }
+  const title = headed({ ...own, kind: 'activity' }, topic);
+  const isRepeat =
+    announced && [...keywordsOf(announced.text)].some((word) => keywordsOf(title.text).has(word));
+  const full = (announced && !isRepeat && joinTitles(announced, title)) || title;
+  return own.kind === 'name' ? { ...full, kind: 'name' } : full;
 }
 
 /** `owed` is what a deadline wants handed in. */

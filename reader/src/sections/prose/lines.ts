@@ -42,7 +42,7 @@ const isMonthAlone = ({ day, weekday, relative }: DatePoint): boolean =>
 
 function kindOf(read: Sentence, isProminent: boolean): Line['kind'] {
   const { text, dates, times, audiences, rest } = read;
-  if (isSignOff(text) || isSalutation(text)) return 'break';
+  if ((isSignOff(text) || isSalutation(text)) && dates.length === 0) return 'break';
   if (isDateToCome(text)) return 'date';
   if (rest === '' && dates.length > 0)
     return dates.every(({ points }) => points.every(isMonthAlone)) ? 'month' : 'date';

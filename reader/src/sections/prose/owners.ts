@@ -10,6 +10,9 @@ import {
 } from '../../language/index.ts';
 import type { Remark } from './remarks.ts';
 
+/** How many of the nearest events a sentence can pick out by name. */
+const NAMING_REACH = 12;
+
 /** Away from an event's own paragraph, only what a parent has to act on is taken to be about it. */
 export function isPractical({ part, read }: Remark): boolean {
   if (part.role !== 'note' || part.label !== undefined || asksPlainly(read)) return true;
@@ -48,7 +51,10 @@ export function ownerOf(remark: Remark, remarks: Remark[]): Remark | undefined {
   if (beside.length > 0 && items.length === 0 && remark.read.times.length === 0) return beside[0];
   const wantsDeadline = items.length > 0 && items.every(isPaperwork);
   const suits = ({ isDeadline }: Remark): boolean => isDeadline === wantsDeadline;
-  const closest = nearestFirst.find((opener) => isNamedBy(remark, opener)) ?? beside.find(suits) ?? beside[0];
+  const closest =
+    nearestFirst.slice(0, NAMING_REACH).find((opener) => isNamedBy(remark, opener)) ??
+    beside.find(suits) ??
+    beside[0];
   if (closest || namesItsOccasion(remark.read.text)) return closest;
   return nearestFirst.find(suits) ?? (wantsDeadline ? nearestFirst[0] : undefined);
 }
