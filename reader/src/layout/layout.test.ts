@@ -88,6 +88,20 @@ test('keeps cells apart where a photo has lost stretches of their rulings', () =
   assert.deepEqual(read(page), ['Date | Event | Who', '3 May | Sports | Y1', '5 May | Picnic | Y2']);
 });
 
+test('finds a row whose ruling a photo has lost altogether', () => {
+  const page = `
+    +-------+--------+
+    | Date  | Event  |
+    +-------+--------+
+    | 3 May | Sports |
+    |       |        |
+    | 5 May | Picnic |
+    +-------+--------+
+    | 9 May | Fair   |
+    +-------+--------+`;
+  assert.deepEqual(read(page), ['Date | Event', '3 May | Sports', '5 May | Picnic', '9 May | Fair']);
+});
+
 test('reads a tab-aligned table, with a wrapped cell and an entry that fills its gap', () => {
   const page = `
     3     Visit to the fire station and the     Y1

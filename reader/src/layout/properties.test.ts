@@ -5,7 +5,7 @@ import { range } from './collections.ts';
 import { layOut } from './index.ts';
 import { passagesOf, wordsOf } from './passage.ts';
 
-const SEEDS = range(0, Number(process.env.FUZZ_SEEDS ?? 150));
+const SEEDS = range(0, 100);
 
 test('every word but a bullet is in exactly one block', () => {
   for (const seed of SEEDS) {

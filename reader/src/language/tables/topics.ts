@@ -102,9 +102,11 @@ export function topicOf(label: string): Topic | undefined {
     .replace(/\(.*?\)|['’.]|(?<=\bw)\/(?=[bc]\b)/g, '')
     .match(/[\p{L}\d]+|[/&]/gu);
   if (!words || words.length > LONGEST_LABEL) return undefined;
-  // "Date / time" and "Event and details" are about their first half.
-  const [first = ''] = words.join(' ').split(/ (?:[/&]|and) /);
-  return TOPICS.find(([, phrases]) => phrases.test(first))?.[0];
+  const topicIn = (phrase: string): Topic | undefined =>
+    TOPICS.find(([, phrases]) => phrases.test(phrase))?.[0];
+  // "Date / time" and "Event and details" are about their first half; "Bring and buy sale" is no label.
+  const [first = '', second = ''] = words.join(' ').split(/ (?:[/&]|and) /);
+  return second.includes(' ') && !topicIn(second) ? undefined : topicIn(first);
 }
 
 /** The header of a column of dates says what happens on them, as "Costume due" does and "Date" does not. */

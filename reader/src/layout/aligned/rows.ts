@@ -9,7 +9,7 @@ type Line = Strip<TextRun>;
 const CROWDED = 4;
 
 export const columnAt = (edges: readonly number[], x: number): number =>
-  edges.filter((edge) => edge < x).length;
+  edges.filter((edge) => edge <= x).length;
 
 /** The gap above which lines are in different rows, when the table spaces its rows wider than its lines. */
 function rowGap(lines: Line[], em: number): number {

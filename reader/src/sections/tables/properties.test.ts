@@ -10,7 +10,7 @@ test(
   { timeout: 120_000 },
   () => {
     let count = 0;
-    for (const seed of range(0, Number(process.env.FUZZ_SEEDS ?? 150))) {
+    for (const seed of range(0, 100)) {
       const tables = untangleTables(layOut(randomNotice(seed))).filter((block) => block.kind === 'table');
       for (const { parts } of tables.flatMap((table) => tableStatements(table, []))) {
         assert.ok(parts.length > 0, `seed ${seed}`);

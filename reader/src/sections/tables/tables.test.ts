@@ -56,6 +56,33 @@ test('tells columns by their contents when there is no header', () => {
   ]);
 });
 
+test('tells the event from the things to bring by how they read, under headers that it does not know', () => {
+  const table = ruled(
+    'Led | Date | Adventure | Handy',
+    'Mrs Roy | 3 May | Pond dipping | Net, jam jar',
+    'Mr Lam | 5 May | Kite day | A ball of string',
+  );
+  assert.deepEqual(read(table), [
+    'note: Mrs Roy; when: 3 May; what: Pond dipping; bring: Net, jam jar',
+    'note: Mr Lam; when: 5 May; what: Kite day; bring: A ball of string',
+  ]);
+});
+
+test('takes the column that varies for the event, and not one that groups or counts the rows', () => {
+  assert.deepEqual(read(ruled('Week 1 | 3 May | Choir', 'Week 2 | 10 May | Fair')), [
+    'note: Week 1; when: 3 May; what: Choir',
+    'note: Week 2; when: 10 May; what: Fair',
+  ]);
+});
+
+test('doubts the days that start again with no new month above them', () => {
+  const statements = statementsOf(ruled('March | ', '8 | Choir', '22 | Camp', '5 | Fair'));
+  assert.deepEqual(
+    statements.map(({ parts }) => parts[0].guessed),
+    [undefined, undefined, true],
+  );
+});
+
 test('fills ditto marks and blank dates from the row above', () => {
   assert.deepEqual(read(ruled('3 May | 9am | Choir', '5 May | " | "', ' | 2pm | Fair')), [
     'when: 3 May; when: 9am; what: Choir',

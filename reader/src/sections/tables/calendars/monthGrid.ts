@@ -3,7 +3,6 @@ import type { DatePoint } from '../../../language/index.ts';
 import { isInitialOf, isMonthName, writeDate } from '../../../language/tables/index.ts';
 import { best, groupBy, range, splitBefore, unique } from '../../../layout/collections.ts';
 import { boxAround, runOf } from '../../../layout/lines.ts';
-
 import type { Word } from '../../../text/types.ts';
 import {
   type Field,
