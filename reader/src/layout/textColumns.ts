@@ -18,7 +18,9 @@ function formRows(left: TextRun[], right: TextRun[], em: number): boolean {
   const [fewer = [], more = []] = [linesOf(left), linesOf(right)].sort((a, b) => a.length - b.length);
   const chunksOf = (lines: TextRun[]): TextRun[][] =>
     splitBefore(lines, (line, above) => gapBetween(above, line) > 0.7 * em);
-  const middles = [...more.map(({ box }) => box), ...chunksOf(more).map(boxAround)].map(centreY);
+  const chunks = chunksOf(more);
+  const spans = [...more.map((line) => [line]), ...chunks, ...neighbours(chunks).map((pair) => pair.flat())];
+  const middles = spans.map(boxAround).map(centreY);
   const isLevel = (lines: TextRun[]): boolean =>
     middles.some((y) => Math.abs(centreY(boxAround(lines)) - y) < 0.3 * em);
   const level = chunksOf(fewer).flatMap((chunk) => chunk.map((line) => isLevel([line]) || isLevel(chunk)));

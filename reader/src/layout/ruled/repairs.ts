@@ -115,7 +115,7 @@ export function withUnruledRows(grid: Grid, runs: readonly TextRun[], em: number
     const parts = splitBefore(row, (lower, upper) => clearance(upper, lower) > rowGap);
     return neighbours(parts).flatMap(([upper, lower]) => {
       const shared = columnsOf(upper).filter((column) => columnsOf(lower).includes(column));
-      const isRow = shared.length >= Math.max(2, 0.5 * (grid.verticals.length - 1));
+      const isRow = shared.length >= (grid.verticals.length > 5 ? 3 : 2);
       return isRow ? ruleAcross(grid, lower[0]!.box.top - rowGap / 2) : [];
     });
   });

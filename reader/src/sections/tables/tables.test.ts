@@ -83,6 +83,13 @@ test('doubts the days that start again with no new month above them', () => {
   );
 });
 
+test('parts a header that has run into the first entry', () => {
+  assert.deepEqual(read(ruled('Date / 3 May | Event / Choir', '5 May | Fair')), [
+    'when: 3 May; what: Choir',
+    'when: 5 May; what: Fair',
+  ]);
+});
+
 test('fills ditto marks and blank dates from the row above', () => {
   assert.deepEqual(read(ruled('3 May | 9am | Choir', '5 May | " | "', ' | 2pm | Fair')), [
     'when: 3 May; when: 9am; what: Choir',

@@ -1,4 +1,5 @@
 import { range, shareOf, splitBefore, unique } from '../../../layout/collections.ts';
+import { runsOf } from '../../../layout/passage.ts';
 import {
   type Field,
   filledIn,
@@ -7,6 +8,8 @@ import {
   isFilled,
   isLabel,
   type Matrix,
+  namesADay,
+  partOf,
   transpose,
 } from '../fields.ts';
 
@@ -106,9 +109,19 @@ function withPairsStacked(matrix: Matrix): Matrix {
   return matrix.flatMap((row) => (row[2] === row[1] ? [row.slice(0, 2)] : [row.slice(0, 2), row.slice(2)]));
 }
 
+/** Parts the header from the first entry, where a photo has lost the ruling between them. */
+function withHeaderParted(matrix: Matrix): Matrix {
+  const [top = [], ...others] = matrix;
+  if (top.some(({ passage }) => passage.lines.length === 0) || unique(top).length < top.length) return matrix;
+  if (shareOf(top, ({ passage }) => passage.lines.length > 1) < 0.6) return matrix;
+  const labels = top.map((field) => partOf(field, runsOf(field.passage).slice(0, 1)));
+  const values = top.map((field) => partOf(field, runsOf(field.passage).slice(1)));
+  return isLabelRow(labels) && values.some(namesADay) ? [labels, values, ...others] : matrix;
+}
+
 /** Cuts a table into the parts that each have one set of headers. */
 export const splitIntoPanels = (matrix: Matrix): Matrix[] =>
-  splitSideBySide(withPairsStacked(matrix))
+  splitSideBySide(withPairsStacked(withHeaderParted(matrix)))
     .flatMap(splitAtHeaders)
     .flatMap(splitCards)
     .map(withoutSplitColumns)
