@@ -46,9 +46,9 @@ test('acceptance check 10: every screen takes the chalkboard theme and handwriti
     const others = (await page.evaluate(textOnScreen)).filter(
       ({ fontFamily }) => fontFamily !== 'PatrickHand',
     );
+    const code = [expect.stringMatching(/^[A-Z2-9]{6}$/)];
     const samples =
-      { Settings: ['System', 'Handwriting B'], Family: [expect.stringMatching(/^[A-Z2-9]{6}$/)] }[screen] ??
-      [];
+      { Settings: ['System', 'Handwriting B'], Family: code, 'Leave Test?': code }[screen] ?? [];
     expect(
       others.map(({ words }) => words),
       screen,

@@ -40,7 +40,7 @@ export function EntryEditor<T extends EntryDraft>({
         <TextField
           label="Title"
           placeholder="Such as Sports Day"
-          variant="strong"
+          variant={value.title ? 'strong' : 'body'}
           wraps
           value={value.title}
           error={errors.title}

@@ -1,5 +1,5 @@
 import { linesOf } from '@newsletter/shared';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { hideToast, IconButton, Screen, showToast } from '../../components';
 import { blankEntryDraft, type EntryDraft, entryDraftErrors, EntryEditor } from '../../components/entry';
@@ -39,6 +39,8 @@ function EntryForm({ id, opened, isNew }: { id: string; opened: EntryDraft; isNe
   const changes = changesIn(draft, opened);
   const edited = Object.keys(changes).length > 0;
   const leave = useDiscardGuard(edited);
+  // The warning that it was not saved leaves with the form.
+  useEffect(() => (triedToSave ? hideToast : undefined), [triedToSave]);
 
   const save = (): void => {
     const [problem] = Object.values(entryDraftErrors(draft));
@@ -46,7 +48,6 @@ function EntryForm({ id, opened, isNew }: { id: string; opened: EntryDraft; isNe
     // The field at fault may be under the keyboard, or have scrolled out of sight.
     Keyboard.dismiss();
     if (problem) return showToast({ message: 'Not saved yet: see the field marked in red.' });
-    hideToast();
     const merged = { ...(storedDraft(id) ?? opened), ...changes };
     const { lines, ...fields } = Object.keys(entryDraftErrors(merged)).length === 0 ? merged : draft;
     if (edited) void saveEntry(id, fields, lines);
