@@ -1,7 +1,7 @@
 import { centreY } from '../geometry.ts';
 import type { TextRun } from '../text/types.ts';
 import { columnAt } from './aligned/rows.ts';
-import { neighbours, shareOf, splitBefore } from './collections.ts';
+import { neighbours, range, shareOf, splitBefore } from './collections.ts';
 import { boxAround, gapBetween, linesOf, startsInLowerCase, stripsOf } from './lines.ts';
 import { isRuledBetween, type Sheet } from './sheet.ts';
 
@@ -14,7 +14,7 @@ function isRunningText(runs: TextRun[], em: number): boolean {
 }
 
 /** Whether the lines on the sparser side are each level, or centred, with text on the other. */
-function formRows(left: TextRun[], right: TextRun[], em: number): boolean {
+function formRows(left: TextRun[], right: TextRun[], slack: number, em: number): boolean {
   const [fewer = [], more = []] = [linesOf(left), linesOf(right)].sort((a, b) => a.length - b.length);
   const chunksOf = (lines: TextRun[]): TextRun[][] =>
     splitBefore(lines, (line, above) => gapBetween(above, line) > 0.7 * em);
@@ -22,7 +22,7 @@ function formRows(left: TextRun[], right: TextRun[], em: number): boolean {
   const spans = [...more.map((line) => [line]), ...chunks, ...neighbours(chunks).map((pair) => pair.flat())];
   const middles = spans.map(boxAround).map(centreY);
   const isLevel = (lines: TextRun[]): boolean =>
-    middles.some((y) => Math.abs(centreY(boxAround(lines)) - y) < 0.3 * em);
+    middles.some((y) => Math.abs(centreY(boxAround(lines)) - y) < slack);
   const level = chunksOf(fewer).flatMap((chunk) => chunk.map((line) => isLevel([line]) || isLevel(chunk)));
   return shareOf(level, Boolean) >= 0.7;
 }
@@ -40,9 +40,11 @@ export function edgeBetweenTexts(runs: TextRun[], edges: number[], sheet: Sheet)
   );
   if (rules.length >= 3 && !(isProse(0) && isProse(edges.length))) return undefined;
 
+  // With no prose about, a table on a bent page is likelier than two lists that are out of step.
+  const slack = (range(0, edges.length + 1).some(isProse) ? 0.3 : 0.42) * em;
   return edges.find((x, index) => {
     const [left, right] = [runs.filter(({ box }) => box.right <= x), runs.filter(({ box }) => box.left >= x)];
     const isClear = left.length + right.length === runs.length;
-    return isClear && ((index === 0 && isProse(0)) || !formRows(left, right, em));
+    return isClear && ((index === 0 && isProse(0)) || !formRows(left, right, slack, em));
   });
 }

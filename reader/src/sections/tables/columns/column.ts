@@ -1,4 +1,4 @@
-import type { Topic } from '../../../language/tables/index.ts';
+import { isPartOfDay, namesAPerson, saysNothingMore, type Topic } from '../../../language/tables/index.ts';
 import { shareOf } from '../../../layout/collections.ts';
 import { type Field, grainOf } from '../fields.ts';
 
@@ -45,3 +45,12 @@ export const isHeaded = ({ headers }: Column, says: (text: string) => boolean): 
 
 export const hasUse = (columns: readonly Column[], ...uses: Use[]): boolean =>
   columns.some(({ use }) => uses.includes(use));
+
+export const shareThat = ({ body }: Column, passes: (text: string) => boolean): number =>
+  shareOf(body, ({ text }) => passes(text));
+
+export const isOpen = (column: Column): boolean => column.use === 'open' && isShared(column);
+
+/** It has words, and they are neither people's names nor times of day. */
+export const couldName = (column: Column): boolean =>
+  mostly(column, ({ text }) => !saysNothingMore(text) && !namesAPerson(text) && !isPartOfDay(text));

@@ -3,8 +3,10 @@ import { type Field, filledIn, isDate, transpose, valuesIn } from '../fields.ts'
 import type { Panel } from '../panels/upright.ts';
 import type { Column } from './column.ts';
 import { withEndDates, withOtherDatesTold, withoutCounters, withSumsOwed } from './dateColumns.ts';
+import { withEventTold } from './event.ts';
+import { withLanesTold, withRepeatedLabelsInLanes } from './lanes.ts';
 import { plainUse } from './plainUse.ts';
-import { withEventTold, withLanesTold, withRepeatedLabelsInLanes, withThingsTold } from './textColumns.ts';
+import { withThingsTold } from './things.ts';
 
 const isQualifier = ({ topic, content, said }: Field): boolean =>
   topic === 'part-of-day' ||
