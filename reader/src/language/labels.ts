@@ -75,7 +75,9 @@ export function readLabel(line: string, standsOut: boolean): Labelled | undefine
   // Alone, "Trip" and "Year group" are headings.
   const isHeading =
     split.value === '' && (introduces === 'what' || introduces === 'who') && !/^(?:what|who)\W*$/i.test(line);
-  return isHeading ? undefined : { ...split, introduces };
+  const headsOtherNews =
+    split.value === '' && standsOut && introduces === 'note' && isGenericHeading(split.label);
+  return isHeading || headsOtherNews ? undefined : { ...split, introduces };
 }
 
 /** A sentence such as "Your child will need:" hands over to the list below it. */

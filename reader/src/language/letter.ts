@@ -55,3 +55,12 @@ export const withoutMarker = (line: string): string =>
     .replace(/^\[\w+\] /, '')
     .replace(/^(?:(?:\(?(?:\d{1,2}|[a-h])[.)](?= (?!\d+\.))|[^\p{L}\d\s"'($£€@]+)\s*)+/u, '')
     .replace(/\s[-–*★]+$/, '');
+
+/** The words before "teacher" in a signature such as "Miss Roe, Year 2 teacher". */
+export const classTaughtIn = (text: string): string =>
+  /^(.{0,50}) (?:class )?(?:teachers?|team)$/i.exec(text)?.[1] ?? '';
+
+/** A school that takes no babies, and where "the Infants" are its youngest class. */
+export const isPrimarySchool = (letterhead: string): boolean =>
+  /\b(?:primary|national|infants?|scoil)\b/.test(letterhead) &&
+  !/nursery|day ?care|child ?care/.test(letterhead);

@@ -1,65 +1,84 @@
 import { distance } from 'fastest-levenshtein';
 import { MONTH, MONTH_NAMES, WEEKDAY, WEEKDAY_NAMES } from './dates/names.ts';
+import { ORDINAL_ENDING } from './numbers.ts';
+import { pattern } from './spans.ts';
+
+type Repair = [RegExp, string | ((found: string) => string)];
 
 const NAMES = [...MONTH_NAMES, ...WEEKDAY_NAMES];
 const NAME = `(?:${MONTH}|${WEEKDAY})`;
 const IS_NAME = new RegExp(`^${NAME}$|days$`, 'i');
-const GLUED = new RegExp(
-  String.raw`(?<=${NAME})(?=\d)|(?<=\d(?:st|nd|rd|th)?)(?=${NAME})|(?<=day,?)(?=${MONTH.replace('(?<![a-z])', '')})|(?<=\b(?:on|by|at|from|until))(?=\d)`,
-  'gi',
-);
-/** The dots that lead the eye from a name to its date. */
-const LEADER = new RegExp(
-  String.raw`(?<![. ]) ?(?:\. ?){4,}(?=\d|${NAME})|(?<=\d(?:st|nd|rd|th)?) ?(?:\. ?){4,}(?=[a-z])`,
-  'gi',
-);
-/** A name with stray spaces in it, as in "Apri l" and "Oct . 13". */
-const BROKEN_NAME = new RegExp(
-  String.raw`\b(?:${NAMES.filter((name) => name.length > 3)
-    .map((name) => [...name].join(' ?'))
-    .join('|')}|Fr i)\b|${NAME} \.(?= \d)`,
-  'gi',
-);
-/** A blurred comma loses its tail: "Friday. March 5". */
-const STOP_FOR_COMMA = new RegExp(
-  String.raw`(?<=(?:${WEEKDAY_NAMES.join('|')}))\.(?= ?(?:${MONTH} ?\d|\d\d?(?:st|nd|rd|th)? ${MONTH}))`,
-  'gi',
-);
-const BESIDE_NUMBER =
-  /(?<=\d(?:st|nd|rd|th)?,? )[a-z\d]{3,10}\b|\b[a-z\d]{3,10}(?=[.,]? (?:\d|[A-Z][a-z]+\.? \d))/gi;
-const LETTER_FOR_DIGIT =
-  /(?<![a-z\d])[\dOoIl|]{1,2}(?:[:./][\dOoIl]{1,2})?(?=(?:st|nd|rd|th|\s?[ap]\.?m)?(?![a-z\d]))/gi;
+const SPACED_NAMES = NAMES.filter((name) => name.length > 3).map((name) => [...name].join('\\s?'));
+/** A digit, or a letter that OCR takes for one. */
+const DIGIT = String.raw`[\dOoIil|]`;
 
 /** Letters and digits that OCR takes for one another, reduced to one of each family. */
 const shapeOf = (word: string): string =>
   word.toLowerCase().replace(/rn/g, 'm').replace(/0/g, 'o').replace(/[1l]/g, 'i').replace(/5/g, 's');
 
-function mendName(word: string): string {
+function toName(word: string): string {
   if (IS_NAME.test(word) || !/[a-z]{2}/i.test(word)) return word;
   const shape = shapeOf(word);
   const whole = NAMES.find((name) => distance(shapeOf(name), shape) <= Number(name.length > 5));
   return whole ?? NAMES.map((name) => name.slice(0, 3)).find((short) => shapeOf(short) === shape) ?? word;
 }
 
-const mendNumber = (number: string): string =>
-  /\d/.test(number) && !/^\d[Ll]$|[Li]/.test(number)
-    ? number.replace(/o/gi, '0').replace(/[Il|]/g, '1')
-    : number;
+const closeUp = (text: string): string => text.replaceAll(' ', '');
+const toDigits = (text: string): string =>
+  closeUp(text).replace(/o/gi, '0').replace(/[il|]/gi, '1').replace(/g/g, '9');
+/** "2l" is two litres. */
+const toNumber = (text: string): string => (/\d/.test(text) && !/^\dl$|L/.test(text) ? toDigits(text) : text);
 
-/** Evens out typography, and repairs the slips that OCR makes in dates and times: "Tues13th ctober", "1O:3Oam". */
+const TYPOGRAPHY: Repair[] = [
+  [/[‘’`´]/g, "'"],
+  [/[“”]/g, '"'],
+  [/[‐‑−]/g, '-'],
+  [/[〜∼]/g, '~'],
+  [/[^\S\n]+/g, ' '],
+  // The dots that lead the eye from a name to its date.
+  [
+    pattern`(?<![.\s])\s?(?:\.\s?){4,}(?=\d|${NAME})|(?<=\d${ORDINAL_ENDING}?)\s?(?:\.\s?){4,}(?=[a-z])`,
+    ' – ',
+  ],
+];
+
+const SPACES: Repair[] = [
+  // "Apri l", "wil l", "Oct . 13"
+  [pattern`\b(?:${SPACED_NAMES.join('|')}|Fr\si)\b`, closeUp],
+  [/(?<=[a-z]{2}|[A']l) l\b(?!['.]\w| ?st\b)/g, 'l'],
+  [/(?<=[\p{L}\d]) (?=[,!?]|\.(?: |$))/gu, ''],
+  // "Tues13th", "on5 May", "Parents'Evening", "day-wear a hat"
+  [
+    pattern`(?<=${NAME})(?=\d)|(?<=\d${ORDINAL_ENDING}?)(?=${NAME})|(?<=day,?)(?=${MONTH_NAMES.join('|')})|(?<=\b(?:on|by|at|from|until))(?=\d)`,
+    ' ',
+  ],
+  [/(?<=[a-z]s')(?=\p{L}{3})/gu, ' '],
+  [/(?<=[a-z])-(?=(?:bring|wear|please) [a-z£$€\d])/g, ' - '],
+];
+
+const CHARACTERS: Repair[] = [
+  // "1O:3Oam", "2ist", "1/i2"
+  [
+    pattern`(?<![a-z\d])${DIGIT}{1,2}(?:(?::\s(?=\d?o)|[:./])${DIGIT}{1,2})?(?=(?:${ORDINAL_ENDING}|\s?[ap]\.?m)?(?![a-z\d]))`,
+    toNumber,
+  ],
+  [/\b20\d\d-[\dOoIilg]{2}-[\dOoIilg]{2}\b/g, toDigits],
+  // "l st February", "March ll"
+  [pattern`\b[Il1]{1,2}\s?(?=(?:st|th)\s${MONTH})|(?<=${MONTH}\s)(?:[Il]l|l[IOo]|IO)\b`, toDigits],
+  // "13th ctober", "0ct 5"
+  [/(?<=\d(?:st|nd|rd|th)?,? )[a-z\d]{3,10}\b|\b[a-z\d]{3,10}(?=[.,]? (?:\d|[A-Z][a-z]+\.? \d))/gi, toName],
+  // A blurred comma loses its tail: "Friday. March 5.2027".
+  [
+    pattern`(?<=${WEEKDAY_NAMES.join('|')})\.(?=\s?(?:${MONTH}\s?\d|\d\d?${ORDINAL_ENDING}?\s${MONTH}))|(?<=${MONTH}\s\d\d?)\.(?=\s?20\d\d\b)`,
+    ',',
+  ],
+];
+
+/** Evens out typography, and repairs the slips that OCR makes, above all in dates and times. */
 export const mend = (text: string): string =>
-  text
-    .normalize('NFKC')
-    .replace(/[‘’`´]/g, "'")
-    .replace(/[“”]/g, '"')
-    .replace(/[‐‑−]/g, '-')
-    .replace(/[〜∼]/g, '~')
-    .replace(/[^\S\n]+/g, ' ')
-    .replace(BROKEN_NAME, (name) => name.replaceAll(' ', ''))
-    .replace(/(?<=[a-z]{2}|[A']l) l\b(?!['.]\w)/g, 'l')
-    .replace(LEADER, ' – ')
-    .replace(GLUED, ' ')
-    .replace(LETTER_FOR_DIGIT, mendNumber)
-    .replace(BESIDE_NUMBER, mendName)
-    .replace(STOP_FOR_COMMA, ',')
+  [...TYPOGRAPHY, ...SPACES, ...CHARACTERS]
+    .reduce(
+      (mended, [slip, repair]) => mended.replace(slip, typeof repair === 'string' ? () => repair : repair),
+      text.normalize('NFKC'),
+    )
     .trim();

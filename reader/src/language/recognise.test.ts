@@ -23,6 +23,7 @@ describe('dates', () => {
     ['30 – 2 April', 'range 30/3 2/4'],
     ['25th-29th October', 'range 25/10 29/10'],
     ['between 3 and 7 May', 'range 3/5 7/5'],
+    ['starts on 29 March and ends on 2 April', 'range 29/3 2/4'],
     ['March 5 - 6pm', 'days 5/3'],
     ['October 5, 20 children', 'days 5/10'],
     ['Room 12 March 4', 'days 4/3'],
@@ -88,6 +89,7 @@ describe('audiences', () => {
 describe('mend', () => {
   it('repairs OCR slips in dates and times', () => {
     assert.equal(mend('Tues13th ctober at 1O:3Oam'), 'Tues 13th October at 10:30am');
+    assert.equal(mend('2ist May, l st June, March ll and I/i2'), '21st May, 1st June, March 11 and 1/12');
   });
 
   it('closes up a broken name, and restores a comma', () => {

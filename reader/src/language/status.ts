@@ -87,9 +87,12 @@ export function standingOf(sentence: Sentence): Standing {
   const { text } = sentence;
   const moved = withMoveUndone(sentence);
   const fallback = FALLBACK.exec(text)?.index ?? Infinity;
-  const isFormer = (date: DateMention): boolean => FORMER.test(textBefore(text, date));
+  const isFormer = (date: DateMention): boolean =>
+    FORMER.test(textBefore(text, date)) &&
+    (sentence.dates.length > 1 || !/\bwas(?: on)? $/.test(textBefore(text, date)) || /^\(?was\b/i.test(text));
   const isAside = (date: DateMention): boolean =>
     date.points.length === 0 ||
+    (/\blast (?:year|term)\b(?!')/i.test(textBefore(text, date)) && sentence.clauses.some(isPast)) ||
     date.start > fallback ||
     BACKGROUND.test(textBefore(text, date)) ||
     /^'s\b/.test(textAfter(text, date));

@@ -1,6 +1,7 @@
 import type { Band } from '@newsletter/shared';
 import {
   classesIn,
+  classTaughtIn,
   isContactLine,
   isExact,
   isGenericHeading,
@@ -11,6 +12,7 @@ import {
   putsItemsInBrackets,
   readLabel,
   recognise,
+  recogniseWho,
   schoolNamesIn,
   UNTITLED_NOTICE,
   withoutMarker,
@@ -48,6 +50,7 @@ export interface Printed extends Recognised {
 
 const MOST_OPENING_LINES = 12;
 const LETTERHEAD_LINES = 5;
+const SIGNATURE_LINES = 4;
 const FEWEST_BODY_WORDS = 13;
 
 const isRunningText = (text: string): boolean =>
@@ -98,9 +101,11 @@ function findAudience(lines: Printed[], opening: Printed[], letterhead: string):
     some.flatMap((line) => classesIn(line, letterhead).map(({ bands }) => bands));
   const greeted = groupsIn(opening.filter(({ text }) => isSalutation(text))).flat();
   if (greeted.length > 0) return unique(greeted);
-  const [named = [], ...others] = groupsIn(
-    opening.filter(({ dates, times }, index) => index < 3 || (dates.length === 0 && times.length === 0)),
+  const masthead = opening.filter(
+    ({ dates, times }, index) => index < 3 || (dates.length === 0 && times.length === 0),
   );
+  const signed = lines.slice(-SIGNATURE_LINES).flatMap(({ text }) => recogniseWho(classTaughtIn(text)) ?? []);
+  const [named = unique(signed), ...others] = groupsIn(masthead);
   const differs = (bands: Band[]): boolean => bands.some((band) => !named.includes(band));
   const body = lines.slice(opening.length);
   const headed = groupsIn(body.filter(({ rest }) => rest.split(' ').length < 6));

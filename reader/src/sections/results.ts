@@ -5,6 +5,7 @@ import {
   eventDatesIn,
   isExact,
   isFormLine,
+  isPrimarySchool,
   keywordsOf,
   mayHoldDate,
   parse,
@@ -66,7 +67,10 @@ export function toSections(drafts: Draft[], notice: Notice, pages: PageText[]): 
     const doubts = draft.doubts.filter(
       (doubt, index, all) => all.findIndex(({ reason }) => reason === doubt.reason) === index,
     );
-    const targets = draft.targets?.length ? draft.targets : notice.audience;
+    const named = draft.targets?.length ? draft.targets : notice.audience;
+    const targets = unique(
+      named.map((band) => (band === 'infant' && isPrimarySchool(notice.letterhead) ? 'kindergarten' : band)),
+    );
     const key = JSON.stringify([draft.day, draft.time, draft.title.text, targets]);
     seen.set(key, (seen.get(key) ?? 0) + 1);
     return {

@@ -5,8 +5,7 @@ import type { AudienceMention } from './index.ts';
 const SPEAKS_OF_SCHOOL =
   /^ (?:is |will be |will )?(?:closed?|shut|re-?opens?|closes)|^ (?:nursery|school|academy|cent)/i;
 const LEAVES_OUT = /\b(?:by|except(?: for)?|apart from|not|than|at|into|help of) (?:the |our )?$/i;
-const OWNS_SOMETHING =
-  /^ (?:playground|classroom|gate|entrance|door|teachers?|staff|building|hall|corridor|buddies)/i;
+const OWNS_SOMETHING = /^ (?:playground|gate|entrance|door|teachers?|staff|building|hall|corridor|buddies)/i;
 
 /** The classes that a text is for. Not the school by its name, nor a class that only hosts or is left out. */
 export const classesIn = ({ text, audiences }: Recognised, letterhead: string): AudienceMention[] =>

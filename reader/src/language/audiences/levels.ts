@@ -14,7 +14,7 @@ export const bandsOf = (levels: readonly number[]): Band[] =>
       level === INFANT ? 'infant' : level === KINDERGARTEN ? 'kindergarten' : (`grade-${level}` as Band),
     );
 
-export const levelAtAge = (years: number): number =>
+const levelAtAge = (years: number): number =>
   years < 3 ? INFANT : Math.max(KINDERGARTEN, Math.floor(years) - 5);
 
 /** A room for ages "2-3" is left on the third birthday, so a range that ends where a band begins stops short of it. */

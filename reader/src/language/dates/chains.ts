@@ -1,9 +1,16 @@
+import { textBefore } from '../spans.ts';
 import { attachWeekdays, type PlacedPoint } from './points.ts';
 import type { DateMention, DatePoint } from './types.ts';
 
 const RANGE_LINK =
   /^[\s.,]*(?:[-–—~]+|to|through(?:\sto)?|thru|until|till?|up\sto(?:\sand\sincluding)?)\s*$/i;
 const LIST_LINK = /^\s*(?:,|,?\s*(?:and|&|\+|or)(?:\s(?:again\s)?on)?|\/)\s*$/i;
+
+/** "Starts on 29 March and ends on 2 April", and a trip's "leave on the 22nd and return on the 26th". */
+const RUNS_ON =
+  /^,? and (?:will )?(?:(?:runs?|continues?|lasts?|goes) (?:through(?: to)?|until|till|to)|(?:ends?|finish(?:es)?)(?: on)?) $/i;
+const COMES_BACK =
+  /^,? (?:and (?:will )?(?:returns?|(?:comes?|gets?|arrives?) (?:back|home))|returning)(?: on)? $/i;
 
 type Link = 'range' | 'list';
 
@@ -20,9 +27,10 @@ function linkBetween(a: PlacedPoint, b: PlacedPoint, text: string): Link | null 
   // "March 5 - 3 Little Pigs" goes backwards, so the 3 is no day.
   const goesBack = b.month === undefined && b.tentative && (b.day ?? 0) <= (a.day ?? 0);
   if (goesBack && /\s/.test(gap)) return null;
-  if (RANGE_LINK.test(gap)) return 'range';
+  if (RANGE_LINK.test(gap) || RUNS_ON.test(gap)) return 'range';
+  if (COMES_BACK.test(gap) && /\b(?:leav|depart|set off)/i.test(textBefore(text, a))) return 'range';
   if (!LIST_LINK.test(gap)) return null;
-  return /\bbetween\s$/i.test(text.slice(0, a.start).slice(-10)) ? 'range' : 'list';
+  return /\bbetween\s$/i.test(textBefore(text, a)) ? 'range' : 'list';
 }
 
 /** "13 and 14 October" and "October 13, 20": a day takes its month from the date that it runs into or follows. */

@@ -6,7 +6,7 @@ import type { Candidate } from './types.ts';
 const WEEKDAY_BEFORE = new RegExp(String.raw`${WEEKDAY}[\s,(]*$`, 'i');
 const WEEKDAY_AFTER = new RegExp(String.raw`^\s*\(\s*${WEEKDAY}`, 'i');
 /** The number counts nothing: "on the 24th." but not "the 100th day" or "October 5, 20 children". */
-export const STANDS_ALONE =
+const STANDS_ALONE =
   /^(?!\s*-?[a-z])|^\s+(?:at|and|or|to|from|for|in|on|by|of\s(?:this|next|the)\smonth|until|till|through|is|are|will|we|you|there|the|with|so|when|as|if|please|only|inclusive|instead|this|next)\b/;
 
 /** "the 24th", "Friday 30th", "Fri 30", and any other number that a date beside it could adopt. */

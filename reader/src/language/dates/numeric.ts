@@ -2,7 +2,7 @@ import { pattern, type Recogniser } from '../spans.ts';
 import { NUMBERED_THING, WEEKDAY, yearOf } from './names.ts';
 import type { Candidate } from './types.ts';
 
-const STARTS_CLEAN = String.raw`(?<![\d$£€#/:]|\d\.|\d\s/\s(?=\d\s/))`;
+const STARTS_CLEAN = String.raw`(?<![\d$£€#/]|\d[.:]|\d\s/\s(?=\d\s/))`;
 const WEEKDAY_BEFORE = new RegExp(String.raw`${WEEKDAY}[\s,(]*$`, 'i');
 const WEEKDAY_AFTER = new RegExp(String.raw`^\.?\s*\(\s*${WEEKDAY}`, 'i');
 const CALLS_FOR_DATE = /\b(on|by|due|until|till|from|before|through|thru|date|dated|deadline|starting)\W*$/i;

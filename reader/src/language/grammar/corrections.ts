@@ -8,6 +8,10 @@ const COURTESIES = words('please kindly pls');
 const COMMANDS = words('bring wear send remember submit byo');
 /** Nouns as often as verbs, so they are commands only where a clause begins. */
 const LIKELY_COMMANDS = words('pack return pay come join meet arrive');
+const TRUE_ADVERBS =
+  words(`also now then again still just back home here there too so as only always never often soon already together
+  instead well very ahead away outside inside below above later earlier along afterwards first once twice even most more sharp overnight though yet
+  however therefore when where how why otherwise beforehand around about out up down off over in on no not much rather quite`);
 const PARTICLES = words('in up off out along back as');
 const SCHEDULING =
   /^(?:start|begin|end|finish|close|open|re-?open|resume|run|return|meet|leave|depart|continue|fall|kick|need|go)(?:e?s)?$/;
@@ -200,6 +204,9 @@ function tagOfSmallWord(
   )
     return 'NOUN';
   if (/^\p{L}-\p{L}/u.test(word)) return 'NOUN';
+  // "the book fair opens"
+  if (tag === 'ADV' && hasTag(previous, 'NOUN') && !/ly$/.test(word) && !TRUE_ADVERBS.has(word))
+    return 'NOUN';
   return tag === 'SYM' ? 'PUNCT' : tag;
 }
 

@@ -133,7 +133,9 @@ export function activityIn({ tokens, verb }: Clause): Title | null {
     if (is(token, 'VERB') && !BE.has(token.word) && !HOSTS.has(token.word) && !LEADS_UP.has(token.word)) {
       const stretch = stretchFrom(tokens, index);
       const saysWhat =
-        stretch.some((word, at) => at > 0 && is(word, 'NOUN', 'PROPN', 'VERB')) || says(token, /ing$/);
+        stretch.some((word, at) => at > 0 && is(word, 'NOUN', 'PROPN', 'VERB')) ||
+        stretch.length === 1 ||
+        says(token, /ing$/);
       const means = tokens.findIndex(
         (word, at) => at > index && word.word === 'with' && isEventLike(phraseAt(tokens, at + 1)),
       );

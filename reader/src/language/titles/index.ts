@@ -45,7 +45,8 @@ function withTurningPoint(title: Title, clause: Clause): Title {
   const [head, action] = [headOf(clause.subject), mainVerbOf(clause)];
   const isTimed =
     clause.tokens.some((token) => is(token, 'TIME')) && !says(head, /^(?:term|school|class(?:es)?)$/);
-  if (!action || !says(action, TURNING_POINT) || isTimed) return title;
+  const hasEndToo = clause.tokens.some((token) => is(token, 'DATE') && / and \w+ /.test(token.text));
+  if (!action || !says(action, TURNING_POINT) || isTimed || hasEndToo) return title;
   const ending = /s$/.test(action.word) || says(head, /[^s]s$/) ? '' : action.word.endsWith('h') ? 'es' : 's';
   return { text: `${title.text} ${action.word}${ending}`, kind: 'name' };
 }
