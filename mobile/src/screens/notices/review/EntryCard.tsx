@@ -92,7 +92,7 @@ export const EntryCard = memo(function EntryCard({
       style={[
         styles.card,
         isOpen && styles.open,
-        { borderLeftColor: isSaved ? colors.kinds[value.kind] : colors.muted },
+        { borderLeftColor: isSaved ? colors.marks[value.kind] : colors.muted },
       ]}
     >
       {isOpen ? (

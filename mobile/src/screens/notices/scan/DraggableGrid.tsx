@@ -17,7 +17,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { COLUMNS, GAP, type GridProps } from './grid';
 import { holdScrollWhile } from './holdScroll';
 
-const HOLD_MS = 250;
+const HOLD_MS = 350;
 const SLIDE = { duration: 180 };
 
 interface TileProps extends Omit<GridProps, 'ids'> {
