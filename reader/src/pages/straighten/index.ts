@@ -38,7 +38,7 @@ async function draftOf(photo: Raster, angle: number) {
   const [turnBack, turn] = [turning(-angle, scale), turning(angle, 1 / scale)];
   const frame = boxAround([0, width].flatMap((x) => [0, height].map((y) => turnBack({ x, y }))));
   const toPhoto: Mapping = ({ x, y }) => turn({ x: x + frame.left, y: y + frame.top });
-  const fromPhoto: Mapping = (point) => {
+  const toDraftPoint: Mapping = (point) => {
     const { x, y } = turnBack(point);
     return { x: x - frame.left, y: y - frame.top };
   };
@@ -47,7 +47,7 @@ async function draftOf(photo: Raster, angle: number) {
   return {
     picture: warped(small, sizeOf(frame), (point) => shrink(toPhoto(point))),
     toPhoto,
-    fromPhoto,
+    toDraftPoint,
     scale,
   };
 }
@@ -61,7 +61,7 @@ const nearPaper = (paper: Paper, { x, y }: Point, reach: number): boolean =>
  */
 export async function straighten(photo: Raster, lines: TextLine[], angle: number): Promise<FlatView> {
   const [draft, paper] = await Promise.all([draftOf(photo, angle), findPaper(photo, lines)]);
-  const draftLines = lines.map((line) => mappedLine(line, draft.fromPhoto));
+  const draftLines = lines.map((line) => mappedLine(line, draft.toDraftPoint));
   const print = enclose(draftLines.map(boxOf));
   const wellInFrame = grown(frameOf(photo), -8 / draft.scale);
   const guides = guidesIn(draft.picture, draftLines, (point) => {
