@@ -17,10 +17,10 @@ export interface ReadLine {
 }
 
 /** Narrow letters need a step each, so strips are stretched. The second reading, being rare, can afford more. */
-const FIRST: Resolution = { height: 48, emsHigh: 1.35, pixelsPerEm: 39 };
+const FIRST: Resolution = { height: 48, emsHigh: 1.35, pixelsPerEm: 37 };
 const SECOND: Resolution = { height: 48, emsHigh: 1.5, pixelsPerEm: 52 };
 /** A line is read again when it, or a number in it, scores under these; under the last it is not print at all. */
-const DOUBTFUL = { line: 0.93, number: 0.75, hopeless: 0.6 };
+const DOUBTFUL = { line: 0.88, number: 0.6, hopeless: 0.6 };
 
 async function readAt(source: Source, line: TextLine, resolution: Resolution): Promise<ReadLine> {
   const strip = cutStrip(source, line, resolution);
