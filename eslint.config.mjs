@@ -54,6 +54,11 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'off',
     },
   },
+  {
+    // Pixel and grid code indexes within known bounds, where a fallback value would only hide a mistake.
+    files: ['reader/src/**', 'bench/**'],
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
   mayImport('mobile', ['shared']),
   mayImport('server', ['reader', 'shared']),
   mayImport(

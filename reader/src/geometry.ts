@@ -26,3 +26,6 @@ export function enclose(boxes: readonly Box[]): Box {
     { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity },
   );
 }
+
+export const contains = (box: Box, x: number, y: number): boolean =>
+  x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;

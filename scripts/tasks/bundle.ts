@@ -14,7 +14,7 @@ function workersOf(workspace: string): string[] {
   const folder = path.join(ROOT, workspace, 'src');
   return fs
     .readdirSync(folder, { recursive: true, encoding: 'utf8' })
-    .filter((file) => file.endsWith('.worker.ts'))
+    .filter((file) => file.endsWith('.worker.ts') && !file.startsWith('test'))
     .map((file) => path.join(folder, file));
 }
 

@@ -6,7 +6,7 @@ import { ROOT } from '../prepared.mjs';
 import { ensureChromium } from './chromium.ts';
 import { exitOnFailure, MOBILE, run } from './shell.ts';
 
-const TYPED_FOLDERS = ['.', 'shared', 'reader', 'server', 'mobile'];
+const TYPED_FOLDERS = ['.', 'shared', 'reader', 'server', 'mobile', 'mobile/serviceWorker'];
 
 function nodeTests(...folders: string[]): Promise<void> {
   const files = folders.flatMap((folder) =>
