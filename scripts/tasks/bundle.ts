@@ -20,6 +20,7 @@ function workersOf(workspace: string): string[] {
 
 /** One flat folder, which starts much sooner than the sources do. Only the root's dependencies stay outside it. */
 export async function bundle(target: keyof typeof WORKSPACES, outdir: string): Promise<void> {
+  fs.rmSync(outdir, { recursive: true, force: true });
   await build({
     entryPoints: [path.join(ROOT, target, 'src/bin.ts'), ...WORKSPACES[target].flatMap(workersOf)],
     entryNames: '[name]',
