@@ -20,7 +20,9 @@ export async function openSite(browser: Browser) {
   shiftClock(0);
   let offset = Date.parse(`${TODAY}T09:00:00Z`) - Date.now();
   shiftClock(offset);
-  const server = await launchServer({ PORT: '0', DATA_DIR: dataDir, SMTP_URL: mail.url }, offset);
+  const launch = (port: string) =>
+    launchServer({ PORT: port, DATA_DIR: dataDir, SMTP_URL: mail.url }, offset);
+  let server = await launch('0');
 
   const site = {
     url: server.url,
@@ -50,6 +52,11 @@ export async function openSite(browser: Browser) {
       offset += days * 86_400_000;
       shiftClock(offset);
       await server.shiftClock(offset);
+    },
+
+    async restart() {
+      await server.stop();
+      server = await launch(new URL(server.url).port);
     },
 
     async close() {
