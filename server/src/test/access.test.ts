@@ -19,7 +19,9 @@ async function furnishedFamily(size) {
   return { ...made, child, entry, item, notice: await made.owner.scan() };
 }
 
+// All set-up comes before the first test: `after` runs as soon as the tests declared so far have ended.
 const ours = await furnishedFamily(3);
+const theirs = await furnishedFamily(1);
 const [, removed, signedOut] = ours.members;
 const { body: family } = await ours.owner.delete(`/family/members/${removed.user.id}`).expect(200);
 await signedOut.post('/auth/sign-out').expect(204);
@@ -95,8 +97,6 @@ for (const [route, call] of Object.entries({ ...OWN, ...FAMILY, ...RECORD })) {
     for (const user of [server.stranger(), forger, signedOut]) await call(user).expect(401);
   });
 }
-
-const theirs = await furnishedFamily(1);
 
 for (const [route, call] of Object.entries({ ...FAMILY, ...RECORD })) {
   test(`${route} is a 404 to a removed member and to another family's`, async () => {
