@@ -51,7 +51,7 @@ export class Client {
 
   async signIn(email = newEmail()) {
     await accepted(this.post('/auth/request-code', { email }));
-    const code = await this.server.mailbox.codeFor(email);
+    const code = await (this.server.mailbox.takeCode ?? this.server.mailbox.codeFor)(email);
     return Object.assign(this, await accepted(this.post('/auth/verify', { email, code })));
   }
 

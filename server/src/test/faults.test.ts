@@ -10,15 +10,27 @@ import { privateUri } from '../database/replicaSet.ts';
 import { confirmationOf, scriptedPage, stamp } from './client.ts';
 import { eventually } from './eventually.ts';
 import { startMailbox } from './mailbox.ts';
-import { isRunning, mongodPidIn, startServerProcess } from './serverProcess.ts';
+import { startServerProcess } from './serverProcess.ts';
 import { temporaryFolder } from './testServer.ts';
 
 const [dir, mailbox] = await Promise.all([temporaryFolder(), startMailbox()]);
-const server = await startServerProcess({ DATA_DIR: dir, READERS: '2' }, mailbox);
+const server = await startServerProcess({ DATA_DIR: dir, READERS: '2' }, { mailbox, ownGroup: true });
 after(async () => {
   await Promise.all([server.stop(), mailbox.stop()]);
   rmSync(dir, { recursive: true, force: true });
 });
+
+const mongodPidIn = (folder) => Number(readFileSync(path.join(folder, 'db', 'mongod.lock'), 'utf8'));
+
+/** A process that has ended but that nothing has reaped yet does not count. */
+function isRunning(pid) {
+  try {
+    process.kill(pid, 0);
+    return process.platform !== 'linux' || !/\) Z /.test(readFileSync(`/proc/${pid}/stat`, 'utf8'));
+  } catch {
+    return false;
+  }
+}
 
 /** Uploads a notice and waits until a worker is in the middle of it. */
 async function readingUnderWay(member) {
@@ -136,7 +148,7 @@ test('a reminder that is under way when the server is killed goes out after the 
 
   await FAULTS['the server']();
   await eventually(async () => !(await reminders.findOne({ userId: owner.user.id })).actAt);
-  assert.equal(mailbox.remindersTo(owner.user.email).length, 1);
+  assert.equal(mailbox.to(owner.user.email).length, 1);
 });
 
 test('nothing that a family stores, and no token, reaches the log, even in a fault', async () => {

@@ -32,8 +32,12 @@ export async function startMailbox() {
     refuseWith: null,
     refusals: 0,
     to,
-    remindersTo: (email) => to(email).filter((mail) => !isCode(mail)),
-    codeFor: (email) => eventually(() => /\d{6}/.exec(to(email).findLast(isCode).text)[0]),
+    /** Waits for a sign-in code, and takes its mail out of the box. */
+    async takeCode(email) {
+      const mail = await eventually(() => to(email).findLast(isCode));
+      mails.splice(mails.indexOf(mail), 1);
+      return /\d{6}/.exec(mail.text)[0];
+    },
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
   return mailbox;

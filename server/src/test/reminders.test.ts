@@ -8,7 +8,7 @@ const server = await startTestServer();
 after(() => server.stop());
 
 const reminders = server.db.collection('reminders');
-const subjectsFor = ({ user }) => server.mailbox.remindersTo(user.email).map(({ subject }) => subject);
+const subjectsFor = ({ user }) => server.mailbox.to(user.email).map(({ subject }) => subject);
 
 /** A family whose members all have a push token, on the morning before Sports Day (12 March 2027). */
 async function setUp(t, size = 1, start = '2027-03-11T09:00Z') {
@@ -52,7 +52,7 @@ test('reminders come the evening before and the morning of, naming what is still
   await at('2027-03-12T07:00Z');
   assert.deepEqual(subjectsFor(owner), ['Tomorrow: Sports Day', 'Today: Sports Day']);
   assert.deepEqual(
-    server.mailbox.remindersTo(owner.user.email).map(({ text }) => text.split('\n')[0]),
+    server.mailbox.to(owner.user.email).map(({ text }) => text.split('\n')[0]),
     ['09:00 Sports Day (Mia). To pack: gym shoes, hat', '09:00 Sports Day (Mia). To pack: hat'],
   );
 });
@@ -205,7 +205,7 @@ test('markup and line breaks in an entry stay text in the mail', async (t) => {
   const { owner, at } = await setUp(t);
   await owner.saveEntry({ title: '<b>Fête</b>\r\nBcc: spy@example.org\r\n\r\n.\r\nEnd' });
   await at('2027-03-11T20:00Z');
-  const [mail] = server.mailbox.remindersTo(owner.user.email);
+  const [mail] = server.mailbox.to(owner.user.email);
   assert.deepEqual([mail.recipients, mail.html, mail.headers.has('bcc')], [[owner.user.email], false, false]);
   assert.match(mail.subject, /^Tomorrow: <b>Fête<\/b>\s+Bcc: spy@example.org\s+\.\s+End$/);
   assert.match(mail.text, /^<b>Fête<\/b>\nBcc: spy@example.org\n\n\.\nEnd/);

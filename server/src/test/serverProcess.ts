@@ -1,37 +1,44 @@
-import { spawn } from 'node:child_process';
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { workerEntry } from '../lib/workerEntry.ts';
 import { peopleOf } from './client.ts';
-import { STAND_IN_READER } from './testServer.ts';
 
-export const COMMAND = fileURLToPath(new URL('../bin.ts', import.meta.url));
-const WITH_STAND_IN = fileURLToPath(new URL('serveWithStandIn.ts', import.meta.url));
+const fileAt = (relative) => fileURLToPath(new URL(relative, import.meta.url));
+
+export const COMMAND = fileAt('../bin.ts');
+export const BUILT_COMMAND = fileAt('../../../dist/server/bin.js');
+const WITH_STAND_IN = fileAt('serveWithStandIn.ts');
+const FROM_SOURCE = workerEntry('standIn', import.meta.url).execArgv;
 const UNSET = { MONGODB_URI: '', SMTP_URL: '', HOST: '', NODE_TEST_CONTEXT: undefined };
 
-/** Runs a script from source, in a process group of its own, as a terminal would. */
-export function run(script, args = [], env = {}) {
-  const child = spawn(process.execPath, [...STAND_IN_READER.entry.execArgv, script, ...args], {
+/** Runs a script and gathers its output. With `ownGroup`, it leads a process group, as it would in a terminal. */
+export function run(script, args = [], env = {}, { execArgv = [], ownGroup = false } = {}) {
+  const child = fork(script, args, {
+    execArgv: [...(script.endsWith('.ts') ? FROM_SOURCE : []), ...execArgv],
     env: { ...process.env, ...UNSET, PORT: '0', TRUST_PROXY: 'loopback', ...env },
-    stdio: ['ignore', 'pipe', 'pipe'],
-    detached: true,
+    stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
+    detached: ownGroup,
   });
-  const running = { child, output: '', exited: once(child, 'exit').then(([status]) => status) };
+  const running = { child, output: '', exited: once(child, 'close').then(([status]) => status) };
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (running.output += text));
   return running;
 }
 
-/** A server in another process, which can be killed and started again; its clients follow it. */
-export async function startServerProcess(env, mailbox, script = WITH_STAND_IN) {
+/**
+ * A server in another process, which can be killed and started again; its clients follow it. By default it runs from
+ * source with the stand-in reader. `showsErrors` passes its standard error on.
+ */
+export async function startServerProcess(env, { mailbox, script = WITH_STAND_IN, showsErrors, ...how } = {}) {
   let running;
   const server = {
     url: '',
     mailbox,
-    pid: () => running.child.pid,
+    child: () => running.child,
     output: () => running.output,
-    async start() {
-      running = run(script, [], { SMTP_URL: mailbox?.url, ...env });
+    async start(changedEnv) {
+      running = run(script, [], { SMTP_URL: mailbox?.url, ...env, ...changedEnv }, how);
+      if (showsErrors) running.child.stderr.on('data', (text) => process.stderr.write(text));
       server.url = await new Promise((resolve, reject) => {
         running.child.stdout.on('data', (text) => /http:\S+/.test(text) && resolve(/http:\S+/.exec(text)[0]));
         running.exited.then(() => reject(new Error(`The server ended: ${running.output}`)));
@@ -44,22 +51,10 @@ export async function startServerProcess(env, mailbox, script = WITH_STAND_IN) {
     /** Ctrl-C. Resolves to the exit status. */
     stop() {
       const { pid, exitCode, signalCode } = running.child;
-      if (exitCode === null && signalCode === null) process.kill(-pid, 'SIGINT');
+      if (exitCode === null && signalCode === null) process.kill(how.ownGroup ? -pid : pid, 'SIGINT');
       return running.exited;
     },
   };
   await server.start();
   return Object.assign(server, peopleOf(server));
-}
-
-export const mongodPidIn = (dir) => Number(readFileSync(path.join(dir, 'db', 'mongod.lock'), 'utf8'));
-
-/** A process that has ended but that nothing has reaped yet does not count. */
-export function isRunning(pid) {
-  try {
-    process.kill(pid, 0);
-    return process.platform !== 'linux' || !/\) Z /.test(readFileSync(`/proc/${pid}/stat`, 'utf8'));
-  } catch {
-    return false;
-  }
 }

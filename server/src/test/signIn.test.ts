@@ -14,7 +14,7 @@ const otherThan = (code) => (code === '000000' ? '000001' : '000000');
 async function askForCode(email = newEmail()) {
   const client = server.stranger();
   const reply = await client.post('/auth/request-code', { email }).expect(204);
-  const code = await server.mailbox.codeFor(email);
+  const code = await server.mailbox.takeCode(email);
   return {
     email,
     code,
@@ -26,7 +26,7 @@ async function askForCode(email = newEmail()) {
 test('a mailed code gives a token and the user, whatever the case and spacing', async () => {
   const client = server.stranger();
   await client.post('/auth/request-code', { email: '  Anna.Lee@Example.ORG ' }).expect(204);
-  const code = await server.mailbox.codeFor('anna.lee@example.org');
+  const code = await server.mailbox.takeCode('anna.lee@example.org');
   const typed = { email: 'ANNA.LEE@example.org', code: ` ${code.slice(0, 3)} ${code.slice(3)}` };
   const { body } = await client.post('/auth/verify', typed).expect(200);
   assert.deepEqual([body.user.email, body.user.displayName], ['anna.lee@example.org', 'Anna Lee']);

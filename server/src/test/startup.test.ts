@@ -12,10 +12,10 @@ import { temporaryFolder } from './testServer.ts';
 const root = await temporaryFolder();
 const dir = path.join(root, 'data');
 const printedCodes = {
-  codeFor: (email) =>
+  takeCode: (email) =>
     eventually(() => new RegExp(`^Sign-in code for ${email}: (\\d{6})$`, 'm').exec(server.output())[1]),
 };
-const server = await startServerProcess({ DATA_DIR: dir }, printedCodes, COMMAND);
+const server = await startServerProcess({ DATA_DIR: dir }, { mailbox: printedCodes, script: COMMAND });
 after(async () => {
   await server.stop();
   rmSync(root, { recursive: true, force: true });
@@ -101,7 +101,7 @@ test('a copy of the stopped data folder is a whole backup, and runs beside the o
   await server.start();
   await owner.post('/family/leave').expect(204);
 
-  const restored = await startServerProcess({ DATA_DIR: path.join(root, 'restored') }, null, COMMAND);
+  const restored = await startServerProcess({ DATA_DIR: path.join(root, 'restored') }, { script: COMMAND });
   t.after(restored.stop);
   assert.deepEqual((await owner.at(restored).changes()).items, [ticked]);
   await owner.at(restored).saveEntry();

@@ -9,7 +9,7 @@ import { startServerProcess } from './serverProcess.ts';
 import { startTestServer } from './testServer.ts';
 
 const one = await startTestServer();
-const two = await startServerProcess({ MONGODB_URI: one.mongod.uri }, one.mailbox);
+const two = await startServerProcess({ MONGODB_URI: one.mongod.uri }, { mailbox: one.mailbox });
 after(() => two.stop().then(one.stop));
 
 test('a tick on one server nudges an app on the other, and a sign-out closes it', async () => {
@@ -75,7 +75,7 @@ test('each reminder goes out once, to an app on either server or by mail', async
     [1, 1],
   );
   assert.deepEqual(
-    members.map(({ user }) => one.mailbox.remindersTo(user.email).length),
+    members.map(({ user }) => one.mailbox.to(user.email).length),
     [0, 0, 1, 1, 1, 1],
   );
 });
