@@ -36,5 +36,6 @@ export const RATES = {
   inviteGuessesPerUser: { points: 10, duration: 3600 },
   inviteGuessesPerAddress: { points: 50, duration: 3600 },
   readingsPerFamily: { points: 100, duration: 24 * 3600 },
+  samplesPerUser: { points: 20, duration: 3600 },
   callsPerUser: { points: 10_000, duration: 60 },
 } as const;

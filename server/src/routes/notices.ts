@@ -1,11 +1,13 @@
-import { noticeUploadSchema } from '@newsletter/shared';
+import { noticeUploadSchema, sampleQuerySchema } from '@newsletter/shared';
 import { Router } from 'express';
 import { inFamily } from '../middleware/caller.ts';
 import { idIn } from '../middleware/input.ts';
 import { withUploadedPages } from '../middleware/upload.ts';
 import { deleteNotice, noticeFile, noticeWithReading, retryNotice } from '../services/notices/notices.ts';
 import type { Readers } from '../services/notices/readers.ts';
+import { drawSampleNotice } from '../services/notices/sampleNotice.ts';
 import { uploadNotice } from '../services/notices/uploads.ts';
+import { spend } from '../services/rates.ts';
 
 export function noticeRoutes(readers: Readers, onQueued: () => void): Router {
   const router = Router();
@@ -41,6 +43,13 @@ export function noticeRoutes(readers: Readers, onQueued: () => void): Router {
       response.type(file.contentType).send(file.bytes);
     });
   }
+
+  router.get('/sample-notice', async (request, response) => {
+    const { userId } = await inFamily(request);
+    const { day } = sampleQuerySchema.parse(request.query);
+    await spend('samplesPerUser', userId, 'The sample has been asked for too often.');
+    response.type('jpeg').send(await drawSampleNotice(day));
+  });
 
   return router;
 }

@@ -53,6 +53,7 @@ const FAMILY = {
   'POST /family/code': (user) => user.post('/family/code'),
   'POST /family/leave': (user) => user.post('/family/leave'),
   'GET /changes': (user) => user.get('/changes'),
+  'GET /sample-notice': (user) => user.get('/sample-notice?day=2027-03-01'),
 };
 
 /** Routes aimed at one of our records by its id. */
@@ -113,7 +114,7 @@ for (const [route, call] of Object.entries({ ...OWN, ...FAMILY })) {
     const { owner: host, members } = await server.family(2);
     await host.delete(`/family/members/${members[1].user.id}`).expect(200);
     for (const user of [neighbour, members[1]]) {
-      const { status, text } = await call(user);
+      const { status, text = '' } = await call(user);
       assert.ok(status < 500 && !text.includes(family.id) && !text.includes(ours.owner.user.id));
     }
     assert.deepEqual(await stateOf(ours), untouched);

@@ -24,6 +24,8 @@ export const noticeUploadSchema = z.object({
 });
 export type NoticeUpload = z.output<typeof noticeUploadSchema>;
 
+export const sampleQuerySchema = z.object({ day: daySchema });
+
 export const confirmationSchema = z.object({
   title: textSchema('the title', LIMITS.titleLength).optional(),
   /** New entries, and entries already on the calendar that this notice changes. */
@@ -34,6 +36,8 @@ export const confirmationSchema = z.object({
     .default([]),
   removedEntryIds: z.array(idSchema).max(LIMITS.entriesPerNotice).default([]),
   removedItemIds: z.array(idSchema).max(LIMITS.itemsPerNotice).default([]),
+  /** A record that was deleted before this moment comes back; one deleted since stays deleted. */
+  noticeCreatedAt: timestampSchema.optional(),
   updatedAt: timestampSchema,
 });
 export type Confirmation = z.output<typeof confirmationSchema>;

@@ -103,6 +103,25 @@ test('confirming again keeps ticks and edits, and revives nothing', () => {
   assert.equal(isGone(after(first, remove('item', ITEM, 5), later).item), true);
 });
 
+test('a deletion made before a notice existed does not swallow that notice’s rows', () => {
+  const deleted = [putEntry(0), putItem(0), remove('item', ITEM, 4), remove('entry', ENTRY, 5)];
+  const goneAfterScanAt = (second) => {
+    const again = confirm(putEntry(9), putItem(9));
+    const { entry, item } = after(...deleted, {
+      ...again,
+      fields: { ...again.fields, noticeCreatedAt: at(second) },
+    });
+    return [entry, item].map(isGone);
+  };
+  assert.deepEqual(
+    [goneAfterScanAt(6), goneAfterScanAt(5)],
+    [
+      [false, false],
+      [true, true],
+    ],
+  );
+});
+
 test('edits, ticks and deletions give the same records in any order, ties included', () => {
   const second = fc.integer({ min: 1, max: 3 });
   const word = fc.constantFrom('a', 'b', 'c');

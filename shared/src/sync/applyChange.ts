@@ -4,7 +4,7 @@ import type { ChildFields } from '../schemas/child.ts';
 import type { EntryFields } from '../schemas/entry.ts';
 import type { Item, ItemFields, Tick } from '../schemas/item.ts';
 import type { Confirmation } from '../schemas/notice.ts';
-import { isGone, type KeptItem, type Ledger } from './ledger.ts';
+import { isGone, type Kept, type KeptItem, type Ledger } from './ledger.ts';
 import { deletionWins, editWins, tickWins } from './newest.ts';
 import type { Change } from './protocol.ts';
 
@@ -134,16 +134,23 @@ function deleteChild(ledger: Ledger, id: string, updatedAt: string): void {
   }
 }
 
-/** Unlike a plain edit, it revives nothing, and leaves alone the items of an entry that has a newer version. */
+/**
+ * Unlike a plain edit, it revives nothing that was deleted since the notice was made, and leaves alone the items of an
+ * entry that has a newer version.
+ */
 function confirm(ledger: Ledger, confirmation: Confirmation, author: Author): void {
+  const { noticeCreatedAt = '' } = confirmation;
+  const staysDeleted = (held?: Kept<{ updatedAt: string }>): boolean =>
+    Boolean(held?.deleted && held.updatedAt >= noticeCreatedAt);
   const outranked = new Set<string>();
   for (const { id, ...fields } of confirmation.entries) {
     const held = ledger.entries.get(id);
-    if (held && (held.deleted || held.updatedAt > fields.updatedAt)) outranked.add(id);
+    if (held && (staysDeleted(held) || held.updatedAt > fields.updatedAt)) outranked.add(id);
     else putEntry(ledger, id, fields, author);
   }
   for (const { id, ...fields } of confirmation.items) {
-    if (!outranked.has(fields.entryId) && !ledger.items.get(id)?.deleted) putItem(ledger, id, fields, author);
+    if (!outranked.has(fields.entryId) && !staysDeleted(ledger.items.get(id)))
+      putItem(ledger, id, fields, author);
   }
   for (const id of confirmation.removedItemIds) deleteItem(ledger, id, confirmation.updatedAt);
   for (const id of confirmation.removedEntryIds) deleteEntry(ledger, id, confirmation.updatedAt);
