@@ -69,7 +69,7 @@ export interface UnusedLine {
   source: Source;
 }
 
-export type PageProblem = 'no-text' | 'blurred' | 'not-english';
+export type PageProblem = 'no-text' | 'blurred' | 'not-english' | 'colour-coded';
 
 export interface PageSummary {
   /** Which of the notice's files the page came from, counted from 1. */
