@@ -22,11 +22,17 @@ export interface Statement {
   parts: Part[];
   /** The headers, captions and headings above it, nearest first, which fill in what its own parts leave open. */
   inherited: Passage[];
+  /** Reasons, for a parent, why its table may have been read wrongly. */
+  doubts?: string[];
   /** Set for prose, where the `what` is a sentence to find a title in, and not a title already. */
   prose?: {
-    /** The words that name the event if its own sentence does not: its heading, or the first half of its sentence. */
+    /** The heading, or the opening words of its paragraph, that it is the main news of. */
     topic?: string;
-    /** The sentence before, where this one goes on about the same children. */
-    sequelTo?: string;
+    /** The sentences that lead up to its date, nearest first. */
+    before?: string[];
+    /** The statement that it goes on from, and whose children it is about. */
+    follows?: Statement;
+    /** The week that its paragraph is about, as printed. */
+    week?: string;
   };
 }
