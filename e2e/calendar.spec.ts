@@ -1,4 +1,16 @@
-import { answer, button, expect, field, heading, openTab, test, text, TODAY } from './site/index.ts';
+import {
+  answer,
+  button,
+  expect,
+  field,
+  heading,
+  openTab,
+  reload,
+  swipe,
+  test,
+  text,
+  TODAY,
+} from './support/index.ts';
 
 const day = (page, date: string) => page.getByTestId(`day-${date}`);
 const marks = (page, date: string) => day(page, date).getByTestId(/^mark-/);
@@ -74,14 +86,10 @@ test('a swipe across the grid turns the month', async ({ site }) => {
   const { owner } = await site.family();
   const page = await openCalendar(site, owner);
   const { y } = await day(page, TODAY).boundingBox();
-  const finger = await page.context().newCDPSession(page);
-  for (const [index, x] of [60, 100, 160, 220, 280].entries()) {
-    await finger.send('Input.dispatchTouchEvent', {
-      type: index === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x, y }],
-    });
-  }
-  await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await swipe(
+    page,
+    [60, 100, 160, 220, 280].map((x) => ({ x, y })),
+  );
   await expect(heading(page, 'February 2027')).toBeVisible();
 });
 
@@ -194,13 +202,13 @@ test('reload and the browser’s back button keep one’s place', async ({ site 
   await button(page, 'Save').click();
   await button(page, /Fair/).click();
   await expect(page).toHaveURL(/entries/);
-  await page.reload();
+  await reload(page);
   await button(page, 'Back').click();
   await expect(heading(page, 'Saturday, June 5')).toBeVisible();
 
   await openTab(page, 'Family');
   await expect(page).toHaveURL('/app/family');
-  await page.reload();
+  await reload(page);
   await expect(heading(page, 'Family')).toBeVisible();
   await page.goBack();
   await expect(heading(page, 'Saturday, June 5')).toBeVisible();

@@ -1,4 +1,4 @@
-import { answer, button, choose, expect, field, openTab, test, text, TODAY } from './site/index.ts';
+import { answer, button, choose, expect, field, openTab, test, text, TODAY } from './support/index.ts';
 
 async function openChildren(site, member) {
   const page = await site.open(member);

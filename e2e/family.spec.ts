@@ -1,4 +1,4 @@
-import { answer, button, expect, field, heading, openTab, test, text, TODAY } from './site/index.ts';
+import { answer, button, expect, field, heading, openTab, test, text, TODAY } from './support/index.ts';
 
 const CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };
 const pasted = (page) => page.evaluate(() => navigator.clipboard.readText());
@@ -33,7 +33,8 @@ test('acceptance check 8: a code older than 7 days is not found, until the owner
   site,
 }) => {
   const { family, owner } = await site.family();
-  await site.skipDays(7.01);
+  await site.skipTo(new Date(Date.parse(family.inviteExpiresAt) + 60_000).toISOString());
+  expect(family.inviteExpiresAt).toMatch(/^2027-03-17T09/);
   const guest = await site.open(await site.signIn());
   await join(guest, family.inviteCode);
   await expect(text(guest, /^Code not found or expired$/)).toBeVisible();

@@ -1,5 +1,17 @@
-import { card, confirm, photo, scan } from './notices/steps.ts';
-import { button, expect, field, heading, openTab, signIn, test } from './site/index.ts';
+import {
+  button,
+  card,
+  CLASS_NOTE,
+  confirm,
+  expect,
+  field,
+  heading,
+  openTab,
+  scan,
+  signIn,
+  test,
+  TWO_PAGES,
+} from './support/index.ts';
 
 const EMAIL = 'parent@example.org';
 
@@ -24,7 +36,7 @@ const marks = (page, day, kind) => page.getByTestId(`day-${day}`).getByTestId(`m
 test('from a fresh install and two photographed notices to a tick that outlasts a restart', async ({
   site,
 }) => {
-  await site.skipDays(-8);
+  await site.skipTo('2027-03-02T09:00:00Z');
   const page = await signInAfresh(site);
   await field(page, 'Family name').fill('Test');
   await button(page, 'Create family').click();
@@ -33,20 +45,20 @@ test('from a fresh install and two photographed notices to a tick that outlasts 
   await addChild(page, 'Leo', '2018-11-02');
   await button(page, 'Continue').click();
 
-  await scan(page, [photo('two-page-table-1'), photo('two-page-table-2')]);
+  await scan(page, TWO_PAGES);
   await expect(card(page, /Picture Day/i)).toBeVisible();
   await confirm(page);
-  await scan(page, photo('kindergarten-grade-2'));
+  await scan(page, CLASS_NOTE);
   await expect(card(page, /Museum/i)).toContainText('Is Leo in Grade 2?');
   await confirm(page);
   await expect(marks(page, '2027-03-05', 'announcement')).toBeVisible();
   await expect(marks(page, '2027-03-09', 'needs_check')).toBeVisible();
 
-  await site.skipDays(1);
+  await site.skipTo('2027-03-03T07:50:00Z');
   const nextMorning = await signInAfresh(site);
-  const stored = nextMorning.waitForResponse('**/items/*');
+  const sent = nextMorning.waitForResponse('**/items/*');
   await gymShoes(nextMorning).click();
-  expect((await stored).status()).toBe(200);
+  expect((await sent).status()).toBe(200);
 
   await site.restart();
   const afterRestart = await signInAfresh(site);

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, heading, test } from './site/index.ts';
-import { busyFamily, chooseLook, tourFamilyScreens, tourFirstScreens } from './site/tour.ts';
+import { busyFamily, expect, heading, test } from './support/index.ts';
+import { chooseLook, tourFamilyScreens, tourFirstScreens, tourScanScreens } from './support/tour.ts';
 
 /** Runs in the page: how each piece of text on the top screen is drawn. Icons are hidden from screen readers. */
 function textOnScreen() {
@@ -68,6 +68,11 @@ for (const theme of ['Dark', 'Light', 'Chalkboard green', 'Chalkboard black']) {
 test('axe finds no serious fault on the way in', async ({ site }) => {
   const page = await site.install();
   await tourFirstScreens(page, site, 'ann@example.org', seriousFaults(page));
+});
+
+test('axe finds no serious fault while a notice is scanned, waits or fails', async ({ stage }) => {
+  const { page } = await stage.parent();
+  await tourScanScreens(page, seriousFaults(page));
 });
 
 test('text follows the browser’s font size to double, and stays on a small screen', async ({ site }) => {

@@ -1,4 +1,16 @@
-import { answer, button, choose, expect, field, heading, openTab, signIn, test, text } from './site/index.ts';
+import {
+  answer,
+  button,
+  choose,
+  expect,
+  field,
+  heading,
+  openTab,
+  reload,
+  signIn,
+  test,
+  text,
+} from './support/index.ts';
 
 const chosen = (page, name: string) => page.getByRole('radio', { name, exact: true, checked: true });
 
@@ -26,7 +38,7 @@ test('preferences are kept on the device and follow the member to another', asyn
     });
 
   await page.route(/\/me\b/, (route) => route.abort());
-  await page.reload();
+  await reload(page);
   await expect(chosen(page, 'Light')).toBeVisible();
   const other = await site.open(owner);
   await openTab(other, 'Settings');
@@ -87,4 +99,16 @@ test('a member can change their name, and deleting the account leaves their entr
   await expect(heading(page, 'Set up your family')).toBeVisible();
   expect((await owner.get('/family')).body.members).toHaveLength(1);
   expect((await owner.changes()).entries).toMatchObject([{ title: 'Dentist' }]);
+});
+
+test('a light theme’s page is light before the app has loaded', async ({ site }) => {
+  const { owner } = await site.family();
+  const page = await site.open(owner, { serviceWorkers: 'block' });
+  await openTab(page, 'Settings');
+  await choose(page, 'Light');
+  await expect(chosen(page, 'Light')).toBeVisible();
+  await page.route('**/_expo/**', (route) => route.abort());
+  await reload(page);
+  await expect(page.getByAltText(/is loading/)).toBeVisible();
+  await expect(page.locator('html')).toHaveCSS('background-color', 'rgb(243, 244, 247)');
 });

@@ -1,4 +1,4 @@
-import { button, expect, field, heading, signIn, test, text } from './site/index.ts';
+import { button, expect, field, heading, reload, signIn, test, text } from './support/index.ts';
 
 test('acceptance check 1: a fresh install signs in, creates a family and sees no children yet', async ({
   site,
@@ -11,7 +11,7 @@ test('acceptance check 1: a fresh install signs in, creates a family and sees no
   await expect(text(page, 'No children yet')).toBeVisible();
 
   await button(page, 'Skip for now').click();
-  await page.reload();
+  await reload(page);
   await expect(text(page, 'Nothing to prepare today — scan a notice to start.')).toBeVisible();
 });
 
@@ -51,7 +51,7 @@ test('an unreachable or silent server is reported, and the typed address is kept
   await page.route('**/auth/request-code', () => {}, { times: 1 });
   await button(page, 'Try again').click();
   await expect(page.getByRole('progressbar')).toBeVisible();
-  await expect(page.getByRole('alert')).toContainText('took too long', { timeout: 30_000 });
+  await expect(page.getByRole('alert')).toContainText('took too long');
 
   await button(page, 'Try again').click();
   await expect(field(page, 'Six-digit code')).toBeFocused();

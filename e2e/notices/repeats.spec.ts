@@ -1,5 +1,18 @@
-import { expect } from '@playwright/test';
-import { card, confirm, letter, savedEntries, scan, shown, tableNotice, test } from './steps.ts';
+import {
+  box,
+  button,
+  card,
+  confirm,
+  expect,
+  letter,
+  openTab,
+  savedEntries,
+  scan,
+  tableNotice,
+  test,
+  text,
+  WHILE_READING,
+} from '../support/index.ts';
 
 const ROWS = [
   ['March 5', '9:00 AM', 'Swimming', 'Towel'],
@@ -22,7 +35,7 @@ test('a sheet that a spouse has scanned already is not doubled', async ({ stage 
   const before = await savedEntries(parent);
   const { page } = await stage.parent({ join: parent });
   await scan(page, await stage.pdf(tableNotice('March Dates', ROWS)));
-  await expect(shown(page, 'Already on the calendar')).toHaveCount(3);
+  await expect(text(page, 'Already on the calendar')).toHaveCount(3);
   await confirm(page);
   expect(await savedEntries(parent)).toEqual(before);
 });
@@ -77,4 +90,44 @@ test('the parent can keep both instead', async ({ stage }) => {
   await confirm(parent.page);
   const visits = (await savedEntries(parent)).filter(({ title }) => title === 'Library Visit');
   expect(visits.map(({ time }) => time).sort()).toEqual(['10:00', '14:00']);
+});
+
+test('two members who each confirm their own scan of a sheet while offline get each entry once, with its tick', async ({
+  stage,
+}) => {
+  const first = await stage.parent();
+  const second = await stage.parent({ join: first });
+  const sheet = await stage.pdf(
+    tableNotice('March Dates', [['March 2', '4:00 PM', 'Chess', 'Board'], ...ROWS]),
+  );
+  const firstReadingArrives = second.page.waitForResponse('**/pages/1', WHILE_READING);
+  await scan(first.page, sheet);
+  await firstReadingArrives;
+  await scan(second.page, sheet);
+  for (const { page, context } of [first, second]) {
+    await context.setOffline(true);
+    await button(page, 'Confirm').click();
+    await openTab(page, 'Home');
+  }
+  await box(first.page, 'board').click();
+
+  for (const { context } of [first, second]) await context.setOffline(false);
+  const confirmed = async () => (await first.api.changes()).notices.filter(({ confirmedAt }) => confirmedAt);
+  await expect.poll(confirmed).toHaveLength(2);
+  expect(await savedEntries(first)).toHaveLength(4);
+  await expect(box(second.page, 'board')).toBeChecked();
+});
+
+test('reminders follow an entry that a confirmed notice has moved', async ({ stage, site }) => {
+  const { parent } = await familyWithDates(stage);
+  const { page } = parent;
+  await scan(page, await stage.pdf(letter('<b>Swimming</b> has been moved from March 5 to March 9.')));
+  await confirm(page);
+  await parent.api.saveEntry({ title: 'Dentist', date: '2027-03-05' });
+
+  await site.skipTo('2027-03-04T20:00:00Z');
+  await expect(page.getByRole('alert')).toContainText('Tomorrow: Dentist');
+  await expect(page.getByRole('alert')).not.toContainText('Swimming');
+  await site.skipTo('2027-03-08T20:00:00Z');
+  await expect(page.getByRole('alert')).toContainText(/Tomorrow: Swimming.*To pack: towel/);
 });

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import * as edits from '../../mobile/src/lib/sync/edits.ts';
 import { startTestServer } from '../../server/src/test/testServer.ts';
 import { shiftClock } from '../support/shiftClock.mjs';
-import { Device, LINES, sortedById } from './device.ts';
+import { Device, LINES, sortedById } from '../support/device.ts';
 
 const MINUTE = 60_000;
 const DAY = 1440 * MINUTE;
@@ -37,13 +37,37 @@ async function startFamily(skews: number[]) {
   devices.push(new Device(place, members[0], devices[0].hardware));
   for (const device of devices) await (await device.restart()).engine.sync();
 
-  const ids = { children: [randomUUID(), randomUUID()], entries: [randomUUID(), randomUUID()] };
+  const ids = { children: [randomUUID(), randomUUID()], entries: [randomUUID(), randomUUID(), randomUUID()] };
   for (const id of ids.children)
     await edits.saveChild(devices[0].engine, id, { name: 'Mia', birthDate: '2019-05-01' });
   const lines = LABELS.slice(0, 2).map((label) => ({ label, was: null }));
   await edits.saveEntry(devices[0].engine, ids.entries[0], { title: 'First', date: '2027-03-12' }, lines);
+  const notice = await members[0].scan();
+  const updatedAt = notice.createdAt;
+  const confirmation = {
+    noticeCreatedAt: updatedAt,
+    entries: [
+      { id: ids.entries[2], noticeId: notice.id, title: 'From the notice', date: '2027-03-19', updatedAt },
+    ],
+    items: LABELS.map((label, position) => ({
+      id: randomUUID(),
+      entryId: ids.entries[2],
+      label,
+      position,
+      updatedAt,
+    })),
+    removedEntryIds: [],
+    removedItemIds: [],
+  };
   await catchUp(devices);
-  return { devices, log, ids, onServer: async () => sortedById(await members[0].changes()) };
+  return {
+    devices,
+    log,
+    ids,
+    notice,
+    confirmation,
+    onServer: async () => sortedById(await members[0].changes()),
+  };
 }
 
 async function catchUp(devices: Device[]) {
@@ -62,6 +86,8 @@ const STEPS = {
   },
   saveEntry({ engine }, { n, labels, children }, { ids, log }) {
     const id = pick(ids.entries, n);
+    // The notice's entry can be edited only where a Confirm has made it.
+    if (id === ids.entries[2] && !engine.view.entry(id)) return;
     const fields = {
       title: `Title ${log.length}`,
       date: `2027-0${3 + (n % 3)}-12`,
@@ -85,13 +111,15 @@ const STEPS = {
   saveChild: ({ engine }, { n }, { ids, log }) =>
     edits.saveChild(engine, pick(ids.children, n), { name: `Name ${log.length}`, birthDate: '2019-05-01' }),
   deleteChild: ({ engine }, { n }, { ids }) => edits.deleteChild(engine, pick(ids.children, n)),
+  /** Any device may confirm the one notice, any number of times, untouched. */
+  confirm: ({ engine }, _, { notice, confirmation }) => edits.confirmNotice(engine, notice.id, confirmation),
   changeLine: (device, { n }) => void (device.line = pick(LINES, n)),
   restart: (device) => device.restart(),
   startSync: ({ engine }) => void engine.sync(),
   awaitSync: ({ engine }) => engine.sync(),
 };
 
-const WEIGHTS = { tick: 8, saveEntry: 3, changeLine: 4, restart: 2, startSync: 2, awaitSync: 4 };
+const WEIGHTS = { tick: 8, saveEntry: 3, confirm: 2, changeLine: 4, restart: 2, startSync: 2, awaitSync: 4 };
 
 const step = fc.record({
   name: fc.oneof(
@@ -102,6 +130,13 @@ const step = fc.record({
   labels: fc.subarray(LABELS),
   children: fc.subarray([0, 1]),
 });
+
+/** An untouched Confirm is as old as its notice, so it counts as the first change, whenever it was made. */
+function withConfirmFirst(log) {
+  const { entries = [], items = [] } = log.find(({ type }) => type === 'confirm')?.fields ?? {};
+  const asPuts = (type, records) => records.map(({ id, ...fields }) => ({ type, id, fields }));
+  return [...asPuts('put-entry', entries), ...asPuts('put-item', items), ...log];
+}
 
 function assertNewestStand({ children, entries, items }, log) {
   const newest = (...types) =>
@@ -145,7 +180,7 @@ test('every copy ends equal, with the newest change to each record and each tick
       await catchUp(devices);
 
       const onServer = await family.onServer();
-      assertNewestStand(onServer, log);
+      assertNewestStand(onServer, withConfirmFirst(log));
       for (const device of devices) {
         assert.deepEqual(device.copy(), onServer);
         assert.deepEqual((await device.restart()).copy(), onServer);

@@ -1,7 +1,17 @@
-import { answer, button, expect, heading, openTab, test, text } from '../site/index.ts';
-import { installed, region, TOMORROW } from './scene.ts';
+import {
+  answer,
+  button,
+  expect,
+  heading,
+  installed,
+  openTab,
+  region,
+  test,
+  text,
+  TOMORROW,
+} from '../support/index.ts';
 
-const DAY = 86_400_000;
+const EVENING = '2027-03-10T20:00:00Z';
 
 /** Anna and Ben have the app open; Gran has signed in and closed it. */
 async function threeMembers(site, options?) {
@@ -19,11 +29,6 @@ async function threeMembers(site, options?) {
   return { owner, pages, mails };
 }
 
-async function waitUntil20(site) {
-  const untilEight = Date.parse('2027-03-10T20:00:00Z') - Date.now();
-  await site.skipDays(untilEight / DAY);
-}
-
 test('acceptance check 5: at 20:00 the reminder reaches every member, once', async ({ site }) => {
   const { pages, mails } = await threeMembers(site, { permissions: ['notifications'] });
   const [anna, ben] = pages;
@@ -31,7 +36,7 @@ test('acceptance check 5: at 20:00 the reminder reaches every member, once', asy
   await openTab(ben, 'Settings');
   await expect(anna.getByRole('alert')).toBeHidden();
 
-  await waitUntil20(site);
+  await site.skipTo(EVENING);
   for (const page of pages) {
     await expect(page.getByRole('alert')).toContainText(
       /Tomorrow: Sports Day.*09:00 Sports Day \(Mia\)\. To pack: gym shoes/,
@@ -64,7 +69,7 @@ test('acceptance check 12: a deleted entry leaves the calendar, and its reminder
   for (const page of pages) await expect(text(page, 'Sports Day')).toHaveCount(0);
   await expect(ben.getByTestId(`day-${TOMORROW}`).getByTestId(/^mark-/)).toHaveCount(1);
 
-  await waitUntil20(site);
+  await site.skipTo(EVENING);
   for (const page of pages) {
     await expect(page.getByRole('alert')).toContainText('Tomorrow: Dentist');
     await expect(page.getByRole('alert')).not.toContainText('Sports Day');

@@ -1,12 +1,25 @@
-import { button, expect, field, heading, signIn, test, text } from '../site/index.ts';
-import { box, installed, sportsDay } from './scene.ts';
+import {
+  box,
+  button,
+  expect,
+  field,
+  heading,
+  installed,
+  reload,
+  signIn,
+  sportsDay,
+  stored,
+  swipe,
+  test,
+  text,
+} from '../support/index.ts';
 
 test('acceptance check 6: member B sees member A’s tick after refreshing', async ({ site }) => {
   const { members, tickedOnServer } = await sportsDay(site, 2);
   const a = await site.open(members[0]);
   const b = await site.install();
   await b.routeWebSocket('**/live', () => {});
-  await b.reload();
+  await reload(b);
   await signIn(b, site.mail, members[1].user.email);
   await expect(box(b, 'gym shoes')).not.toBeChecked();
 
@@ -15,6 +28,14 @@ test('acceptance check 6: member B sees member A’s tick after refreshing', asy
   await button(b, 'Refresh').click();
   await expect(box(b, 'gym shoes')).toBeChecked();
   await expect(box(b, 'gym shoes')).toContainText('Anna');
+
+  await box(a, 'water bottle').click();
+  await expect.poll(tickedOnServer).toHaveLength(2);
+  await swipe(
+    b,
+    [130, 170, 220, 280, 340].map((y) => ({ x: 200, y })),
+  );
+  await expect(text(b, 'All packed')).toBeVisible();
 });
 
 test('acceptance check 6: member B sees it live, without refreshing', async ({ site }) => {
@@ -32,7 +53,7 @@ test('a tick made offline survives a reload and arrives later', async ({ site })
   await installed(a);
   await a.context().setOffline(true);
   await box(a, 'gym shoes').click();
-  await a.reload();
+  await reload(a);
   await expect(box(a, 'gym shoes')).toBeChecked();
   await expect(text(a, '1 change not yet sent')).toBeVisible();
   await members[1].tick(bottle.id);
@@ -62,6 +83,7 @@ test('two tabs keep each other’s offline ticks, even when one closes', async (
   await first.context().setOffline(true);
   await Promise.all([box(first, 'gym shoes').click(), box(second, 'water bottle').click()]);
   for (const page of [first, second]) await expect(text(page, 'All packed')).toBeVisible();
+  await stored(first);
   await first.close();
   await second.context().setOffline(false);
   await expect.poll(tickedOnServer).toEqual(['gym shoes', 'water bottle']);
@@ -79,7 +101,7 @@ test('a 401 signs out, and the unsent tick goes once the user is back', async ({
 
   await expect(text(page, 'You were signed out')).toBeVisible();
   await page.unrouteAll();
-  await page.reload();
+  await reload(page);
   await expect(field(page, 'E-mail address')).toBeVisible();
   expect(await tickedOnServer()).toEqual([]);
   await signIn(page, site.mail, owner.user.email);
@@ -112,11 +134,12 @@ test('a refusal rolls the tick back and says why, but a Wi-Fi sign-in page only 
 test('a tick on a slow line shows as not yet sent until it arrives', async ({ site }) => {
   const { owner, tickedOnServer } = await sportsDay(site);
   const page = await site.open(owner);
-  const held = [];
-  await page.route('**/items/*', (route) => void held.push(route));
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route('**/items/*', (route) => released.then(() => route.continue()));
   await box(page, 'gym shoes').click();
-  await expect(text(page, '1 change not yet sent')).toBeVisible({ timeout: 10_000 });
-  await held[0].continue();
+  await expect(text(page, '1 change not yet sent')).toBeVisible();
+  release();
   await expect(text(page, 'not yet sent')).toBeHidden();
   expect(await tickedOnServer()).toEqual(['gym shoes']);
 });

@@ -1,5 +1,17 @@
-import { button, expect, heading, test, text, TODAY } from '../site/index.ts';
-import { box, region, setPageClock, sportsDay, TOMORROW } from './scene.ts';
+import {
+  box,
+  button,
+  expect,
+  heading,
+  region,
+  reload,
+  setPageClock,
+  sportsDay,
+  test,
+  text,
+  TODAY,
+  TOMORROW,
+} from '../support/index.ts';
 
 const EMPTY = 'Nothing to prepare today — scan a notice to start.';
 
@@ -91,7 +103,7 @@ test('tomorrow’s bag is packed the evening before, and becomes today’s at mi
   await expect(region(page, 'Tomorrow')).toContainText('All packed');
 
   await page.clock.install({ time: `${TODAY}T23:58:00Z` });
-  await page.reload();
+  await reload(page);
   await setPageClock(page, `${TODAY}T23:58:00Z`);
   await page.clock.fastForward('01:00');
   await expect(box(page, 'gym shoes')).toBeVisible();
@@ -106,5 +118,5 @@ test('Home turns over when the app resumes on a later day', async ({ site }) => 
   await expect(box(page, 'gym shoes')).toBeVisible();
   await setPageClock(page, '2027-03-13T07:50:00Z');
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
-  await expect(text(page, 'Saturday, March 13')).toBeVisible({ timeout: 10_000 });
+  await expect(text(page, 'Saturday, March 13')).toBeVisible();
 });

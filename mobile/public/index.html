@@ -9,6 +9,8 @@
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
+    <meta name="apple-mobile-web-app-title" content="School Notices" />
+    <script src="/last-look.js"></script>
     <style>
       html,
       body,
@@ -16,7 +18,7 @@
         height: 100%;
       }
       html {
-        overscroll-behavior-x: none;
+        overscroll-behavior: none;
         background: var(--page, #121212);
         color: #a3a9ae;
         font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
@@ -51,7 +53,7 @@
     </style>
   </head>
   <body>
-    <noscript>School Notices needs JavaScript.</noscript>
-    <div id="root"><img src="/icon-192.png" alt="School Notices is loading" /></div>
+    <noscript>School Newsletter Organizer needs JavaScript.</noscript>
+    <div id="root"><img src="/icon-192.png" alt="School Newsletter Organizer is loading" /></div>
   </body>
 </html>

@@ -3,9 +3,10 @@ import { DEFAULT_PREFERENCES } from '@newsletter/shared';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { Share } from 'react-native';
-import { http } from './api';
+import { http } from './api/client';
 import { App } from './App';
 
+jest.mock('expo-notifications', () => jest.requireActual('./test/fakeNotifications'));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));

@@ -8,7 +8,7 @@ import { CrashGuard } from './components/CrashGuard';
 import { KeyboardProvider } from './components/keyboard';
 import { ConfirmHost } from './components/overlays/confirm';
 import { ToastHost } from './components/overlays/toast';
-import { SyncMessages } from './components/sync/SyncMessages';
+import { SyncMessages } from './components/overlays/SyncMessages';
 import { AppStack } from './navigation/AppStack';
 import { useRuntime } from './runtime';
 import { usePreferences } from './store/preferences';

@@ -14,8 +14,7 @@ export function setSessionToken(next: string | null): void {
   token = next;
 }
 
-/** For what is fetched outside axios, such as a page picture. */
-export const authHeaders = (): Record<string, string> => (token ? { Authorization: `Bearer ${token}` } : {});
+const authHeaders = (): Record<string, string> => (token ? { Authorization: `Bearer ${token}` } : {});
 export const apiUrl = (path: string): string => `${http.defaults.baseURL}${path}`;
 
 /** Fires when any call shows that the token is no longer good, or the user no longer in the family. */

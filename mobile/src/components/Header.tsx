@@ -30,13 +30,13 @@ export function Header({ title, subtitle, leading, actions }: HeaderProps): Reac
           role="heading"
           variant={leading ? 'subheading' : 'display'}
           center={Boolean(leading)}
-          maxScale={1.5}
+          maxScale={leading ? undefined : 1.5}
           numberOfLines={2}
         >
           {title}
         </Text>
         {subtitle && (
-          <Text variant={leading ? 'secondary' : 'row'} tone="muted" center={Boolean(leading)} maxScale={1.5}>
+          <Text variant={leading ? 'secondary' : 'row'} tone="muted" center={Boolean(leading)}>
             {subtitle}
           </Text>
         )}

@@ -20,6 +20,7 @@ export { Avatar, Dot, IconDisc, KindMark } from './marks';
 export { askToConfirm } from './overlays/confirm';
 export { Sheet } from './overlays/Sheet';
 export { hideToast, showToast } from './overlays/toast';
+export { PullToRefresh } from './PullToRefresh';
 export { Screen } from './Screen';
 export { Skeleton } from './Skeleton';
 export { Tappable } from './Tappable';

@@ -3,8 +3,6 @@ import { shiftDay, yearOf } from '@newsletter/shared';
 import { parseISO } from 'date-fns/parseISO';
 import { deviceLocale, hourCycle } from './device/locale';
 
-export { deviceLocale };
-
 const STYLES = {
   full: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
   long: { weekday: 'long', day: 'numeric', month: 'long' },

@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { PRODUCT_NAME } from '../lib/productName';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { EntryDetailScreen } from '../screens/calendar/EntryDetailScreen';
 import { EntryFormScreen } from '../screens/calendar/EntryFormScreen';
@@ -23,7 +24,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 // Not `presentation: 'modal'`: iOS would draw that above the app's own dialogs and toasts.
 const TASK = { animation: 'slide_from_bottom' } as const;
-const DOCUMENT_TITLE = { formatter: () => 'School Notices' };
+const DOCUMENT_TITLE = { formatter: () => PRODUCT_NAME };
 
 type Stage = 'signed-out' | 'no-family' | 'in-family';
 

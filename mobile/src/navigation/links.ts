@@ -16,7 +16,7 @@ const regionText = (edges?: Region): string =>
 
 /** Every address but Home's is under /app, clear of the API's routes. */
 export const links: LinkingOptions<StackRoutes> = {
-  prefixes: ['schoolnotices://'],
+  prefixes: ['school-newsletter://'],
   config: {
     initialRouteName: 'Tabs',
     screens: {

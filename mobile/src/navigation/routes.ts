@@ -17,11 +17,12 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Children: { firstRun?: boolean } | undefined;
   ChildForm: { childId?: string } | undefined;
-  Scan: { retakeOf?: string } | undefined;
+  /** With a notice's id, it opens the draft that the server refused or that retakes it. */
+  Scan: { noticeId?: string } | undefined;
   Review: { noticeId: string };
   NoticePages: { noticeId: string; page?: number; region?: Region };
   EntryDetail: { entryId: string };
-  EntryForm: { entryId?: string; day?: string; noticeId?: string } | undefined;
+  EntryForm: { entryId?: string; day?: string } | undefined;
 };
 
 export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

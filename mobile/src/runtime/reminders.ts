@@ -7,8 +7,7 @@ import { notifier } from '../lib/reminders/notifier';
 import { permissionAnswered, readPermission } from '../lib/reminders/permission';
 import { ReminderScheduler } from '../lib/reminders/scheduler';
 import { onConnection } from '../lib/session/events';
-import { Lane } from '../lib/sync/lane';
-import { deviceClock } from '../lib/sync/types';
+import { Lane } from '../lib/lane';
 import { openTab } from '../navigation/navigationRef';
 import { usePreferences } from '../store/preferences';
 import { currentRecords, onRecordsChange } from '../store/records';
@@ -24,7 +23,7 @@ const registration = new Lane(async () => {
   if (!token || token === registeredFor) return;
   await accountCalls.putPushToken(await notifier.pushService.getToken());
   registeredFor = token;
-}, deviceClock);
+});
 
 function follow(): Promise<void> {
   const now = new Date();

@@ -21,7 +21,7 @@ jest.mock('expo-secure-store', () => ({
     return mockPhone.keychain.get(key)?.value ?? null;
   },
 }));
-jest.mock('../lib/notices', () => ({ startNotices() {} }));
+jest.mock('./notices', () => ({ startNotices() {} }));
 jest.mock('../navigation/navigationRef', () => ({ openTab: jest.fn() }));
 
 let server, disk;

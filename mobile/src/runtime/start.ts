@@ -1,5 +1,5 @@
-import { startNotices } from '../lib/notices';
 import { restoreSession } from '../store/session';
+import { startNotices } from './notices';
 import { startReminders } from './reminders';
 import { startSync } from './sync';
 

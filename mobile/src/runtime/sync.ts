@@ -3,11 +3,10 @@ import { focusManager } from '@tanstack/react-query';
 import { accessLost, apiUrl, sessionToken } from '../api/client';
 import { isForeground, onForeground, onNetworkChange } from '../lib/device/network';
 import { onTabNews } from '../lib/device/tabs';
-import { LiveLink } from '../lib/live/liveLink';
+import { LiveLink } from '../lib/sync/liveLink';
 import { showReminder } from '../lib/reminders/arrivals';
 import { connection, onConnection } from '../lib/session/events';
-import { Lane } from '../lib/sync/lane';
-import { deviceClock } from '../lib/sync/types';
+import { Lane } from '../lib/lane';
 import { activeEngine, useStatus } from '../store/copy';
 import { loadPreferences, reconcilePreferences } from '../store/preferences';
 import { refresh } from '../store/records';
@@ -32,7 +31,7 @@ const live = new LiveLink({
 const account = new Lane(async () => {
   const user = await refreshUser();
   if (user) await reconcilePreferences(user);
-}, deviceClock);
+});
 
 function wake(): void {
   const token = sessionToken();

@@ -4,12 +4,13 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { http } from '../api/client';
 import { syncCallsOn } from '../api/syncCalls';
+import { deviceClock } from '../lib/clock';
 import { tellOtherTabs } from '../lib/device/tabs';
 import { newId } from '../lib/ids';
 import { scopeOf } from '../lib/session/scopes';
 import { storage } from '../lib/storage';
 import { SyncEngine } from '../lib/sync/engine';
-import { deviceClock, type SyncStatus } from '../lib/sync/types';
+import type { SyncStatus } from '../lib/sync/types';
 import { FamilyView } from '../lib/sync/view';
 
 const NO_STATUS: SyncStatus = {

@@ -6,8 +6,7 @@ import { sessionToken } from '../api/client';
 import { failureOf } from '../api/errors';
 import { tellOtherTabs } from '../lib/device/tabs';
 import { storage } from '../lib/storage';
-import { Lane } from '../lib/sync/lane';
-import { deviceClock } from '../lib/sync/types';
+import { Lane } from '../lib/lane';
 import { activeEngine } from './copy';
 
 export type PreferenceEdit = Partial<Omit<Preferences, 'updatedAt'>>;
@@ -47,7 +46,7 @@ const mirror = new Lane(async () => {
     .putPreferences({ ...sent.unsent, updatedAt: sent.values.updatedAt })
     .catch((error: unknown) => (failureOf(error) === 'refused' ? sent.values : Promise.reject(error)));
   if (stored === sent) await keep({ ...sent, values, unsent: {} });
-}, deviceClock);
+});
 
 export async function setPreferences(edit: PreferenceEdit): Promise<void> {
   const previous = stored.values.updatedAt;

@@ -7,9 +7,6 @@ import type { SyncStatus } from '../lib/sync/types';
 import type { FamilyView } from '../lib/sync/view';
 import { activeEngine, useCopy, useStatus } from './copy';
 
-export type { ChildDraft, EntryDraft } from '../lib/sync/edits';
-export type { FamilyView };
-
 /** Draws again only when what `read` returns differs, compared one level deep. */
 export function useRecords<T>(read: (view: FamilyView) => T): T {
   return useCopy(useShallow(({ view }) => read(view)));
@@ -19,6 +16,7 @@ export function useRecords<T>(read: (view: FamilyView) => T): T {
 export const currentRecords = (): FamilyView => useCopy.getState().view;
 export const onRecordsChange = (listener: () => void): (() => void) => useCopy.subscribe(listener);
 
+export const useSchoolYearStart = (): number => useRecords((view) => view.schoolYearStart);
 export const useChildren = (): Child[] => useRecords((view) => view.children());
 export const useEntry = (id = ''): Entry | undefined => useRecords((view) => view.entry(id));
 export const useEntriesBetween = (first: string, last: string): Entry[] =>

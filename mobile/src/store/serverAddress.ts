@@ -5,7 +5,6 @@ import { storage } from '../lib/storage';
 
 const KEY = 'server-address';
 
-export { canChangeServer };
 export const useServerAddress = create<string>(() => defaultServerAddress);
 
 function apply(address: string): void {

@@ -5,10 +5,12 @@ import { accountCalls } from '../api/account';
 import { sessionToken, setSessionToken } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { tellOtherTabs } from '../lib/device/tabs';
+import { isEqual } from '../lib/isEqual';
 import { keepOnlyScopeOf, parkScopeOf, scopeOf, wipeScopeOf } from '../lib/session/scopes';
 import { tokenVault } from '../lib/session/tokenVault';
 import { createSignal } from '../lib/signal';
 import { storage } from '../lib/storage';
+import { createTurns } from '../lib/turns';
 import { activeEngine, closeCopy, openCopy } from './copy';
 import { loadPreferences, reconcilePreferences } from './preferences';
 import { loadServerAddress } from './serverAddress';
@@ -34,14 +36,9 @@ export const storageScope = (): string | null => scopeOf(useSession.getState().u
 export const sessionChanged = createSignal();
 
 let identity = '';
-let turn: Promise<unknown> = Promise.resolve();
 
 /** Opening one family's copy must not overlap wiping another's. */
-function inTurn(step: () => Promise<void>): Promise<void> {
-  const result = turn.then(step);
-  turn = result.catch(() => {});
-  return result;
-}
+const inTurn = createTurns();
 
 function show(session: Session): void {
   const before = identity;
@@ -126,7 +123,7 @@ export async function refreshUser(): Promise<User | null> {
   const user = await accountCalls.me();
   await inTurn(async () => {
     const { user: held, explanation } = useSession.getState();
-    if (held !== asked || JSON.stringify(held) === JSON.stringify(user)) return;
+    if (held !== asked || isEqual(held, user)) return;
     const isOut = held.familyId !== null && user.familyId === null;
     await become(
       user,

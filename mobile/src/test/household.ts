@@ -53,7 +53,8 @@ export function household(children = [MIA, LEO]) {
   const putChild = (child) => apply('put-child', child.id, child);
   children.forEach(putChild);
 
-  function scan(sections, scannedOn = '2027-03-02') {
+  /** `earlier` are other members' scans that await their Confirm. */
+  function scan(sections, { scannedOn = '2027-03-02', earlier = [] } = {}) {
     const createdAt = stamp();
     const notice = { id: idOf(createdAt), scannedOn, createdAt };
     const read = sections.map((fields, at) => section({ id: `s${at}`, ...fields }));
@@ -65,15 +66,17 @@ export function household(children = [MIA, LEO]) {
         ? entries()
             .filter(({ noticeId }) => noticeId === notice.id)
             .map((entry) => proposalFromEntry(entry, itemsOf(entry.id)))
-        : proposalsFromSections(read, notice, { children: pupils, schoolYearStartMonth: 3 });
+        : proposalsFromSections(read, notice, { children: pupils, schoolYearStartMonth: 3 }, earlier);
       const labelsOf = (id) => linesOf(itemsOf(id)).map(({ label }) => label);
-      const calendar = { childIds: pupils.map(({ id }) => id), entries: entries(), labelsOf };
+      const isAnothers = (id) => entries().some((entry) => entry.id === id && entry.noticeId !== notice.id);
+      const calendar = { childIds: pupils.map(({ id }) => id), entries: entries(), labelsOf, isAnothers };
       return {
         notice,
         proposals,
         draft,
         outcomes: outcomesOf(proposals, draft, calendar, notice),
         itemsOf,
+        isAnothers,
         stamp,
       };
     }
@@ -84,7 +87,16 @@ export function household(children = [MIA, LEO]) {
       confirmed = true;
     }
     const cards = (draft?) => review(draft).outcomes.map(({ card }) => card);
-    return { notice, review, cards, prepare, send, confirm: (draft?) => send(prepare(draft)) };
+    return {
+      notice,
+      noticeId: notice.id,
+      sections: read,
+      review,
+      cards,
+      prepare,
+      send,
+      confirm: (draft?) => send(prepare(draft)),
+    };
   }
 
   return {

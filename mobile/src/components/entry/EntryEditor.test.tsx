@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { MomentPicker } from '../form/MomentPicker';
-import { blankEntryDraft, entryDraftErrors } from './entryDraft';
+import { blankEntryForm, entryFormErrors } from '../../lib/calendar/entryForm';
 import { EntryEditor } from './EntryEditor';
 
 jest.mock('../../store/records', () => ({
@@ -12,7 +12,7 @@ jest.mock('../Icon', () => ({ Icon: () => null }));
 function editing(fields) {
   const onChange = jest.fn();
   function Form() {
-    const [draft, setDraft] = useState({ ...blankEntryDraft('2027-03-12'), title: 'Trip', ...fields });
+    const [draft, setDraft] = useState({ ...blankEntryForm('2027-03-12'), title: 'Trip', ...fields });
     return <EntryEditor value={draft} onChange={onChange.mockImplementation(setDraft)} />;
   }
   render(<Form />);
@@ -58,10 +58,10 @@ test('a typed item is kept without a second tap, and a reworded one remembers wh
 });
 
 test('each fault is named for its field, and a blank line is none', () => {
-  const draft = { ...blankEntryDraft('2027-03-12'), lines: [{ label: ' ', was: null }] };
-  expect(entryDraftErrors({ ...draft, title: 'Trip' })).toEqual({});
+  const draft = { ...blankEntryForm('2027-03-12'), lines: [{ label: ' ', was: null }] };
+  expect(entryFormErrors({ ...draft, title: 'Trip' })).toEqual({});
   expect(
-    entryDraftErrors({ ...draft, endDate: '2027-03-11', lines: [{ label: 'x'.repeat(121), was: null }] }),
+    entryFormErrors({ ...draft, endDate: '2027-03-11', lines: [{ label: 'x'.repeat(121), was: null }] }),
   ).toEqual({
     title: 'Enter a title.',
     endDate: 'The last day cannot come before the first.',

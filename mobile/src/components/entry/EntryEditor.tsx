@@ -10,25 +10,25 @@ import { Row } from '../form/Row';
 import { TextField } from '../form/TextField';
 import { ToggleRow } from '../form/ToggleRow';
 import { ChildChips } from './ChildChips';
-import type { EntryDraft } from './entryDraft';
+import type { EntryForm } from '../../lib/calendar/entryForm';
 import { LinesEditor } from './LinesEditor';
 
-interface EntryEditorProps<T extends EntryDraft> {
+interface EntryEditorProps<T extends EntryForm> {
   value: T;
   onChange: (value: T) => void;
-  errors?: FieldErrors<EntryDraft>;
+  errors?: FieldErrors<EntryForm>;
   autoFocus?: boolean;
 }
 
 /** An entry's fields, for adding, editing and Review. An edit also settles the doubts that it answers. */
-export function EntryEditor<T extends EntryDraft>({
+export function EntryEditor<T extends EntryForm>({
   value,
   onChange,
   errors = {},
   autoFocus,
 }: EntryEditorProps<T>): ReactElement {
   const hasChildren = useChildren().length > 0;
-  const edit = (fields: Partial<EntryDraft>): void => onChange(editEntry(value, fields as Partial<T>));
+  const edit = (fields: Partial<EntryForm>): void => onChange(editEntry(value, fields as Partial<T>));
   // An undated entry only sits on its day, so choosing that very day answers the doubt too.
   const moveTo = (date: string): void => {
     const moved = editEntry(value, { date, endDate: endDateAfterMove(value, date) } as Partial<T>);

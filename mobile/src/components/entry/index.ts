@@ -1,3 +1,5 @@
+export { Audience } from './Audience';
 export { ChildChips } from './ChildChips';
-export { blankEntryDraft, type EntryDraft, entryDraftErrors } from './entryDraft';
+export { DoubtList } from './DoubtList';
 export { EntryEditor } from './EntryEditor';
+export { ItemRow } from './ItemRow';

@@ -1,15 +1,10 @@
-import { type BandCorrection, DEFAULT_SCHOOL_YEAR_START, schoolYearOf } from '@newsletter/shared';
+import { type BandCorrection, schoolYearOf } from '@newsletter/shared';
 import { updateFamily } from '../../store/family';
-import { currentRecords, type FamilyView, saveChild, useRecords } from '../../store/records';
-
-const startMonthOf = ({ family }: FamilyView): number =>
-  family?.schoolYearStartMonth ?? DEFAULT_SCHOOL_YEAR_START;
-
-export const useSchoolYearStart = (): number => useRecords(startMonthOf);
+import { currentRecords, saveChild } from '../../store/records';
 
 /** Another start month can put today in another school year. A band that a parent gave must not move with it. */
 export async function moveSchoolYearStart(month: number, today: string): Promise<void> {
-  const shift = schoolYearOf(today, month) - schoolYearOf(today, startMonthOf(currentRecords()));
+  const shift = schoolYearOf(today, month) - schoolYearOf(today, currentRecords().schoolYearStart);
   await updateFamily({ schoolYearStartMonth: month });
   if (shift === 0) return;
   const shifted = ({ band, schoolYear }: BandCorrection): BandCorrection => ({

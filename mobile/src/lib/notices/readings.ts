@@ -4,7 +4,7 @@ import type { UseQueryOptions } from '@tanstack/react-query';
 import { failureOf, queryClient } from '../../api';
 import { storageScope } from '../../store/session';
 import { storage } from '../storage';
-import { noticeCalls } from './calls';
+import { noticeCalls } from '../../api/notices';
 import { files } from './device/files';
 import { isPicture, pageKey, type ScanPage } from './scan/scans';
 import { createShelf } from './shelf';
@@ -21,7 +21,7 @@ const UNTIL_FETCHED = {
 };
 
 /** When each notice's reading or pictures were last fetched onto the device. */
-export const keptSince = createShelf<string>('kept');
+export const keptSince = createShelf<string>('fetched');
 
 const folderOf = (id: string): string => `${storageScope()}readings/${id}/`;
 
@@ -56,10 +56,10 @@ export const readingQuery = (id: string): Query<Reading> => ({
   ...UNTIL_FETCHED,
   async queryFn() {
     const folder = folderOf(id);
-    const stored = await storage.get<Reading>(folder);
+    const stored = await storage.get<Reading>(`${folder}reading`);
     if (stored) return stored;
     const reading = readingOf(await noticeCalls.get(id));
-    await keep(id, folder, () => storage.set(folder, reading)).catch(() => {});
+    await keep(id, folder, () => storage.set(`${folder}reading`, reading)).catch(() => {});
     return reading;
   },
 });
@@ -70,7 +70,7 @@ export const pictureQuery = (id: string, page: number, isRead = true): Query<str
   ...UNTIL_FETCHED,
   async queryFn() {
     const folder = folderOf(id);
-    const key = `${folder}${isRead ? 'page' : 'upload'}-${page}.jpg`;
+    const key = `${folder}${isRead ? 'page' : 'unread-page'}-${page}.jpg`;
     const stored = await files.uriOf(key);
     if (stored) return stored;
     const { bytes, type } = await noticeCalls.page(id, page);
@@ -85,15 +85,42 @@ export const scanPictureQuery = (scanId: string, page: ScanPage): Query<string |
   queryFn: () => (isPicture(page) ? files.uriOf(pageKey(scanId, page)) : null),
 });
 
-export async function fetchForOffline({ id, pageCount }: Notice): Promise<void> {
-  await queryClient.prefetchQuery(readingQuery(id));
-  for (let page = 1; page <= pageCount && storageScope(); page++)
-    await queryClient.prefetchQuery(pictureQuery(id, page));
+/** The files that were uploaded, from which a retake starts. */
+export const uploadsQuery = ({ id, pageKeys }: Notice): Query<{ key: string; type: string }[]> => ({
+  queryKey: ['uploads', id],
+  staleTime: Infinity,
+  retry: false,
+  async queryFn() {
+    const folder = folderOf(id);
+    const keyOf = (at: number): string => `${folder}upload-${at + 1}`;
+    let types = await storage.get<string[]>(`${folder}upload-types`);
+    if (!types) {
+      const downloads = await Promise.all(pageKeys.map((_, at) => noticeCalls.uploadedFile(id, at + 1)));
+      types = downloads.map(({ type }) => type);
+      await keep(id, folder, async () => {
+        await Promise.all(downloads.map(({ bytes }, at) => files.write(keyOf(at), bytes)));
+        await storage.set(`${folder}upload-types`, types);
+      });
+    }
+    return types.map((type, at) => ({ key: keyOf(at), type }));
+  },
+});
+
+/** Fetches all that Review needs of a notice that is ready or has failed, and that Retake needs if it is on offer. */
+export async function fetchForOffline(notice: Notice): Promise<void> {
+  const { id, status, pageCount } = notice;
+  if (status === 'ready') {
+    const { pages } = await queryClient.fetchQuery(readingQuery(id));
+    for (let page = 1; page <= pageCount && storageScope(); page++)
+      await queryClient.prefetchQuery(pictureQuery(id, page));
+    if (pages.every(({ problem }) => !problem)) return;
+  }
+  await queryClient.prefetchQuery(uploadsQuery(notice));
 }
 
 export async function forgetReading(id: string): Promise<void> {
   const folder = folderOf(id);
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[1] === id, type: 'inactive' });
-  await Promise.all([storage.remove(folder), files.removeFolder(folder)]);
+  await Promise.all([storage.clear(folder), files.removeFolder(folder)]);
   await keptSince.remove(id);
 }

@@ -10,7 +10,7 @@ interface ShelfState<T> {
   values: Record<string, T>;
 }
 
-export interface Shelf<T> {
+interface Shelf<T> {
   use: UseBoundStore<StoreApi<ShelfState<T>>>;
   get(id: string): T | undefined;
   all(): T[];
@@ -22,7 +22,7 @@ export interface Shelf<T> {
 
 export function createShelf<T>(name: string): Shelf<T> {
   const use = create<ShelfState<T>>(() => ({ scope: null, values: {} }));
-  const prefixIn = (scope: string): string => `${scope}notices/${name}/`;
+  const prefixIn = (scope: string): string => `${scope}${name}/`;
   let writes = 0;
 
   async function write(id: string, value?: T): Promise<void> {

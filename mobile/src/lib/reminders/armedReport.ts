@@ -2,8 +2,7 @@
 import type { ArmedReminder } from '@newsletter/shared';
 import { accountCalls } from '../../api/account';
 import { sessionToken } from '../../api/client';
-import { Lane } from '../sync/lane';
-import { deviceClock } from '../sync/types';
+import { Lane } from '../lane';
 
 let armed: ArmedReminder[] = [];
 let lastReport = '';
@@ -13,7 +12,7 @@ const reporting = new Lane(async () => {
   if (!sessionToken() || report === lastReport) return;
   await accountCalls.putArmedReminders(armed);
   lastReport = report;
-}, deviceClock);
+});
 
 export function reportArmed(reminders: ArmedReminder[] = armed): Promise<boolean> {
   armed = reminders;

@@ -11,8 +11,7 @@ import {
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { storage } from '../storage';
-import { Lane } from '../sync/lane';
-import { deviceClock } from '../sync/types';
+import { Lane } from '../lane';
 import type { FamilyView } from '../sync/view';
 import { MemoryPush } from './memoryPush';
 
@@ -49,7 +48,7 @@ export async function post({ key, title, body }: Reminder, at?: number): Promise
 }
 
 export class PhonePush extends MemoryPush {
-  private readonly arming = new Lane(() => this.arm(), deviceClock);
+  private readonly arming = new Lane(() => this.arm());
   /** Not read back from the system, which on Android still lists alarms that a forced stop has dropped. */
   private readonly posted = new Map<string, string>();
 

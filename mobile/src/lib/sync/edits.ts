@@ -6,7 +6,6 @@ import {
   childSchema,
   type Confirmation,
   confirmationSchema,
-  DEFAULT_SCHOOL_YEAR_START,
   type EntryFields,
   entrySchema,
   type GradeDoubt,
@@ -17,8 +16,8 @@ import {
 import type { SyncEngine } from './engine';
 import type { QueuedChange } from './types';
 
-export type ChildDraft = Omit<ChildFields, 'updatedAt'>;
-export type EntryDraft = Omit<EntryFields, 'updatedAt'>;
+type ChildDraft = Omit<ChildFields, 'updatedAt'>;
+type EntryDraft = Omit<EntryFields, 'updatedAt'>;
 
 function childChange(engine: SyncEngine, id: string, draft: ChildDraft): QueuedChange {
   const updatedAt = engine.stamp(engine.view.tables.child.get(id)?.updatedAt);
@@ -104,7 +103,7 @@ export function answerGradeQuestion(
   });
   const child = view.child(question.childId);
   if (yes && child) {
-    const schoolYear = schoolYearOf(day, view.family?.schoolYearStartMonth ?? DEFAULT_SCHOOL_YEAR_START);
+    const schoolYear = schoolYearOf(day, view.schoolYearStart);
     changes.unshift(
       childChange(engine, child.id, { ...child, correction: { band: question.band, schoolYear } }),
     );

@@ -4,13 +4,14 @@
  */
 import { type Author, derivedId, type Family, stampAfter } from '@newsletter/shared';
 import { errorMessage, failureOf, statusOf } from '../../api/errors';
+import type { Clock } from '../clock';
+import { Lane } from '../lane';
 import type { DeviceStorage } from '../storage/types';
-import { Lane } from './lane';
 import { Overlay } from './overlay';
 import { isAnswered, Queue, type QueueRow } from './queue';
 import { ServerClock } from './serverClock';
 import { type Ref, ServerCopy } from './serverCopy';
-import type { Clock, QueuedChange, Refusal, SyncCalls, SyncStatus } from './types';
+import type { QueuedChange, Refusal, SyncCalls, SyncStatus } from './types';
 import { FamilyView } from './view';
 
 export interface EngineParts {

@@ -1,5 +1,6 @@
 /** The user's actions that the stored copy does not show yet. Each has its own key, so tabs never overwrite each other's. */
 import type { DeviceStorage } from '../storage/types';
+import { createTurns } from '../turns';
 import type { QueuedChange } from './types';
 
 export interface Action {
@@ -26,7 +27,8 @@ export class Queue {
   rows: QueueRow[] = [];
   private readonly prefix: string;
   private lastOrder = 0;
-  private turn: Promise<unknown> = Promise.resolve();
+  /** A reading that overlapped a removal would bring the row back. */
+  private readonly inTurn = createTurns();
 
   constructor(
     private readonly storage: DeviceStorage,
@@ -79,12 +81,5 @@ export class Queue {
       this.rows.sort((a, b) => (a.key < b.key ? -1 : 1));
       return finished.length + stored.size > 0;
     });
-  }
-
-  /** A reading that overlapped a removal would bring the row back. */
-  private inTurn<T>(step: () => Promise<T>): Promise<T> {
-    const result = this.turn.then(step);
-    this.turn = result.catch(() => {});
-    return result;
   }
 }

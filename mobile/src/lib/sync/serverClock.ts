@@ -1,5 +1,5 @@
+import type { Clock } from '../clock';
 import type { DeviceStorage } from '../storage/types';
-import type { Clock } from './types';
 
 /** The device's clock, corrected to the server's, so that a phone set wrong neither always wins nor always loses. */
 export class ServerClock {

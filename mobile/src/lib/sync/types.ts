@@ -16,20 +16,6 @@ export interface SyncCalls {
   changesSince(since: string | null): Promise<ChangesPage>;
 }
 
-export interface Clock {
-  now(): number;
-  /** Returns what cancels it. */
-  after(ms: number, run: () => void): () => void;
-}
-
-export const deviceClock: Clock = {
-  now: () => Date.now(),
-  after(ms, run) {
-    const timer = setTimeout(run, ms);
-    return () => clearTimeout(timer);
-  },
-};
-
 export interface Refusal {
   id: string;
   /** What the user did, as in "Saving “Sports Day”". */

@@ -1,6 +1,7 @@
 /** A family's records as screens read them. No look-up that a screen makes walks the family's history. */
 import {
   type Child,
+  DEFAULT_SCHOOL_YEAR_START,
   type Entry,
   type Family,
   inDayOrder,
@@ -52,6 +53,10 @@ export class FamilyView {
   item = (id: string): Item | undefined => present(this.tables.item.get(id));
   notice = (id: string): Notice | undefined => this.tables.notice.get(id);
 
+  get schoolYearStart(): number {
+    return this.family?.schoolYearStartMonth ?? DEFAULT_SCHOOL_YEAR_START;
+  }
+
   /** Oldest first. */
   children(): Child[] {
     const { child } = this.tables;
@@ -73,8 +78,10 @@ export class FamilyView {
     return item.remember(entryId, () => item.under(entryId).filter(present).sort(inListOrder));
   }
 
+  /** In no order, as sorting years of them would hold up Review. */
   allEntries(): Entry[] {
-    return this.entriesFor('all', () => this.tables.entry.all().filter(present));
+    const { entry } = this.tables;
+    return entry.remember('all', () => entry.all().filter(present));
   }
 
   /** Those with a day in the span, ranges included. */

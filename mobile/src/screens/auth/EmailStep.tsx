@@ -1,9 +1,9 @@
 import { requestCodeSchema } from '@newsletter/shared';
 import { type ReactElement, useState } from 'react';
-import { errorMessage, failureOf } from '../../api';
+import { canChangeServer, errorMessage, failureOf } from '../../api';
 import { Button, Group, Text, TextField } from '../../components';
 import { useTextForm } from '../../hooks/useTextForm';
-import { canChangeServer, setServerAddress, useServerAddress } from '../../store/serverAddress';
+import { setServerAddress, useServerAddress } from '../../store/serverAddress';
 import { requestCode } from '../../store/session';
 
 interface EmailStepProps {

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Screen, Text } from '../../components';
+import { PRODUCT_NAME } from '../../lib/productName';
 import { useSession } from '../../store/session';
 import { spacing } from '../../theme';
 import { CodeStep } from './CodeStep';
@@ -21,7 +22,7 @@ export function WelcomeScreen(): ReactElement {
         <WelcomePicture />
         <View style={styles.titles}>
           <Text role="heading" variant="display" maxScale={1.5} center>
-            School Notices
+            {PRODUCT_NAME}
           </Text>
           <Text tone="muted" center>
             Photograph a notice. The whole family knows what is on, and what to pack.

@@ -1,7 +1,8 @@
 import { inDayOrder } from '@newsletter/shared';
 import { type ReactElement, useMemo } from 'react';
 import { FlatList, View } from 'react-native';
-import { Button, Fab, Screen, Text } from '../../components';
+import { Button, Fab, PullToRefresh, Screen, Text } from '../../components';
+import { useCatchUp } from '../../hooks/useCatchUp';
 import { useToday } from '../../hooks/useToday';
 import {
   entriesOn,
@@ -26,6 +27,7 @@ export function CalendarScreen(props: TabProps<'Calendar'>): ReactElement {
   const styles = useStyles();
   const today = useToday();
   const children = useChildren();
+  const catchUp = useCatchUp();
   const { day, select, filter, setFilter } = useCalendarPlace(props, today);
   const month = monthOf(day);
   const all = useEntriesBetween(firstDayOf(month), lastDayOf(month));
@@ -82,6 +84,7 @@ export function CalendarScreen(props: TabProps<'Calendar'>): ReactElement {
         renderItem={({ item }) => <DayEntry entry={item} today={today} />}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
+        refreshControl={<PullToRefresh {...catchUp} />}
         contentContainerStyle={styles.content}
       />
     </Screen>

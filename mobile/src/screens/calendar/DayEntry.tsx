@@ -6,7 +6,7 @@ import { Badge, Card, Icon, type IconName, Text } from '../../components';
 import { formatDays, formatTime } from '../../lib/format';
 import { useItemsOf } from '../../store/records';
 import { KIND_LABELS, radius, spacing, useTheme } from '../../theme';
-import { Audience } from './Audience';
+import { Audience } from '../../components/entry';
 
 const ICONS: Record<Entry['kind'], IconName> = {
   announcement: 'megaphone-outline',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Dot, Group, Text } from '../../components';
-import { ItemRow } from '../../components/checklist';
+import { ItemRow } from '../../components/entry';
 import { useChildren, useItemsOf } from '../../store/records';
 import { spacing } from '../../theme';
 

@@ -2,13 +2,13 @@ import { markChecked } from '@newsletter/shared';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { askToConfirm, Badge, Button, Group, Row, Screen, showToast, Text } from '../../components';
-import { SavedEntryDoubts } from '../../components/doubts';
 import type { StackProps } from '../../navigation/routes';
 import { deleteEntry, saveEntry, useEntry } from '../../store/records';
 import { KIND_LABELS, spacing, useTheme } from '../../theme';
 import { EntryChecklist } from './EntryChecklist';
 import { EntryAbout, EntryWhen } from './entryFacts';
 import { EntryGone } from './EntryGone';
+import { SavedEntryDoubts } from './SavedEntryDoubts';
 
 export function EntryDetailScreen({ navigation, route }: StackProps<'EntryDetail'>): ReactElement {
   const { colors } = useTheme();

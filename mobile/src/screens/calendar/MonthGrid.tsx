@@ -55,7 +55,7 @@ export function MonthGrid({
       <View aria-hidden testID="weekdays" style={styles.week}>
         {/* The second row never has a blank. */}
         {weeks[1]?.map((cell, column) => (
-          <Text key={column} variant="label" tone="muted" center maxScale={1.5} style={styles.weekday}>
+          <Text key={column} variant="label" tone="muted" center style={styles.weekday}>
             {cell && formatDay(cell.day, 'weekdayInitial')}
           </Text>
         ))}
@@ -115,7 +115,7 @@ const DayCell = memo(function DayCell({ day, entries, isSelected, isToday, onSel
           isSelected && { backgroundColor: isToday ? colors.accentFill : colors.text },
         ]}
       >
-        <Text variant="row" weight="600" color={ink} maxScale={1.5}>
+        <Text variant="row" weight="600" color={ink}>
           {Number(day.slice(8))}
         </Text>
       </View>

@@ -8,7 +8,7 @@ import { formatDay, formatDays, formatTime, relativeDayName } from '../../lib/fo
 import { usePreferences } from '../../store/preferences';
 import { useNotice, useRecords } from '../../store/records';
 import { spacing } from '../../theme';
-import { Audience } from './Audience';
+import { Audience } from '../../components/entry';
 
 function dayWords(entry: Entry, today: string): string {
   const { date, endDate } = entry;

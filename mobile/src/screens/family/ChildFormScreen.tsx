@@ -19,10 +19,10 @@ import {
   correctionOf,
   withChosenBand,
 } from '../../lib/family/childForm';
-import { useSchoolYearStart } from '../../lib/family/schoolYear';
 import { newId } from '../../lib/ids';
+import { isEqual } from '../../lib/isEqual';
 import type { StackProps } from '../../navigation/routes';
-import { currentRecords, deleteChild, saveChild } from '../../store/records';
+import { currentRecords, deleteChild, saveChild, useSchoolYearStart } from '../../store/records';
 import { BandPicker } from './BandPicker';
 
 const COLOR_NAMES = ['Teal', 'Pink', 'Yellow', 'Purple', 'Blue', 'Orange', 'Green', 'Brown'];
@@ -45,7 +45,7 @@ export function ChildFormScreen({ route }: StackProps<'ChildForm'>): ReactElemen
   const [triedToSave, setTriedToSave] = useState(false);
   const today = useToday();
   const startMonth = useSchoolYearStart();
-  const leave = useDiscardGuard(JSON.stringify(form) !== JSON.stringify(opened));
+  const leave = useDiscardGuard(!isEqual(form, opened));
 
   const schoolYear = schoolYearOf(today, startMonth);
   const { fields, errors } = checkChildForm(form, stored, today, schoolYear);

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Avatar, Badge, Button, EmptyState, Group, Row, Screen, SelectRow } from '../../components';
 import { toastError, useServerCall } from '../../hooks/useServerCall';
 import { useToday } from '../../hooks/useToday';
-import { moveSchoolYearStart, useSchoolYearStart } from '../../lib/family/schoolYear';
+import { moveSchoolYearStart } from '../../lib/family/schoolYear';
 import { formatDay, MONTHS } from '../../lib/format';
 import type { StackProps } from '../../navigation/routes';
-import { useChildren } from '../../store/records';
+import { useChildren, useSchoolYearStart } from '../../store/records';
 
 const MONTH_OPTIONS = MONTHS.map((month) => ({
   value: Number(month),

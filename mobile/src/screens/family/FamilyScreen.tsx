@@ -14,7 +14,7 @@ import {
 } from '../../components';
 import { RenameRow } from '../../components/form/RenameRow';
 import { toastError, useServerCall } from '../../hooks/useServerCall';
-import { askToGo } from '../../lib/family/askToGo';
+import { askToGo } from './askToGo';
 import { fateOfFamily } from '../../lib/family/leaving';
 import type { TabProps } from '../../navigation/routes';
 import { leaveFamily, removeMember, updateFamily, useFamily } from '../../store/family';

@@ -6,6 +6,7 @@ import { askToConfirm, Button, Card, showToast, Text } from '../../components';
 import { toastError, useServerCall } from '../../hooks/useServerCall';
 import { shareText } from '../../lib/device/share';
 import { formatClock, formatDay } from '../../lib/format';
+import { PRODUCT_NAME } from '../../lib/productName';
 import { renewCode } from '../../store/family';
 import { useServerAddress } from '../../store/serverAddress';
 import { radius, spacing, themedStyles, useTheme } from '../../theme';
@@ -41,7 +42,7 @@ export function InviteCard({ family, isOwner, now }: InviteCardProps): ReactElem
   const expired = family.inviteExpiresAt <= now;
 
   const share = async (): Promise<void> => {
-    const invitation = `Join ${name} on School Notices: sign in at ${address} and enter the code ${inviteCode}.`;
+    const invitation = `Join ${name} on ${PRODUCT_NAME}: sign in at ${address} and enter the code ${inviteCode}.`;
     if (!(await shareText(invitation))) await copy(invitation, 'Invitation copied. Paste it into a message.');
   };
   const askToRenew = async (): Promise<void> => {

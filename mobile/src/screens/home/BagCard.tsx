@@ -3,7 +3,7 @@ import type { Entry } from '@newsletter/shared';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar, Card, Icon, IconDisc, KindMark, Tappable, Text } from '../../components';
-import { ItemRow } from '../../components/checklist';
+import { ItemRow } from '../../components/entry';
 import { formatTime } from '../../lib/format';
 import type { Bag } from '../../lib/today/dayPlan';
 import { KIND_LABELS, spacing, themedStyles, TOUCH, useTheme, wash } from '../../theme';
@@ -55,15 +55,10 @@ const EventLink = memo(function EventLink({ entry }: { entry: Entry }): ReactEle
       <View style={styles.mark}>
         <KindMark kind={entry.kind} />
       </View>
-      <Text variant="note" weight="600" tone="muted" maxScale={1.5} style={styles.words}>
+      <Text variant="note" weight="600" tone="muted" style={styles.words}>
         {entry.time ? `${entry.title} · ${formatTime(entry.time)}` : entry.title}
         {entry.kind === 'needs_check' && (
-          <Text
-            variant="note"
-            weight="600"
-            tone="warning"
-            maxScale={1.5}
-          >{` · ${KIND_LABELS.needs_check}`}</Text>
+          <Text variant="note" weight="600" tone="warning">{` · ${KIND_LABELS.needs_check}`}</Text>
         )}
       </Text>
       <Icon name="chevron-forward" size={16} />

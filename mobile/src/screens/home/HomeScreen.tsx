@@ -1,14 +1,15 @@
 import { shiftDay } from '@newsletter/shared';
-import { type ReactElement, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
-import { Card, Fab, IconButton, IconDisc, Screen, showToast, Skeleton, Text } from '../../components';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Fab, IconButton, IconDisc, PullToRefresh, Screen, Skeleton, Text } from '../../components';
+import { useCatchUp } from '../../hooks/useCatchUp';
 import { useToday } from '../../hooks/useToday';
 import { formatDay } from '../../lib/format';
 import { nextComing } from '../../lib/today/dayPlan';
 import type { TabProps } from '../../navigation/routes';
 import { useStatus } from '../../store/copy';
-import { refresh, useRecords } from '../../store/records';
-import { spacing, useTheme } from '../../theme';
+import { useRecords } from '../../store/records';
+import { spacing } from '../../theme';
 import { BagCard } from './BagCard';
 import { EventList } from './EventList';
 import { Prompts, ReminderPrompt } from './Prompts';
@@ -16,17 +17,9 @@ import { SyncPill } from './SyncPill';
 import { useDayPlan } from './useDayPlan';
 
 export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
-  const { colors } = useTheme();
   const today = useToday();
   const loaded = useStatus((status) => status.loaded);
-  const [refreshing, setRefreshing] = useState(false);
-
-  const catchUp = async (): Promise<void> => {
-    setRefreshing(true);
-    const succeeded = await refresh();
-    setRefreshing(false);
-    if (!succeeded) showToast({ message: 'The server cannot be reached. This is what the device has.' });
-  };
+  const catchUp = useCatchUp();
   return (
     <Screen
       title="Today"
@@ -37,11 +30,11 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactElement {
           label="Refresh"
           tone="muted"
           size={22}
-          disabled={refreshing}
-          onPress={catchUp}
+          disabled={catchUp.refreshing}
+          onPress={catchUp.onRefresh}
         />
       }
-      refreshControl={<RefreshControl refreshing={refreshing} onRefresh={catchUp} tintColor={colors.muted} />}
+      refreshControl={<PullToRefresh {...catchUp} />}
       fab={
         <>
           <SyncPill />

@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import {
   Badge,
   Button,
@@ -9,18 +9,18 @@ import {
   Icon,
   IconDisc,
   type IconName,
+  PullToRefresh,
   Screen,
   Text,
   type Tone,
 } from '../../components';
+import { useCatchUp } from '../../hooks/useCatchUp';
 import { useToday } from '../../hooks/useToday';
 import { countOf, formatNearDay, relativeDayName } from '../../lib/format';
-import { type ListedNotice, type NoticeStage, useNoticeList } from '../../lib/notices';
-import { reviewDrafts } from '../../lib/notices/review/drafts';
-import { sendQueued } from '../../lib/notices/scan/uploads';
+import { type ListedNotice, type NoticeStage, useNoticeList } from '../../lib/notices/list';
+import { reviewDrafts } from '../../lib/notices/review/storedDrafts';
 import type { TabProps } from '../../navigation/routes';
-import { refresh } from '../../store/records';
-import { FAB_CLEARANCE, spacing, useTextScale, useTheme } from '../../theme';
+import { FAB_CLEARANCE, spacing, useTextScale } from '../../theme';
 
 const STAGES: Record<NoticeStage, { label: string; icon: IconName; tone: Tone }> = {
   refused: { label: 'Not accepted', icon: 'alert-circle-outline', tone: 'danger' },
@@ -59,15 +59,9 @@ function NoticeCard({ notice, onPress }: { notice: ListedNotice; onPress: () => 
 }
 
 export function NoticesScreen({ navigation }: TabProps<'Notices'>): ReactElement {
-  const { colors } = useTheme();
   const notices = useNoticeList();
-  const [refreshing, setRefreshing] = useState(false);
+  const catchUp = useCatchUp();
   const scan = (): void => navigation.navigate('Scan');
-  const catchUp = (): void => {
-    setRefreshing(true);
-    sendQueued();
-    void refresh().then(() => setRefreshing(false));
-  };
   return (
     <Screen
       title="Notices"
@@ -88,9 +82,7 @@ export function NoticesScreen({ navigation }: TabProps<'Notices'>): ReactElement
             <Button icon="camera" label="Scan a notice" onPress={scan} />
           </EmptyState>
         }
-        refreshControl={
-          <RefreshControl refreshing={refreshing} onRefresh={catchUp} tintColor={colors.muted} />
-        }
+        refreshControl={<PullToRefresh {...catchUp} />}
         contentContainerStyle={styles.list}
       />
     </Screen>

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { statusOf } from '../../api';
 import { isBeingRead, progressQuery, readingQuery } from '../../lib/notices/readings';
-import { reviewDrafts } from '../../lib/notices/review/drafts';
+import { reviewDrafts } from '../../lib/notices/review/storedDrafts';
 import { scans } from '../../lib/notices/scan/scans';
 import type { StackProps } from '../../navigation/routes';
 import { refresh, useNotice } from '../../store/records';
@@ -31,7 +31,7 @@ export function ReviewScreen({ navigation, route }: StackProps<'Review'>): React
 
   const wasRefused = scan?.state === 'draft' && !known;
   useEffect(() => {
-    if (wasRefused) navigation.replace('Scan', { retakeOf: noticeId });
+    if (wasRefused) navigation.replace('Scan', { noticeId });
   }, [wasRefused, navigation, noticeId]);
 
   if (notice && draftsLoaded && (reading.data || notice.confirmedAt || hasOwnEntries)) {

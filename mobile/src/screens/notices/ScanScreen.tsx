@@ -15,12 +15,12 @@ import {
 } from '../../components';
 import { countOf } from '../../lib/format';
 import { newId } from '../../lib/ids';
-import { useNoticeList } from '../../lib/notices';
+import { useNoticeList } from '../../lib/notices/list';
 import { camera } from '../../lib/notices/device/camera';
 import { pickFiles } from '../../lib/notices/device/documents';
 import { pickPhotos } from '../../lib/notices/device/photos';
 import { roomIn } from '../../lib/notices/scan/pages';
-import { dropUnusedRetake } from '../../lib/notices/scan/retake';
+import { carryOverEdits, dropUnusedRetake } from '../../lib/notices/scan/retake';
 import { pickSample } from '../../lib/notices/scan/sample';
 import { forgetScan, oldestFirst, type Scan, scans } from '../../lib/notices/scan/scans';
 import { queueScan } from '../../lib/notices/scan/uploads';
@@ -30,13 +30,13 @@ import { PageGrid } from './scan/PageGrid';
 import { usePicking } from './scan/usePicking';
 
 /** The draft that was asked for, or else the one that was left unfinished. */
-function draftToOpen(retakeOf: string | undefined): Scan | undefined {
+function draftToOpen(noticeId: string | undefined): Scan | undefined {
   const drafts = scans
     .all()
     .filter(({ state }) => state === 'draft')
     .sort(oldestFirst);
-  return retakeOf
-    ? drafts.find(({ id, retake }) => id === retakeOf || retake?.noticeId === retakeOf)
+  return noticeId
+    ? drafts.find(({ id, retake }) => id === noticeId || retake?.noticeId === noticeId)
     : drafts[0];
 }
 
@@ -52,7 +52,7 @@ export function ScanScreen(props: StackProps<'Scan'>): ReactElement {
 }
 
 function ScanDraft({ navigation, route }: StackProps<'Scan'>): ReactElement {
-  const [scanId] = useState(() => draftToOpen(route.params?.retakeOf)?.id ?? newId());
+  const [scanId] = useState(() => draftToOpen(route.params?.noticeId)?.id ?? newId());
   const scan = scans.use(({ values }) => values[scanId]);
   const isFirstScan = useNoticeList().length === 0;
   const { pick, busy, problems, cameraDenied, cameraRefused } = usePicking(scanId);
@@ -65,7 +65,7 @@ function ScanDraft({ navigation, route }: StackProps<'Scan'>): ReactElement {
   );
 
   const analyse = (): void => {
-    queueScan(scanId).catch(() =>
+    Promise.all([queueScan(scanId), scan && carryOverEdits(scan)]).catch(() =>
       showToast({ message: 'This device could not store the notice. Keep the app open until it is sent.' }),
     );
     navigation.replace('Review', { noticeId: scanId });

@@ -4,11 +4,11 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import * as picker from 'expo-image-picker';
 import { Linking, View } from 'react-native';
-import { reviewDrafts } from '../../lib/notices/review/drafts';
+import { reviewDrafts } from '../../lib/notices/review/storedDrafts';
 import { scans } from '../../lib/notices/scan/scans';
 import { idOf, section } from '../../test/household';
 import { useSession } from '../../store/session';
-import { DraggableGrid, ZoomableView } from './pages/gestures';
+import { DraggableGrid, ZoomableView } from './gestures';
 import { ReviewList } from './review/ReviewList';
 import { ScanScreen } from './ScanScreen';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Group, Row } from '../../components';
 import { toastError, useServerCall } from '../../hooks/useServerCall';
-import { askToGo } from '../../lib/family/askToGo';
+import { askToGo } from '../family/askToGo';
 import { fateOfFamily } from '../../lib/family/leaving';
 import { useFamily } from '../../store/family';
 import { deleteAccount, signOut, useSession } from '../../store/session';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Banner, Button, Group, Row, TimeField, ToggleRow } from '../../components';
 import { toastError } from '../../hooks/useServerCall';
-import { useNotificationPermission } from '../../lib/reminders';
+import { useNotificationPermission } from '../../lib/reminders/permission';
 import { setPreferences, usePreferences } from '../../store/preferences';
 
 const STATUS_LABELS = { granted: 'Allowed', denied: 'Blocked', unavailable: 'Not available' };

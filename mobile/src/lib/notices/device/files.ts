@@ -1,10 +1,9 @@
 /** In the documents folder, because the system empties the cache folder that pickers write to. */
 import { Directory, File, Paths } from 'expo-file-system';
+import { FORMAT_PREFIX } from '../../storage/types';
 import type { FileStore } from './types';
 
-const ROOT = 'v1';
-
-const fileAt = (key: string): File => new File(Paths.document, ROOT, key);
+const fileAt = (key: string): File => new File(Paths.document, FORMAT_PREFIX + key);
 
 /** Fills a neighbour first, so that the key never names half a file. */
 async function place(key: string, fill: (file: File) => unknown): Promise<File> {
@@ -22,6 +21,9 @@ export const files: FileStore = {
   async write(key, bytes) {
     await place(key, (file) => file.write(new Uint8Array(bytes)));
   },
+  async copy(fromKey, toKey) {
+    await files.keep(toKey, fileAt(fromKey).uri);
+  },
   // Worked out afresh each time: iOS moves the documents folder when the app is updated.
   async uriOf(key) {
     const file = fileAt(key);
@@ -38,7 +40,7 @@ export const files: FileStore = {
     if (file.exists) file.delete();
   },
   async removeFolder(prefix) {
-    const folder = new Directory(Paths.document, ROOT, prefix);
+    const folder = new Directory(Paths.document, FORMAT_PREFIX + prefix);
     if (folder.exists) folder.delete();
   },
 };

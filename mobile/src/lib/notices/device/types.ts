@@ -12,6 +12,7 @@ export interface FileStore {
   /** Resolves to the size in bytes. */
   keep(key: string, fromUri: string): Promise<number>;
   write(key: string, bytes: ArrayBuffer): Promise<void>;
+  copy(fromKey: string, toKey: string): Promise<void>;
   /** An address that an image can show, or null if there is no such file. */
   uriOf(key: string): Promise<string | null>;
   /** Adds the file to a form. Resolves to false if it is gone. */

@@ -2,7 +2,7 @@ import { editEntry } from '@newsletter/shared';
 import fc from 'fast-check';
 import { household, idOf, LEO, MIA, SAM } from '../../../test/household';
 import { firstDayOf } from './confirmation';
-import { EMPTY_DRAFT, withAudience, withChange, withGradeAnswer, withRemoved } from './draft';
+import { EMPTY_DRAFT, withAudience, withChange, withGradeAnswer, withRemoved, movedToNotice } from './draft';
 import { addedProposal } from './proposals';
 import { placesOf, rowsOf } from './rows';
 
@@ -47,7 +47,7 @@ test('a child deleted after being chosen leaves no item behind', () => {
 
 test('Yes to a grade holds for a notice that runs into the next school year, and No unassigns', () => {
   const family = household([{ ...SAM, birthDate: '2018-12-01' }]);
-  const scan = family.scan([{ targets: ['grade-2'], date: '2028-03-10' }], '2027-03-02');
+  const scan = family.scan([{ targets: ['grade-2'], date: '2028-03-10' }]);
   const [question] = scan.cards()[0].value.doubts;
   const answer = (yes) => withGradeAnswer(EMPTY_DRAFT, scan.cards(), question, yes);
   expect(scan.cards(answer(false))[0].value).toMatchObject({ childIds: [], doubts: [{ kind: 'unmatched' }] });
@@ -90,6 +90,26 @@ test('a draft outlives a spouse’s Confirm, and keeps the ticks made since', ()
   family.tickAll();
   scan.confirm(draft);
   expect(family.entries()).toMatchObject([{ time: '10:00', items: [{ checked: true }] }]);
+});
+
+test('edits, removals and additions follow a notice to its retake', () => {
+  const family = household([MIA]);
+  const rows = [{}, { title: 'Picnic' }];
+  const first = family.scan(rows);
+  const [sports, picnic] = first.cards();
+  const added = addedProposal(idOf('added'), first.notice, []);
+  const draft = withRemoved(edit(added, { title: 'Bake sale' }, edit(sports, { time: '10:00' })), [
+    picnic.id,
+  ]);
+  const retake = family.scan([...rows, { title: 'Zoo trip' }]);
+  retake.confirm(
+    movedToNotice({ ...draft, added: [added] }, first.sections, first.noticeId, retake.noticeId),
+  );
+  expect(family.entries().map(({ title, time, noticeId }) => [title, time, noticeId])).toEqual([
+    ['Bake sale', null, retake.noticeId],
+    ['Sports Day', '10:00', retake.noticeId],
+    ['Zoo trip', null, retake.noticeId],
+  ]);
 });
 
 test('an added entry that was left blank is not saved', () => {
@@ -166,7 +186,7 @@ test('scanning the same sheet again, or confirming it again, changes nothing', (
     const before = family.entries();
     first.send(confirmation);
     first.confirm();
-    family.scan(rows, '2027-03-03').confirm();
+    family.scan(rows, { scannedOn: '2027-03-03' }).confirm();
     expect(family.entries()).toEqual(before);
   });
   fc.assert(property, { seed: 7, numRuns: 300 });

@@ -14,7 +14,7 @@ import { type Card, isBlank, type ReviewDraft } from './draft';
 import { occurrencesOf } from './occurrences';
 import type { Outcome } from './outcomes';
 import type { EntryValue, Proposal, ScannedNotice } from './proposals';
-import type { Repeat } from './repeats';
+import type { Calendar, Repeat } from './repeats';
 
 export interface Review {
   notice: ScannedNotice;
@@ -22,6 +22,7 @@ export interface Review {
   draft: ReviewDraft;
   outcomes: readonly Outcome[];
   itemsOf: (entryId: string) => readonly Item[];
+  isAnothers: Calendar['isAnothers'];
   /** A timestamp for now that is newer than `previous`. */
   stamp: (previous?: string) => string;
 }
@@ -88,7 +89,7 @@ function change(review: Review, { entry, differences }: Repeat, value: EntryValu
 }
 
 /** What the parent deleted or reshaped, in case it is saved already or somebody else is confirming it too. */
-function droppedIds({ proposals, draft, outcomes }: Review): string[] {
+function droppedIds({ proposals, draft, outcomes, isAnothers }: Review): string[] {
   const kept = new Set(outcomes.flatMap(({ saves }) => saves.map(({ id }) => id)));
   const reshaped = outcomes.filter(({ card }) => card.touched).map(({ card }) => card.id);
   const ids = new Set([...draft.removedIds, ...reshaped]);
@@ -96,10 +97,10 @@ function droppedIds({ proposals, draft, outcomes }: Review): string[] {
     .filter(({ id }) => ids.has(id))
     .flatMap(occurrencesOf)
     .map(({ id }) => id)
-    .filter((id) => !kept.has(id));
+    .filter((id) => !kept.has(id) && !isAnothers(id));
 }
 
-export function confirmationOf(review: Review): Writes & Pick<Confirmation, 'title'> {
+export function confirmationOf(review: Review): Omit<Confirmation, 'updatedAt'> {
   const writes = review.outcomes
     .filter(({ card }) => !isBlank(card))
     .flatMap(({ card, repeats, choice, saves }) => [
@@ -108,6 +109,7 @@ export function confirmationOf(review: Review): Writes & Pick<Confirmation, 'tit
     ]);
   return {
     title: review.draft.title?.trim() || undefined,
+    noticeCreatedAt: review.notice.createdAt,
     entries: writes.flatMap(({ entries }) => entries),
     items: writes.flatMap(({ items }) => items),
     removedEntryIds: [...droppedIds(review), ...writes.flatMap(({ removedEntryIds }) => removedEntryIds)],

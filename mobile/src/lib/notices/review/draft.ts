@@ -4,13 +4,15 @@
  */
 import {
   answerGrade,
+  derivedId,
   type Doubt,
   editEntry,
   type GradeDoubt,
+  type Section,
   withoutChild,
   withoutDoubts,
 } from '@newsletter/shared';
-import { isEqual } from './isEqual';
+import { isEqual } from '../../isEqual';
 import type { EntryValue, Proposal } from './proposals';
 
 const EDITABLE = [
@@ -159,6 +161,34 @@ export const withRestored = (draft: ReviewDraft, ids: readonly string[]): Review
   ...draft,
   removedIds: draft.removedIds.filter((id) => !ids.includes(id)),
 });
+
+/** The same edits for a new scan of a notice. A section's id follows from what was read, so it holds across scans. */
+export function movedToNotice(
+  draft: ReviewDraft,
+  sections: readonly Pick<Section, 'id'>[],
+  fromId: string,
+  toId: string,
+): ReviewDraft {
+  const ids = new Map([
+    ...sections.map(({ id }) => [derivedId(fromId, id), derivedId(toId, id)] as const),
+    ...draft.added.map(({ id }) => [id, derivedId(toId, id)] as const),
+  ]);
+  const moved = (id: string): string => ids.get(id) ?? id;
+  const rekeyed = <T>(byId: Record<string, T>): Record<string, T> =>
+    Object.fromEntries(Object.entries(byId).map(([id, value]) => [moved(id), value]));
+  return {
+    ...draft,
+    edits: rekeyed(draft.edits),
+    added: draft.added.map((added) => ({
+      ...added,
+      id: moved(added.id),
+      value: { ...added.value, noticeId: toId },
+    })),
+    removedIds: draft.removedIds.map(moved),
+    gradeAnswers: draft.gradeAnswers.map((answer) => ({ ...answer, cardIds: answer.cardIds.map(moved) })),
+    repeatChoices: rekeyed(draft.repeatChoices),
+  };
+}
 
 export const isBlank = ({ origin, value }: Card): boolean =>
   origin === 'added' &&

@@ -1,5 +1,5 @@
 /** What Confirm will do with each card. The screen shows this, and the confirmation is built from it. */
-import { isUnmatched } from '@newsletter/shared';
+import { derivedId, isUnmatched } from '@newsletter/shared';
 import { type Card, cardsOf, type RepeatChoice, type ReviewDraft } from './draft';
 import { occurrencesOf } from './occurrences';
 import type { Proposal, ScannedNotice } from './proposals';
@@ -14,6 +14,16 @@ export interface Outcome {
   saves: Card[];
 }
 
+/** Under its twin's id if it has one, but never under an id that another notice's entry already has. */
+function entriesOf(card: Card, isAnothers: (id: string) => boolean): Card[] {
+  if (card.origin !== 'read') return occurrencesOf(card);
+  const under = (id: string): Card[] => occurrencesOf({ ...card, id });
+  const choices = [card.twinId ?? card.id, card.id].map(under);
+  return (
+    choices.find((entries) => !entries.some(({ id }) => isAnothers(id))) ?? under(derivedId(card.id, 'again'))
+  );
+}
+
 export function outcomesOf(
   proposals: readonly Proposal[],
   draft: ReviewDraft,
@@ -22,7 +32,7 @@ export function outcomesOf(
 ): Outcome[] {
   const cards = cardsOf(proposals, draft, calendar.childIds).map((card) => ({
     card,
-    occurrences: occurrencesOf(card),
+    occurrences: entriesOf(card, calendar.isAnothers),
   }));
   const found = findRepeats(
     cards.flatMap(({ occurrences }) => occurrences),

@@ -1,11 +1,8 @@
 /** What Review starts from: the entries that a notice proposes, or the live ones once it is confirmed. */
 import {
-  type ChecklistLine,
   derivedId,
   entriesFromSections,
   type Entry,
-  type EntryFields,
-  entrySchema,
   type Household,
   type Item,
   LIMITS,
@@ -14,18 +11,21 @@ import {
   type Section,
   type UnusedLine,
 } from '@newsletter/shared';
+import { blankEntryForm, type EntryForm } from '../../calendar/entryForm';
+import { type EarlierScan, twinIdOf } from './twins';
 import { saysCancelled } from './wording';
 
 export type ScannedNotice = Pick<Notice, 'id' | 'scannedOn' | 'createdAt'>;
 
-export interface EntryValue extends EntryFields {
-  lines: ChecklistLine[];
+export interface EntryValue extends EntryForm {
   /** Save a range as one entry for each weekday, each with its own ticks. */
   daily: boolean;
 }
 
 export interface Proposal {
   id: string;
+  /** The id of the same row in another member's scan. */
+  twinId?: string;
   value: EntryValue;
   origin: 'read' | 'added' | 'saved';
   movedFrom: string | null;
@@ -50,14 +50,16 @@ export function proposalsFromSections(
   sections: readonly Section[],
   notice: ScannedNotice,
   household: Household,
+  earlierScans: readonly EarlierScan[] = [],
 ): Proposal[] {
   const shown = sections.map(asShown);
   const entries = entriesFromSections(shown, notice, household);
   return shown.flatMap(({ id, items, daily, movedFrom, cancelled }, index) => {
-    const entry = entries[index];
-    if (!entry) return [];
+    const [entry, section] = [entries[index], sections[index]];
+    if (!entry || !section) return [];
+    const twinId = twinIdOf(section, earlierScans);
     const value = { ...entry, lines: items.map((label) => ({ label, was: label })), daily };
-    return { id: derivedId(notice.id, id), value, origin: 'read', movedFrom, cancelled };
+    return { id: derivedId(notice.id, id), twinId, value, origin: 'read', movedFrom, cancelled };
   });
 }
 
@@ -74,8 +76,7 @@ export function addedProposal(
   childIds: string[],
   line?: UnusedLine,
 ): Proposal {
-  const blank = entrySchema.parse({ title: '-', date: notice.scannedOn, updatedAt: notice.createdAt });
-  const value: EntryValue = { ...blank, title: '', noticeId: notice.id, childIds, lines: [], daily: false };
+  const value = { ...blankEntryForm(notice.scannedOn), noticeId: notice.id, childIds, daily: false };
   const fromLine: Partial<EntryValue> | undefined = line && {
     kind: line.date ? 'announcement' : 'needs_check',
     doubts: line.date ? [] : [{ kind: 'no-date', reason: 'No date could be read from this.', fixes: [] }],

@@ -27,6 +27,8 @@ export interface Calendar {
   childIds: readonly string[];
   entries: readonly Entry[];
   labelsOf: (entryId: string) => string[];
+  /** Whether an entry has this id and is not the reviewed notice's. */
+  isAnothers: (entryId: string) => boolean;
 }
 
 const audienceOf = (entry: Pick<Entry, 'doubts'>): string | undefined =>
@@ -106,7 +108,9 @@ export function findRepeats(
   const others = calendar.entries.filter(({ noticeId }) => noticeId !== notice.id);
   const undated = others.filter(isUndated);
   const byDay = new Map<string | null, Entry[]>();
-  for (const entry of others) byDay.set(entry.date, [...(byDay.get(entry.date) ?? []), entry]);
+  for (const entry of others) {
+    if (!byDay.get(entry.date)?.push(entry)) byDay.set(entry.date, [entry]);
+  }
 
   const pairings = proposals.flatMap((proposal) => {
     if (proposal.origin === 'saved') return [];

@@ -1,6 +1,6 @@
 /** Review's list: the cards under their headings, then the lines that were left unused. */
 import type { UnusedLine } from '@newsletter/shared';
-import { isEqual } from './isEqual';
+import { isEqual } from '../../isEqual';
 import { type Group, groupOf, GROUPS, type Outcome } from './outcomes';
 
 export type ReviewRow = { key: string } & (

@@ -1,8 +1,15 @@
-import type { PageSummary } from '@newsletter/shared';
+import type { Notice, PageSummary } from '@newsletter/shared';
+import { queryClient } from '../../../api';
+import { currentRecords } from '../../../store/records';
 import { newId } from '../../ids';
-import { noticeCalls } from '../calls';
 import { files } from '../device/files';
-import { blankScan, forgetScan, pageKey, type ScanPage, scans } from './scans';
+import { readingQuery, uploadsQuery } from '../readings';
+import { movedToNotice } from '../review/draft';
+import { reviewDrafts } from '../review/storedDrafts';
+import { blankScan, forgetScan, pageKey, type Scan, type ScanPage, scans } from './scans';
+
+const readingOf = async ({ id, status }: Notice) =>
+  status === 'ready' ? queryClient.fetchQuery(readingQuery(id)) : { pages: [], sections: [] };
 
 /** A page inside a longer PDF cannot be swapped, so its new photo joins the notice instead. */
 function fileToReplace(pages: readonly PageSummary[], page: number): number | undefined {
@@ -10,25 +17,31 @@ function fileToReplace(pages: readonly PageSummary[], page: number): number | un
   return pages.filter((other) => other.file === file).length === 1 ? file : undefined;
 }
 
-/** Starts a draft from a notice's own files, marking `page`, or else the first poor one, for a new picture. */
-export async function startRetake(noticeId: string, page?: number): Promise<void> {
-  const held = scans.all().find(({ state, retake }) => state === 'draft' && retake?.noticeId === noticeId);
-  if (held) return;
-  const { pages: summaries = [], ...notice } = await noticeCalls.get(noticeId);
+/** Starts a draft from a notice's own files, marking `page` for a new picture. */
+export async function startRetake(notice: Notice, page?: number): Promise<void> {
+  if (scans.all().some(({ state, retake }) => state === 'draft' && retake?.noticeId === notice.id)) return;
+  const uploads = await queryClient.fetchQuery(uploadsQuery(notice));
+  const { pages: summaries } = await readingOf(notice);
   const scan = blankScan(newId());
-  const downloads = await Promise.all(
-    notice.pageKeys.map((_, at) => noticeCalls.uploadedFile(notice.id, at + 1)),
-  );
   const pages = await Promise.all(
-    downloads.map(async ({ bytes, type }, at): Promise<ScanPage> => {
+    uploads.map(async ({ key, type }, at): Promise<ScanPage> => {
       const kept = { id: newId(), name: `File ${at + 1}`, type };
-      await files.write(pageKey(scan.id, kept), bytes);
+      await files.copy(key, pageKey(scan.id, kept));
       return kept;
     }),
   );
-  const file = fileToReplace(summaries, page ?? summaries.findIndex(({ problem }) => problem) + 1);
+  const file = notice.status === 'ready' ? fileToReplace(summaries, page ?? 0) : page;
   const retake = { noticeId: notice.id, pageId: (file && pages[file - 1]?.id) || null, hasNewPage: false };
   await scans.put(scan.id, { ...scan, pages, scannedOn: notice.scannedOn, retake });
+}
+
+/** What the parent did in the retaken notice's Review goes with every entry that is read the same again. */
+export async function carryOverEdits({ id, retake }: Scan): Promise<void> {
+  const retaken = retake && currentRecords().notice(retake.noticeId);
+  const draft = retaken && !retaken.confirmedAt && reviewDrafts.get(retaken.id);
+  if (!draft) return;
+  const { sections } = await readingOf(retaken);
+  await reviewDrafts.put(id, movedToNotice(draft, sections, retaken.id, id));
 }
 
 /** A retake that was left before any new picture holds nothing that the server lacks. */

@@ -1,16 +1,18 @@
 import { AxiosError } from 'axios';
 import { deleteNotice } from '../../../store/records';
 import { storageScope } from '../../../store/session';
-import { noticeCalls } from '../calls';
+import { noticeCalls } from '../../../api/notices';
 import { files } from '../device/files';
 import { addPages } from './pages';
 import { pageKey, scans } from './scans';
 import { discardNotice, queueScan, sendQueued, stopUploads, useUploads } from './uploads';
 
 jest.mock('../../../store/session', () => ({ storageScope: jest.fn() }));
-jest.mock('../../../store/copy', () => ({ activeEngine: () => ({ pull: async () => true }) }));
+jest.mock('../../../store/copy', () => ({
+  activeEngine: () => ({ parts: { author: {} }, pull: async () => true }),
+}));
 jest.mock('../../../store/records', () => ({ deleteNotice: jest.fn() }));
-jest.mock('../calls', () => ({ noticeCalls: { upload: jest.fn() } }));
+jest.mock('../../../api/notices', () => ({ noticeCalls: { upload: jest.fn() } }));
 jest.mock('../device/shrink', () => ({ shrink: () => Promise.reject(new Error('Cannot decode')) }));
 jest.mock('../device/files', () => {
   const kept = new Set();
@@ -89,11 +91,11 @@ test('a 401 parks the notice for its own member, and nobody else sends it', asyn
 
 test('a refused notice is a draft again, with its pages, and the next one still goes', async () => {
   noticeCalls.upload.mockRejectedValueOnce(
-    answer(422, { code: 'corrupt', message: 'Damaged.', fileName: 'a 2.pdf' }),
+    answer(422, { code: 'corrupt', message: '“a%202.pdf” is damaged.', fileName: 'a%202.pdf' }),
   );
   await queue('one');
   await queue('two');
-  const refusal = { message: 'Damaged.', fileName: 'a 2.pdf' };
+  const refusal = { message: '“a 2.pdf” is damaged.', fileName: 'a 2.pdf' };
   expect(scans.all()).toMatchObject([
     { id: 'one', state: 'draft', refusal, pages: [{ name: 'a.pdf' }, { name: 'a 2.pdf' }] },
   ]);
@@ -111,7 +113,7 @@ test('a page that has gone from the device is named, and nothing is sent without
 describe('an upload that hangs', () => {
   beforeEach(async () => {
     noticeCalls.upload.mockImplementationOnce(
-      (_form, signal) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
+      (_form, { signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
     );
     await queue();
   });

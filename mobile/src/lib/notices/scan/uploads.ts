@@ -1,15 +1,13 @@
 /** Sends queued notices, oldest first, in a lane of their own so that a slow upload never holds up a tick. */
-
 import { create } from 'zustand';
 import { errorMessage, failureOf, serverError } from '../../../api';
 import { activeEngine } from '../../../store/copy';
 import { currentRecords, deleteNotice } from '../../../store/records';
 import { storageScope } from '../../../store/session';
-import { deviceLocale } from '../../format';
-
-import { Lane } from '../../sync/lane';
-import { deviceClock } from '../../sync/types';
-import { noticeCalls } from '../calls';
+import { deviceClock } from '../../clock';
+import { deviceLocale } from '../../device/locale';
+import { Lane } from '../../lane';
+import { noticeCalls } from '../../../api/notices';
 import { files } from '../device/files';
 import { forgetScan, oldestFirst, pageKey, type Scan, scans } from './scans';
 
@@ -32,6 +30,14 @@ let transfer: AbortController | null = null;
 const refuse = (scan: Scan, refusal: Scan['refusal']): Promise<void> =>
   scans.put(scan.id, { ...scan, state: 'draft', refusal });
 
+function refusalOf({ pages }: Scan, error: unknown): Scan['refusal'] {
+  const sentAs = serverError(error)?.fileName ?? '';
+  // A phone percent-encodes the names in a form.
+  const fileName = pages.find(({ name }) => [name, encodeURIComponent(name)].includes(sentAs))?.name;
+  const message = errorMessage(error);
+  return fileName ? { message: message.split(sentAs).join(fileName), fileName } : { message };
+}
+
 async function transmit(scanId: string, form: FormData): Promise<void> {
   const controller = (transfer = new AbortController());
   let cancelWatch = (): void => {};
@@ -43,7 +49,8 @@ async function transmit(scanId: string, form: FormData): Promise<void> {
   };
   try {
     advance(0);
-    await noticeCalls.upload(form, controller.signal, advance);
+    const familyId = activeEngine()?.parts.author.familyId ?? '';
+    await noticeCalls.upload(form, { familyId, signal: controller.signal, onProgress: advance });
   } finally {
     cancelWatch();
     transfer = null;
@@ -76,8 +83,7 @@ async function send(scan: Scan): Promise<void> {
       throw error;
     }
     useUploads.setState(IDLE);
-    if (isStillOurs())
-      await refuse(scan, { message: errorMessage(error), fileName: serverError(error)?.fileName });
+    if (isStillOurs()) await refuse(scan, refusalOf(scan, error));
   }
 }
 
@@ -101,7 +107,7 @@ async function sendAll(): Promise<void> {
 }
 
 export function sendQueued(): void {
-  void (lane ??= new Lane(sendAll, deviceClock)).run();
+  void (lane ??= new Lane(sendAll)).run();
 }
 
 /** What is queued stays stored, for when its owner is signed in again. */
@@ -115,7 +121,6 @@ export function stopUploads(): void {
 export async function queueScan(id: string): Promise<void> {
   const scan = scans.get(id);
   if (!scan) return;
-
   await scans.put(id, { ...scan, state: 'queued', refusal: null }).finally(sendQueued);
 }
 

@@ -5,7 +5,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import type { Size } from '../../../lib/notices/device/pageSize';
 import { boxOf } from '../../../lib/notices/strip';
 import { RegionMark } from './RegionMark';
-import { useGestures } from './useGestures';
+import { useGestures } from '../useGestures';
 import type { Zoom } from './ZoomableView';
 
 const OVERSIZE = 2;

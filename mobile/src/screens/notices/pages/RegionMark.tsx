@@ -22,7 +22,6 @@ const styles = StyleSheet.create({
   mark: {
     position: 'absolute',
     borderRadius: 4,
-
     borderColor: HIGHLIGHTER,
     backgroundColor: `${HIGHLIGHTER}1F`,
   },

@@ -2,11 +2,11 @@ import type { GradeDoubt, PageSummary } from '@newsletter/shared';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Group, IconButton, ToggleRow } from '../../../components';
-import { DoubtList } from '../../../components/doubts';
-import { EntryEditor, entryDraftErrors } from '../../../components/entry';
+import { DoubtList, EntryEditor } from '../../../components/entry';
+import { entryFormErrors } from '../../../lib/calendar/entryForm';
 import { countOf } from '../../../lib/format';
 import { type Card as ReviewCard, isBlank, withChange } from '../../../lib/notices/review/draft';
-import { isEqual } from '../../../lib/notices/review/isEqual';
+import { isEqual } from '../../../lib/isEqual';
 import { dailyDays } from '../../../lib/notices/review/occurrences';
 import { changesCalendar, type Outcome } from '../../../lib/notices/review/outcomes';
 import type { EntryValue } from '../../../lib/notices/review/proposals';
@@ -101,7 +101,7 @@ export const EntryCard = memo(function EntryCard({
           <EntryEditor
             value={value}
             onChange={change}
-            errors={isBlank(card) ? {} : entryDraftErrors(value)}
+            errors={isBlank(card) ? {} : entryFormErrors(value)}
             autoFocus={isBlank(card)}
           />
           <DailySwitch value={value} onChange={change} />

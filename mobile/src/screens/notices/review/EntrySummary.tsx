@@ -1,11 +1,11 @@
-import { isUndated, isUnmatched } from '@newsletter/shared';
+import { isUndated } from '@newsletter/shared';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Badge, Dot, Icon, Text } from '../../../components';
+import { Badge, Icon, Text } from '../../../components';
+import { Audience } from '../../../components/entry';
 import { useToday } from '../../../hooks/useToday';
 import { formatTime, formatWhen } from '../../../lib/format';
 import type { Card } from '../../../lib/notices/review/draft';
-import { useChildren } from '../../../store/records';
 import { KIND_LABELS, spacing, TOUCH, useTheme } from '../../../theme';
 
 interface EntrySummaryProps {
@@ -23,7 +23,6 @@ export function EntrySummary({
 }: EntrySummaryProps): ReactElement {
   const { colors } = useTheme();
   const today = useToday();
-  const children = useChildren().filter(({ id }) => value.childIds.includes(id));
   const labels = value.lines.map(({ label }) => label.trim()).filter(Boolean);
   const noDate = ['No date', value.time && formatTime(value.time)].filter(Boolean).join(' · ');
   const isPast = !isUndated(value) && (value.endDate ?? value.date) < today;
@@ -57,19 +56,7 @@ export function EntrySummary({
         </View>
       )}
       <View style={styles.tags}>
-        {children.map(({ id, name, color }) => (
-          <View key={id} style={styles.child}>
-            <Dot color={color} />
-            <Text variant="label" style={styles.name}>
-              {name}
-            </Text>
-          </View>
-        ))}
-        {children.length === 0 && (
-          <Text variant="label" tone="muted">
-            {isUnmatched(value) ? 'No child' : 'Everyone'}
-          </Text>
-        )}
+        <Audience entry={value} variant="label" />
         {cancelled && <Badge label="Cancelled" tone="danger" />}
         {isPast && <Badge label="Past" tone="muted" />}
         {isSaved && value.kind === 'needs_check' && (
@@ -94,6 +81,4 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
     marginTop: 2,
   },
-  child: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: 4 },
-  name: { flexShrink: 1 },
 });

@@ -1,21 +1,17 @@
 import { LIMITS, type Notice } from '@newsletter/shared';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { errorMessage } from '../../../api';
+import { noticeCalls } from '../../../api/notices';
 import { Banner, Button, EmptyState } from '../../../components';
-import { noticeCalls } from '../../../lib/notices/calls';
+import { useServerCall } from '../../../hooks/useServerCall';
 import { refresh } from '../../../store/records';
 import { NoticeScreen } from './NoticeScreen';
 import { addEntry } from './reviewActions';
 import { useRetake } from './useRetake';
 
 export function NoticeFailed({ notice }: { notice: Notice }): ReactElement {
-  const { retake, busy } = useRetake(notice.id);
-  const retry = useMutation({
-    networkMode: 'always',
-    mutationFn: () => noticeCalls.retry(notice.id),
-    onSettled: refresh,
-  });
+  const { retake, busy } = useRetake(notice);
+  const retry = useServerCall(() => noticeCalls.retry(notice.id).finally(refresh));
   const hasTriedEnough = notice.failures >= LIMITS.failuresBeforeManualEntry;
   const tries = notice.failures > 1 ? ` It has been tried ${notice.failures} times.` : '';
   return (
@@ -34,7 +30,12 @@ export function NoticeFailed({ notice }: { notice: Notice }): ReactElement {
           busy={retry.isPending}
           onPress={() => retry.mutate()}
         />
-        <Button label="Retake" variant="plain" busy={busy} onPress={() => retake()} />
+        <Button
+          label="Retake"
+          variant="plain"
+          busy={busy}
+          onPress={() => retake(notice.pageKeys.length === 1 ? 1 : undefined)}
+        />
       </EmptyState>
     </NoticeScreen>
   );

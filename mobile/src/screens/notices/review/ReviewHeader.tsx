@@ -29,7 +29,7 @@ interface ReviewHeaderProps {
 export function ReviewHeader({ notice, reading, draft, isEmpty }: ReviewHeaderProps): ReactElement {
   const children = useChildren();
   const [asking, setAsking] = useState(false);
-  const { retake, busy } = useRetake(notice.id);
+  const { retake, busy } = useRetake(notice);
   const chosen = children.filter(({ id }) => draft.audience?.includes(id)).map(({ name }) => name);
   const asItStands = notice.confirmedAt ? 'As each entry says' : 'As the notice says';
   const setAudience = (childIds: string[]): void =>

@@ -2,9 +2,9 @@ import type { GradeDoubt, Notice, Reading, UnusedLine } from '@newsletter/shared
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, type ScrollViewProps, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, FormScrollView, showToast, Text } from '../../../components';
-import { entryDraftErrors } from '../../../components/entry';
+import { entryFormErrors } from '../../../lib/calendar/entryForm';
 import { isBlank, withGradeAnswer, withoutAdded } from '../../../lib/notices/review/draft';
-import { isEqual } from '../../../lib/notices/review/isEqual';
+import { isEqual } from '../../../lib/isEqual';
 import { type Places, placesOf, type ReviewRow, rowsOf } from '../../../lib/notices/review/rows';
 import { answerGradeQuestion } from '../../../store/records';
 import { COLUMN_WIDTH, spacing } from '../../../theme';
@@ -67,8 +67,9 @@ export function ReviewList({ notice, reading }: { notice: Notice; reading?: Read
   const add = (line?: UnusedLine): void => reveal(addEntry(notice, line));
 
   const confirm = (): void => {
-    for (const card of cards.filter((held) => held.touched && !isBlank(held))) {
-      const [problem] = Object.values(entryDraftErrors(card.value));
+    for (const { card, saves } of outcomes) {
+      if (isBlank(card) || (saves.length === 0 && !card.touched)) continue;
+      const [problem] = Object.values(entryFormErrors(card.value));
       if (!problem) continue;
       if (places[card.id] === 'unmatched') setShowUnmatched(true);
       reveal(card.id);

@@ -2,7 +2,7 @@ import { dayOf, LIMITS } from '@newsletter/shared';
 import { showToast } from '../../../components';
 import { countOf } from '../../../lib/format';
 import { confirmationOf, firstDayOf, type Review } from '../../../lib/notices/review/confirmation';
-import { reviewDrafts } from '../../../lib/notices/review/drafts';
+import { reviewDrafts } from '../../../lib/notices/review/storedDrafts';
 import { openTab } from '../../../navigation/navigationRef';
 import { confirmNotice, currentRecords } from '../../../store/records';
 

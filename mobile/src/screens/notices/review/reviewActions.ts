@@ -4,7 +4,7 @@ import { showToast } from '../../../components';
 import { countOf } from '../../../lib/format';
 import { newId } from '../../../lib/ids';
 import { type Card, type ReviewDraft, withRemoved, withRestored } from '../../../lib/notices/review/draft';
-import { updateDraft } from '../../../lib/notices/review/drafts';
+import { updateDraft } from '../../../lib/notices/review/storedDrafts';
 import { addedProposal } from '../../../lib/notices/review/proposals';
 import { currentRecords } from '../../../store/records';
 

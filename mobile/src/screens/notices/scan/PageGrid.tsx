@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { movePage } from '../../../lib/notices/scan/pages';
 import type { Scan } from '../../../lib/notices/scan/scans';
 import { COLUMN_WIDTH, spacing, TOUCH } from '../../../theme';
-import { useGestures } from '../pages/useGestures';
+import { useGestures } from '../useGestures';
 import { COLUMNS, GAP, type GridProps, type Grips } from './grid';
 import { PageTile } from './PageTile';
 

@@ -1,1 +1,0 @@
-export { ItemRow } from './ItemRow';

@@ -1,2 +1,0 @@
-export { DoubtList } from './DoubtList';
-export { SavedEntryDoubts } from './SavedEntryDoubts';

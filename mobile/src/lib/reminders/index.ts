@@ -1,1 +1,0 @@
-export { type NotificationPermission, useNotificationPermission } from './permission';

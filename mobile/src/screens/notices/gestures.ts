@@ -1,0 +1,2 @@
+export { DraggableGrid } from './scan/DraggableGrid';
+export { ZoomableView } from './pages/ZoomableView';

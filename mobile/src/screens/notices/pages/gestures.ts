@@ -1,2 +1,0 @@
-export { DraggableGrid } from '../scan/DraggableGrid';
-export { ZoomableView } from './ZoomableView';
