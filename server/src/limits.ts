@@ -11,8 +11,11 @@ export const SERVER_LIMITS = {
   uploadBytes: LIMITS.pagesPerNotice * LIMITS.pageBytes + 64 * KB,
   uploadBytesInMemory: 256 * MB,
   uploadsAtOncePerUser: 2,
+  uploadSilenceSeconds: 60,
   entriesPerFamily: 20_000,
   itemsPerFamily: 50_000,
+  /** How many times its limit of children, entries or items a family may make, deleted ones included. */
+  lifetimeRecordsFactor: 10,
   noticesPerFamily: 2000,
   sessionsPerUser: 20,
   sessionIdleDays: 365,

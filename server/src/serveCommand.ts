@@ -2,7 +2,7 @@ import { StartupError } from './lib/errors.ts';
 import { startServer } from './server.ts';
 import { settingsFrom } from './settings.ts';
 
-const STOP_DEADLINE_MS = 20_000;
+const STOP_DEADLINE_MS = 30_000;
 
 /** Serves until a signal asks it to stop. */
 export async function serveCommand(): Promise<void> {

@@ -10,7 +10,7 @@ import {
   renewLease,
 } from '../services/notices/readingQueue.ts';
 import { recordFailure, recordProgress, recordReading } from '../services/notices/readingResults.ts';
-import { type Job, repeat } from './repeat.ts';
+import { type Job, repeat } from '../lib/repeat.ts';
 
 const POLL_MS = 1000;
 const COULD_NOT_READ = 'Something went wrong while reading this notice. Try again, or take new photos.';
@@ -40,6 +40,9 @@ async function holdingLease(
   if (stopped.aborted) cancel();
   try {
     await use(cancelling.signal);
+  } catch (error) {
+    // Deleting a notice takes its pages, and perhaps its family, from under the work. That is no fault.
+    if (await renewLease(notice)) throw error;
   } finally {
     stopped.removeEventListener('abort', cancel);
     await renewal.stop();

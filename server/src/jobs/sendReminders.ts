@@ -1,7 +1,7 @@
 import { logFailure } from '../lib/errors.ts';
 import type { Mailer } from '../services/mail.ts';
 import { advanceReminder, claimDueReminder } from '../services/reminders/delivery.ts';
-import { type Job, repeat } from './repeat.ts';
+import { type Job, repeat } from '../lib/repeat.ts';
 
 const POLL_MS = 500;
 const AT_ONCE = 8;

@@ -5,7 +5,7 @@ import { Reminders } from '../models/Reminder.ts';
 import { Sessions } from '../models/Session.ts';
 import { SignInCodes } from '../models/SignInCode.ts';
 import { eraseLoosePages } from '../services/notices/pageStore.ts';
-import { type Job, repeat } from './repeat.ts';
+import { type Job, repeat } from '../lib/repeat.ts';
 
 const SWEEP_MS = 60_000;
 const REMINDER_MEMORY_DAYS = 7;

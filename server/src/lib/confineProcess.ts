@@ -1,5 +1,5 @@
 import { existsSync, readdirSync } from 'node:fs';
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 import { Worker } from 'node:worker_threads';
 
 const THREADS = '/proc/self/task';
@@ -13,10 +13,10 @@ const WATCHDOG = `
 
 /** Makes this child process give way to the API, and end if it outgrows its memory or outlives its parent. */
 export function confineProcess(maxMemoryMb: number): void {
+  // Only root may raise a priority, so one that is lower already stays.
+  const priority = Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL);
   // Linux keeps a priority for each thread, which the threads that it starts inherit.
-  for (const id of existsSync(THREADS) ? readdirSync(THREADS).map(Number) : [0]) {
-    setPriority(id, constants.priority.PRIORITY_BELOW_NORMAL);
-  }
+  for (const id of existsSync(THREADS) ? readdirSync(THREADS).map(Number) : [0]) setPriority(id, priority);
   const workerData = { parent: process.ppid, maxBytes: maxMemoryMb * 1024 * 1024 };
   new Worker(WATCHDOG, { eval: true, execArgv: [], workerData }).unref();
   // Ctrl-C reaches the whole process group; the server must not take that for a crash caused by the file.

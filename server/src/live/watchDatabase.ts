@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Reminder } from '@newsletter/shared';
 import type { mongo } from 'mongoose';
 import { database } from '../database/connection.ts';
-import { repeat } from '../jobs/repeat.ts';
+import { repeat } from '../lib/repeat.ts';
 import { Families, type FamilyRow } from '../models/Family.ts';
 import { ownerOf } from '../models/idRange.ts';
 import { Reminders } from '../models/Reminder.ts';

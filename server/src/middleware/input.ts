@@ -1,17 +1,26 @@
 import { promisify } from 'node:util';
 import { idSchema } from '@newsletter/shared';
-import express, { type Request } from 'express';
+import express, { type Request, type Response } from 'express';
 import type { z } from 'zod';
 import { notFound } from '../lib/errors.ts';
 import { SERVER_LIMITS } from '../limits.ts';
+
+const parserOf = (limit: number): ((request: Request, response: Response) => Promise<void>) =>
+  promisify(express.json({ limit }));
+
+const PARSERS = {
+  usual: parserOf(SERVER_LIMITS.bodyBytes),
+  signIn: parserOf(SERVER_LIMITS.signInBodyBytes),
+  confirmation: parserOf(SERVER_LIMITS.confirmationBytes),
+};
 
 /** Reads the JSON body and checks it. Routes call this once they know the caller, so strangers cost no memory. */
 export async function bodyOf<Schema extends z.ZodType>(
   request: Request,
   schema: Schema,
-  limit: number = SERVER_LIMITS.bodyBytes,
+  size: keyof typeof PARSERS = 'usual',
 ): Promise<z.output<Schema>> {
-  if (request.res) await promisify(express.json({ limit }))(request, request.res);
+  if (request.res) await PARSERS[size](request, request.res);
   return schema.parse(request.body ?? {});
 }
 

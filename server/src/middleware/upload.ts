@@ -63,7 +63,10 @@ export async function withUploadedPages<T>(
 
   underWay.add(upload);
   try {
+    // A phone that lost its signal would otherwise keep its share of the budget from its own next try.
+    request.socket.setTimeout(SERVER_LIMITS.uploadSilenceSeconds * 1000);
     await parseParts(request, response).catch((error: unknown) => Promise.reject(refusalFor(error)));
+    request.socket.setTimeout(0);
     const parts = Array.isArray(request.files) ? request.files : [];
     if (parts.length === 0) throw new Refusal(400, 'invalid', 'Add at least one page.');
     return await use(

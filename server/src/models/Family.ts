@@ -2,7 +2,8 @@ import { model, Schema } from 'mongoose';
 import { MODEL_OPTIONS } from './options.ts';
 
 /** The parts of a family's data that change, and are pulled, separately. */
-export type Part = 'family' | 'children' | 'entries' | 'items' | 'notices';
+export const PARTS = ['family', 'children', 'entries', 'items', 'notices'] as const;
+export type Part = (typeof PARTS)[number];
 
 export interface FamilyRow {
   _id: string;
@@ -34,4 +35,6 @@ const schema = new Schema<FamilyRow>(
   MODEL_OPTIONS,
 );
 
-export const Families = model('Family', schema);
+export const Families = model('Family', schema, 'families');
+
+export const memberIdsOf = ({ members }: FamilyRow): string[] => members.map(({ userId }) => userId);

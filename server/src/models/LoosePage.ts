@@ -9,4 +9,4 @@ export interface LoosePageRow {
 
 const schema = new Schema<LoosePageRow>({ _id: String, eraseAt: { type: Date, index: true } }, MODEL_OPTIONS);
 
-export const LoosePages = model('LoosePage', schema);
+export const LoosePages = model('LoosePage', schema, 'loosePages');

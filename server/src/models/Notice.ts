@@ -1,6 +1,7 @@
 import type { Notice, Reading } from '@newsletter/shared';
 import { model, Schema } from 'mongoose';
 import { MODEL_OPTIONS } from './options.ts';
+import { BY_REVISION } from './records.ts';
 
 /** A reading that is waiting or running. */
 export interface ReadingJob {
@@ -50,10 +51,10 @@ const schema = new Schema<NoticeRow>(
   },
   MODEL_OPTIONS,
 )
-  .index({ familyId: 1, revision: 1 })
+  .index(BY_REVISION)
   .index({ 'job.turn': 1 }, { sparse: true });
 
-export const Notices = model('Notice', schema);
+export const Notices = model('Notice', schema, 'notices');
 
 export const HAS_JOB = { 'job.turn': { $exists: true } } as const;
 export const WITHOUT_READING = { reading: 0 } as const;

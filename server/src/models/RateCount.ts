@@ -7,4 +7,4 @@ const schema = new Schema(
   MODEL_OPTIONS,
 );
 
-export const RateCounts = model('RateCount', schema);
+export const RateCounts = model('RateCount', schema, 'rateCounts');

@@ -10,4 +10,4 @@ export interface ReceiptRow {
 
 const schema = new Schema<ReceiptRow>({ _id: String, expiresAt: { type: Date, index: true } }, MODEL_OPTIONS);
 
-export const Receipts = model('Receipt', schema);
+export const Receipts = model('Receipt', schema, 'receipts');

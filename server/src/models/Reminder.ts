@@ -34,7 +34,7 @@ const schema = new Schema<ReminderRow>(
   MODEL_OPTIONS,
 );
 
-export const Reminders = model('Reminder', schema);
+export const Reminders = model('Reminder', schema, 'reminders');
 
 export const reminderId = (userId: string, day: string, slot: ReminderSlot): string =>
   `${userId}/${day}/${slot}`;

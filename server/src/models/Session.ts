@@ -26,4 +26,4 @@ const schema = new Schema<SessionRow>(
   MODEL_OPTIONS,
 );
 
-export const Sessions = model('Session', schema);
+export const Sessions = model('Session', schema, 'sessions');

@@ -14,4 +14,4 @@ const schema = new Schema<SignInCodeRow>(
   MODEL_OPTIONS,
 );
 
-export const SignInCodes = model('SignInCode', schema);
+export const SignInCodes = model('SignInCode', schema, 'signInCodes');

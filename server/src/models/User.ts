@@ -25,4 +25,4 @@ const schema = new Schema<UserRow>(
   MODEL_OPTIONS,
 );
 
-export const Users = model('User', schema);
+export const Users = model('User', schema, 'users');

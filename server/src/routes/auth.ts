@@ -1,6 +1,5 @@
 import { requestCodeSchema, verifyCodeSchema } from '@newsletter/shared';
 import { Router } from 'express';
-import { SERVER_LIMITS } from '../limits.ts';
 import { addressOf, signedIn } from '../middleware/caller.ts';
 import { bodyOf } from '../middleware/input.ts';
 import { closeSession } from '../services/accounts/sessions.ts';
@@ -11,13 +10,13 @@ export function authRoutes(mailer: Mailer | null): Router {
   const router = Router();
 
   router.post('/auth/request-code', async (request, response) => {
-    const { email } = await bodyOf(request, requestCodeSchema, SERVER_LIMITS.signInBodyBytes);
+    const { email } = await bodyOf(request, requestCodeSchema, 'signIn');
     await sendCode(email, addressOf(request), mailer);
     response.status(204).end();
   });
 
   router.post('/auth/verify', async (request, response) => {
-    const { email, code } = await bodyOf(request, verifyCodeSchema, SERVER_LIMITS.signInBodyBytes);
+    const { email, code } = await bodyOf(request, verifyCodeSchema, 'signIn');
     response.json(await signIn(email, code, addressOf(request)));
   });
 

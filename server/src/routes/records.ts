@@ -10,7 +10,6 @@ import {
   tickSchema,
 } from '@newsletter/shared';
 import { type Request, type RequestHandler, Router } from 'express';
-import { SERVER_LIMITS } from '../limits.ts';
 import { inFamily } from '../middleware/caller.ts';
 import { bodyOf, idIn } from '../middleware/input.ts';
 import { changesSince } from '../services/records/changes.ts';
@@ -34,7 +33,7 @@ function writing<Type extends Change['type']>(
   return async (request, response) => {
     const member = await inFamily(request);
     const change = { type, id: idIn(request, 'record'), fields: await fieldsIn(request) } as Change;
-    const record = await writeChange(member, change, request.get(IDEMPOTENCY_HEADER));
+    const record = await writeChange({ member, change, idempotencyKey: request.get(IDEMPOTENCY_HEADER) });
     if (record && request.method !== 'DELETE') response.json(record);
     else response.status(204).end();
   };
@@ -69,7 +68,7 @@ export function recordRoutes(): Router {
   router.delete('/items/:id', writing('delete-item', deletionIn));
   router.post(
     '/notices/:id/confirm',
-    writing('confirm', (request) => bodyOf(request, confirmationSchema, SERVER_LIMITS.confirmationBytes)),
+    writing('confirm', (request) => bodyOf(request, confirmationSchema, 'confirmation')),
   );
 
   return router;

@@ -5,7 +5,6 @@ import { after, test } from 'node:test';
 import { LIVE_SIGNED_OUT } from '@newsletter/shared';
 import { WebSocket } from 'ws';
 import { confirmationOf, stamp } from './client.ts';
-import { eventually } from './eventually.ts';
 import { startTestServer } from './testServer.ts';
 
 const server = await startTestServer();
@@ -169,17 +168,15 @@ test('the socket closes on a stranger and a signed-out token, and on signing out
 
 test('the socket tells another family nothing, and a removed member only of their removal', async () => {
   const { owner, members } = await server.family(2);
-  const [own, leaver, neighbour, outsider] = await Promise.all(
-    [owner, members[1], theirs.owner, removed].map((user) => user.openApp()),
-  );
+  await server.announced();
+  const apps = await Promise.all([owner, members[1], theirs.owner, removed].map((user) => user.openApp()));
+  const nudges = () => server.announced().then(() => Promise.all(apps.map((app) => app.nudgesSent())));
   await owner.delete(`/family/members/${members[1].user.id}`).expect(200);
-  await eventually(() => leaver.nudges > 0);
-  const [heard, ownHeard] = [leaver.nudges, own.nudges];
+  const [own, leaver] = await nudges();
+  assert.ok(leaver > 0);
   await ours.owner.saveEntry();
   await owner.saveEntry();
-  await owner.saveEntry();
-  await eventually(() => own.nudges >= ownHeard + 2);
-  assert.deepEqual([leaver.nudges, neighbour.nudges, outsider.nudges], [heard, 0, 0]);
+  assert.deepEqual(await nudges(), [own + 1, leaver, 0, 0]);
 });
 
 test('the socket closes on nonsense, on too much, and on anything before a hello', async () => {

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, mock, test } from 'node:test';
+import { SERVER_LIMITS } from '../limits.ts';
 import { scriptedPage } from './client.ts';
-import { STAND_IN_READER, startTestServer } from './testServer.ts';
+import { startTestServer } from './testServer.ts';
 
-// Long enough for a worker to start on a busy machine.
-const server = await startTestServer({ reader: { ...STAND_IN_READER, pageMs: 6000, admissionMs: 6000 } });
+const server = await startTestServer();
 after(() => server.stop());
 mock.method(console, 'error', () => {});
 
@@ -24,18 +24,26 @@ for (const [read, what] of [
   });
 }
 
-test('a file that hangs the reader fails, and one that hangs or crashes the checks is refused by name', async () => {
-  const hanging = (await owner.upload([scriptedPage(), scriptedPage({ read: 'hang' })]).expect(201)).body;
-  const refusals = ['hang', 'crash'].map((admit) =>
-    owner.upload([scriptedPage({ admit }, 'odd.pdf')]).expect(422),
-  );
-  for (const { body } of await Promise.all(refusals)) {
-    assert.deepEqual(body.error, {
-      code: 'unreadable',
-      message: 'odd.pdf could not be opened.',
-      fileName: 'odd.pdf',
-    });
-  }
-  assert.equal((await owner.noticeOnce(hanging.id, 'failed')).error, 'Page 2 took too long to read.');
+/** Shortens a limit for one piece of work, so that no worker has to start within it. */
+async function within(limit, seconds, work) {
+  const usual = SERVER_LIMITS[limit];
+  SERVER_LIMITS[limit] = seconds;
+  return work().finally(() => (SERVER_LIMITS[limit] = usual));
+}
+
+test('a file that hangs the reader fails, naming the page', async () => {
+  await owner.scan();
+  const pages = [scriptedPage(), scriptedPage({ read: 'hang' })];
+  const { error } = await within('pageReadingSeconds', 3, () => owner.scan(pages));
+  assert.equal(error, 'Page 2 took too long to read.');
+  assert.equal((await owner.scan()).status, 'ready');
+});
+
+test('a file that hangs or crashes the checks is refused by name', async () => {
+  const refusal = { code: 'unreadable', message: 'odd.pdf could not be opened.', fileName: 'odd.pdf' };
+  const send = async (admit) =>
+    owner.upload([scriptedPage({ admit }, 'odd.pdf')]).expect(422, { error: refusal });
+  await within('admissionSeconds', 0.5, () => send('hang'));
+  await send('crash');
   assert.equal((await owner.scan()).status, 'ready');
 });

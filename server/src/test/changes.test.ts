@@ -92,18 +92,13 @@ test('a tick and its pull look at a handful of rows, however long the history', 
   await owner.post(`/notices/${id}/confirm`, confirmation).expect(200);
   const { until } = await owner.changes();
 
-  const itemsExamined = async () => {
-    const { metrics } = await server.db.admin().serverStatus();
-    return metrics.queryExecutor.scanned + metrics.queryExecutor.scannedObjects;
-  };
-  // Change streams read the log of that confirmation too; their nudge for this marker shows that they are past it.
-  const app = await owner.openApp();
-  await owner.saveChild();
-  await eventually(() => app.nudges > 0);
-  const before = await itemsExamined();
+  await server.db.command({ profile: 2, sampleRate: 1 });
   await owner.tick(confirmation.items[300].id);
   assert.equal((await owner.changes(until)).items.length, 1);
-  assert.ok((await itemsExamined()) - before < 100);
+  await server.db.command({ profile: 0 });
+  const queries = await server.db.collection('system.profile').find().toArray();
+  const examined = queries.filter(({ ns }) => ns.endsWith('.items')).map((query) => query.keysExamined);
+  assert.ok(examined.length >= 3 && examined.every((count) => count <= 2), String(examined));
 });
 
 test('the test database refuses a collection scan, so no tested query makes one', async () => {

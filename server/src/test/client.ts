@@ -51,7 +51,7 @@ export class Client {
 
   async signIn(email = newEmail()) {
     await accepted(this.post('/auth/request-code', { email }));
-    const code = await (this.server.mailbox.takeCode ?? this.server.mailbox.codeFor)(email);
+    const code = await this.server.mailbox.takeCode(email);
     return Object.assign(this, await accepted(this.post('/auth/verify', { email, code })));
   }
 
@@ -105,6 +105,12 @@ export class Client {
     const socket = new WebSocket(`${this.server.url.replace('http', 'ws')}/live`);
     const closed = new Promise((resolve) => socket.on('close', resolve));
     const app = { socket, closed, nudges: 0, reminders: [] };
+    /** How many nudges the server has sent it by now. */
+    app.nudgesSent = async () => {
+      socket.ping();
+      await once(socket, 'pong');
+      return app.nudges;
+    };
     socket.on('error', () => {});
     socket.on('message', (data) => {
       const { type, reminder } = JSON.parse(data);
@@ -124,6 +130,14 @@ export class Client {
 export const peopleOf = (server) => ({
   stranger: () => new Client(server),
   signIn: (email) => new Client(server).signIn(email),
+  /** Resolves once the server has told open apps of every commit so far, which it does in order. */
+  async announced() {
+    const user = await new Client(server).signIn();
+    const app = await user.openApp();
+    await accepted(user.post('/family', { name: 'Marker' }));
+    await eventually(() => app.nudges > 0);
+    app.socket.close();
+  },
   /** A family of `size` signed-in members; the first owns it. */
   async family(size = 1) {
     const members = await Promise.all(Array.from({ length: size }, () => new Client(server).signIn()));

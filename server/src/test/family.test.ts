@@ -143,6 +143,6 @@ for (const [how, depart] of [
     for (const id of [family.id, child.id, entry.id, item.id, notice.id, deleted.id]) {
       assert.ok(!Object.values(stored).join().includes(id));
     }
-    assert.deepEqual([stored['pages.files'], stored['pages.chunks'], stored.loosepages], ['[]', '[]', '[]']);
+    assert.deepEqual([stored['pages.files'], stored['pages.chunks'], stored.loosePages], ['[]', '[]', '[]']);
   });
 }

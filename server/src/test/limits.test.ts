@@ -21,6 +21,7 @@ function beginUpload({ token }, size) {
     Authorization: `Bearer ${token}`,
     'Content-Type': 'multipart/form-data; boundary=x',
     'Content-Length': size,
+    Expect: '100-continue',
   };
   const request = http.request(`${server.url}/notices`, { method: 'POST', headers, agent: false });
   request.on('error', () => {}).write('-');
@@ -62,16 +63,25 @@ test('uploads share a memory budget, which a broken connection gives back', asyn
   const stalled = [members[1], members[1], members[2]].map((user) =>
     beginUpload(user, SERVER_LIMITS.uploadBytes),
   );
+  await Promise.all(stalled.map((request) => once(request, 'continue')));
   const large = [
     pageOfSize(8_300_000, 'a.jpg'),
     pageOfSize(8_300_000, 'b.jpg'),
     pageOfSize(1_000_000, 'c.jpg'),
   ];
-  await eventually(() => members[1].upload().expect(503).expect('Retry-After', '3'));
-  await eventually(() => owner.upload(large).expect(503));
+  await members[1].upload().expect(503).expect('Retry-After', '3');
+  await owner.upload(large).expect(503);
   await owner.upload().expect(201);
   for (const request of stalled) request.destroy();
   await eventually(() => members[1].upload(large).expect(201));
+});
+
+test('an upload that falls silent is cut off', async (t) => {
+  const { owner } = await server.family();
+  const { uploadSilenceSeconds } = SERVER_LIMITS;
+  t.after(() => Object.assign(SERVER_LIMITS, { uploadSilenceSeconds }));
+  SERVER_LIMITS.uploadSilenceSeconds = 0.1;
+  assert.equal((await once(beginUpload(owner, 1000), 'error'))[0].code, 'ECONNRESET');
 });
 
 test('a family’s notices a day are limited with a 503, which a device retries', async (t) => {
@@ -82,6 +92,7 @@ test('a family’s notices a day are limited with a 503, which a device retries'
   const { body } = await owner.upload().expect(201);
   await owner.upload().expect(503).expect('Retry-After', '86400');
   await owner.upload(undefined, { id: body.id }).expect(201);
+  await owner.noticeOnce(body.id, 'ready');
   moveTo(Date.now() + 86_400_000);
   await owner.upload().expect(201);
 });
@@ -140,6 +151,17 @@ test('children, entries and items are counted, and deleted ones make room', asyn
   await fill('items', SERVER_LIMITS.itemsPerFamily - 1);
   await owner.saveItem({ entryId });
   await assert.rejects(owner.saveItem({ entryId }), /409.*at most 50,000 items/);
+});
+
+test('what a family has deleted is bounded too', async () => {
+  const { owner, family } = await server.family();
+  const markers = Array.from({ length: LIMITS.childrenPerFamily * SERVER_LIMITS.lifetimeRecordsFactor - 1 });
+  await server.db
+    .collection('children')
+    .insertMany(markers.map(() => ({ _id: randomUUID(), familyId: family.id, deleted: true })));
+  const last = await owner.saveChild();
+  await assert.rejects(owner.saveChild(), /409.*at most 200 children, deleted ones included/);
+  await owner.saveChild({ ...last, name: 'Renamed' });
 });
 
 test('the largest confirmation is saved, and one more entry is refused', async () => {

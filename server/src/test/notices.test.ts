@@ -11,7 +11,6 @@ const server = await startTestServer();
 after(() => server.stop());
 
 const textAt = async (member, url) => String((await member.get(url).expect(200)).body);
-const storedFiles = async () => JSON.parse((await dump(server.db))['pages.files']).length;
 
 /** A page whose reading waits until it is let through. */
 function heldPage(script = {}) {
@@ -65,6 +64,11 @@ test('a notice fails when every page is poor, naming each; one good page, or no 
   assert.equal(failed.error, 'Page 1 is too blurred to read. Page 2 has no text that could be read.');
   const partly = await owner.scan([blurred, scriptedPage()]);
   assert.deepEqual([partly.status, partly.sections, partly.pages[0].problem], ['ready', [], 'blurred']);
+});
+
+test('a page whose days are marked in colour is no failure, since a retry cannot help', async () => {
+  const { owner } = await server.family();
+  assert.equal((await owner.scan([scriptedPage({ problem: 'colour-coded' })])).status, 'ready');
 });
 
 test('a failure keeps the pages, and each retry that fails is counted', async () => {
@@ -145,15 +149,28 @@ test('deleting a notice erases its pages and keeps its entries, even those confi
   assert.ok(!stored.includes(pageKeys[0]) && !stored.includes('Private words'));
 });
 
-test('deleting a notice that is being read frees the reader and leaves no pages', async () => {
-  const { owner } = await server.family();
-  const before = await storedFiles();
-  const { body } = await owner.upload([heldPage()]).expect(201);
-  await owner.noticeOnce(body.id, 'processing');
-  await owner.delete(`/notices/${body.id}`).expect(204);
-  assert.equal(await storedFiles(), before);
-  assert.equal((await owner.scan()).status, 'ready');
-});
+for (const [what, remove] of [
+  ['a notice', (owner, id) => owner.delete(`/notices/${id}`)],
+  ['a family', (owner) => owner.post('/family/leave')],
+]) {
+  test(`deleting ${what} during a reading frees the reader, leaves no pages and logs no fault`, async (t) => {
+    const { mock } = t.mock.method(console, 'error');
+    const [{ owner }, next] = await Promise.all([server.family(), server.family()]);
+    const page = heldPage();
+    const { body } = await owner.upload([page]).expect(201);
+    await owner.noticeOnce(body.id, 'processing');
+    await remove(owner, body.id).expect(204);
+    // The first is cut short, and the second runs on to an end that finds nothing to write to.
+    if (what === 'a family') page.release();
+    assert.equal((await next.owner.scan()).status, 'ready');
+    assert.ok(
+      !Object.values(await dump(server.db))
+        .join()
+        .includes(body.pageKeys[0]),
+    );
+    assert.equal(mock.callCount(), 0);
+  });
+}
 
 test('one family’s pile does not hold up another’s notice, and uploads do not wait for readings', async () => {
   const [busy, other] = await Promise.all([server.family(), server.family()]);

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
 import { startTestServer } from './testServer.ts';
 
-const server = await startTestServer({ reader: {} });
+const server = await startTestServer({ hasRealReader: true });
 after(() => server.stop());
 
 const photo = {

@@ -104,6 +104,7 @@ test('a deleted entry takes its items; a tick does not revive it, but a newer ed
   assert.ok(!('deleted' in (await ben.saveEntry(entry))));
   const revived = await anna.changes(page.until);
   assert.deepEqual([revived.items.map(({ checked }) => checked), revived.deleted], [[true], []]);
+  assert.ok(!/deleted/i.test(JSON.stringify([revived.entries, revived.items])));
 });
 
 test('deleting a child unlinks it, and an entry left with no children stays for everyone', async () => {

@@ -71,6 +71,7 @@ test('each member with a push token gets one: in an open app that shows it, or e
   await owner.saveEntry({ title: 'Trip' });
   await at('2027-03-11T20:00Z', { beforeMail: () => settled(owner) });
 
+  await eventually(() => apps[1].reminders.length > 0);
   const title = 'Tomorrow: Sports Day and 1 more';
   assert.deepEqual(
     apps.map((app) => app.reminders.map((reminder) => reminder.title)),

@@ -20,7 +20,9 @@ export function run(script, args = [], env = {}, { execArgv = [], ownGroup = fal
     stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
     detached: ownGroup,
   });
-  const running = { child, output: '', exited: once(child, 'close').then(([status]) => status) };
+  const statusAt = (event) => once(child, event).then(([status]) => status);
+  // The output is whole only once `closed`, which also waits for any process that it left behind.
+  const running = { child, output: '', exited: statusAt('exit'), closed: statusAt('close') };
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (running.output += text));
   return running;
 }
@@ -41,7 +43,7 @@ export async function startServerProcess(env, { mailbox, script = WITH_STAND_IN,
       if (showsErrors) running.child.stderr.on('data', (text) => process.stderr.write(text));
       server.url = await new Promise((resolve, reject) => {
         running.child.stdout.on('data', (text) => /http:\S+/.test(text) && resolve(/http:\S+/.exec(text)[0]));
-        running.exited.then(() => reject(new Error(`The server ended: ${running.output}`)));
+        running.closed.then(() => reject(new Error(`The server ended: ${running.output}`)));
       });
     },
     kill() {

@@ -145,10 +145,10 @@ test('a session lasts while it is used, and is swept after a year unused', async
   await used.get('/me').expect(200);
   await unused.get('/me').expect(401);
   await sweep();
-  const { sessions, signincodes, ratecounts } = await dump(server.db);
+  const { sessions, signInCodes, rateCounts } = await dump(server.db);
   assert.deepEqual(
     JSON.parse(sessions).map(({ userId }) => userId),
     [used.user.id],
   );
-  assert.deepEqual([signincodes, ratecounts], ['[]', '[]']);
+  assert.deepEqual([signInCodes, rateCounts], ['[]', '[]']);
 });

@@ -23,7 +23,7 @@ after(async () => {
 
 async function assertRefusesToStart(env, sentence) {
   const command = run(COMMAND, [], { DATA_DIR: path.join(root, 'other'), ...env });
-  assert.equal(await command.exited, 1);
+  assert.equal(await command.closed, 1);
   assert.match(command.output, sentence);
   assert.equal(command.output.trim().split('\n').length, 1, command.output);
 }
@@ -36,7 +36,7 @@ test('the command prints its address, and without a mail server prints sign-in c
 
 test('the command explains itself', async () => {
   const [help, version, unknown] = [['--help'], ['--version'], ['serve']].map((args) => run(COMMAND, args));
-  assert.deepEqual(await Promise.all([help.exited, version.exited, unknown.exited]), [0, 0, 2]);
+  assert.deepEqual(await Promise.all([help.closed, version.closed, unknown.closed]), [0, 0, 2]);
   for (const name of Object.keys(settingsFrom({ MONGODB_URI: 'mongodb://a', SMTP_URL: 'smtp://a' }))) {
     assert.ok(help.output.includes(name), name);
   }

@@ -8,18 +8,19 @@ import { settingsFrom } from '../settings.ts';
 import { peopleOf } from './client.ts';
 import { startMailbox } from './mailbox.ts';
 
-export const STAND_IN_READER = { entry: workerEntry('standIn', import.meta.url) };
+export const STAND_IN_READER = workerEntry('standIn', import.meta.url);
 
 export const temporaryFolder = () => mkdtemp(path.join(tmpdir(), 'newsletter-test-'));
 
 /**
  * The real server, in this process, on a disposable database and a loopback mail server. It takes its time from
- * `Date`, so node:test's `mock.timers` sets its clock. Pass `reader: {}` for the real reader.
+ * `Date`, so node:test's `mock.timers` sets its clock.
  */
-export async function startTestServer({ env = {}, reader = STAND_IN_READER } = {}) {
+export async function startTestServer({ hasRealReader = false } = {}) {
   const [dir, mailbox] = await Promise.all([temporaryFolder(), startMailbox()]);
   const settings = { PORT: '0', DATA_DIR: dir, WEB_DIR: path.join(dir, 'web'), TRUST_PROXY: 'loopback' };
-  const running = await startServer(settingsFrom({ ...settings, SMTP_URL: mailbox.url, ...env }), reader);
+  const reader = hasRealReader ? undefined : STAND_IN_READER;
+  const running = await startServer(settingsFrom({ ...settings, SMTP_URL: mailbox.url }), reader);
   // Any query that would scan a collection now fails, in every test.
   await database().admin().command({ setParameter: 1, notablescan: true });
   const server = {

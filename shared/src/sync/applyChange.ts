@@ -98,7 +98,8 @@ function tickItem(ledger: Ledger, id: string, tick: Tick, { userId }: Author): v
 
 function deleteItem(ledger: Ledger, id: string, updatedAt: string): void {
   const held = ledger.items.get(id);
-  if (held && deletionWins(updatedAt, held)) ledger.items.set(id, { ...held, deleted: true, updatedAt });
+  if (held && deletionWins(updatedAt, held))
+    ledger.items.set(id, { ...held, label: '', deleted: true, updatedAt });
 }
 
 function deleteEntry(ledger: Ledger, id: string, updatedAt: string): void {

@@ -1,10 +1,13 @@
 import { addDays } from 'date-fns/addDays';
 import type { ClientSession } from 'mongoose';
+import { gathered } from '../../lib/gathered.ts';
 import { digestOf, randomSecret } from '../../lib/secrets.ts';
 import { SERVER_LIMITS } from '../../limits.ts';
-import { collectionOf } from '../../models/collectionOf.ts';
+import { rowsById } from '../../models/collectionOf.ts';
 import { Sessions } from '../../models/Session.ts';
 import type { UserRow } from '../../models/User.ts';
+
+const GATHER_MS = 2;
 
 /** Who is making a call. */
 export interface Caller {
@@ -33,9 +36,12 @@ export async function openSession(
   return token;
 }
 
+// A look-up always starts after the call that it serves has arrived, so a sign-out is never missed.
+const lookUp = gathered(GATHER_MS, (ids: string[]) => rowsById(Sessions, ids, { projection: { armed: 0 } }));
+
 export async function callerOf(token: string): Promise<Caller | null> {
   const sessionId = digestOf(token);
-  const found = await collectionOf(Sessions).findOne({ _id: sessionId }, { projection: { armed: 0 } });
+  const found = (await lookUp(sessionId)).get(sessionId);
   if (!found || found.expiresAt <= new Date()) return null;
 
   const expiresAt = freshExpiry();

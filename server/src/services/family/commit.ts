@@ -1,13 +1,13 @@
 /**
  * Every write to a family's data is a commit: a transaction that begins by advancing the family's clock. That
- * first write checks membership, and makes concurrent commits conflict, so clock order is commit order.
+ * first write makes concurrent commits conflict, so clock order is commit order, and none lands after a removal.
  */
 import AsyncLock from 'async-lock';
-import type { ClientSession } from 'mongoose';
+import type { ClientSession, mongo } from 'mongoose';
 import { inTransaction } from '../../database/connection.ts';
 import { noFamily } from '../../lib/errors.ts';
-import { Families, type FamilyRow, type Part } from '../../models/Family.ts';
-import { collectionOf } from '../../models/collectionOf.ts';
+import { amongIds, collectionOf, rowsById } from '../../models/collectionOf.ts';
+import { Families, type FamilyRow, memberIdsOf, type Part } from '../../models/Family.ts';
 
 export interface Membership {
   userId: string;
@@ -26,28 +26,58 @@ export interface Commit {
   now: string;
 }
 
-export const familyFilter = ({ familyId, userId }: Writer): { _id: string } => ({
-  _id: familyId,
-  ...(userId !== undefined && { 'members.userId': userId }),
+/** The family, unless it is gone or the user is not in it. */
+export function openTo({ userId }: Writer, family: FamilyRow | null | undefined): FamilyRow {
+  if (!family || (userId !== undefined && !memberIdsOf(family).includes(userId))) throw noFamily();
+  return family;
+}
+
+function clockAdvance(parts: Part[]): mongo.Document[] {
+  const clock = { $max: [{ $add: ['$clock', 1] }, Date.now()] };
+  return [{ $set: { clock, ...Object.fromEntries(parts.map((part) => [`revisions.${part}`, clock])) } }];
+}
+
+const commitOf = (session: ClientSession, family: FamilyRow): Commit => ({
+  session,
+  family,
+  revision: family.clock,
+  now: new Date(family.clock).toISOString(),
 });
 
 /** For work that already has a transaction. `parts` are those that it may change. */
 export async function openCommit(session: ClientSession, writer: Writer, parts: Part[]): Promise<Commit> {
-  const clock = { $max: [{ $add: ['$clock', 1] }, Date.now()] };
   const family = await collectionOf(Families).findOneAndUpdate(
-    familyFilter(writer),
-    [{ $set: { clock, ...Object.fromEntries(parts.map((part) => [`revisions.${part}`, clock])) } }],
-    { session, returnDocument: 'after' },
+    { _id: writer.familyId },
+    clockAdvance(parts),
+    {
+      session,
+      returnDocument: 'after',
+    },
   );
-  if (!family) throw noFamily();
-  return { session, family, revision: family.clock, now: new Date(family.clock).toISOString() };
+  return commitOf(session, openTo(writer, family));
 }
 
-// Taking turns within a process spares its own commits the conflicts and retries.
+/** Opens a commit to each of several families in one transaction, and gives the way to each writer's own. */
+export async function openCommits(
+  session: ClientSession,
+  writers: Writer[],
+  parts: Part[],
+): Promise<(writer: Writer) => Commit> {
+  const ids = writers.map(({ familyId }) => familyId);
+  await collectionOf(Families).updateMany({ _id: amongIds(ids) }, clockAdvance(parts), { session });
+  const families = await rowsById(Families, ids, { session });
+  return (writer) => commitOf(session, openTo(writer, families.get(writer.familyId)));
+}
+
 const turns = new AsyncLock();
 
-export function commitTo<T>(writer: Writer, parts: Part[], work: (commit: Commit) => Promise<T>): Promise<T> {
-  return turns.acquire(writer.familyId, () =>
-    inTransaction(async (session) => work(await openCommit(session, writer, parts))),
-  );
-}
+/** Taking turns within a process spares its own commits the conflicts and retries. */
+export const inTurn = <T>({ familyId }: Writer, work: () => Promise<T>): Promise<T> =>
+  turns.acquire(familyId, work);
+
+export const commitTo = <T>(
+  writer: Writer,
+  parts: Part[],
+  work: (commit: Commit) => Promise<T>,
+): Promise<T> =>
+  inTurn(writer, () => inTransaction(async (session) => work(await openCommit(session, writer, parts))));

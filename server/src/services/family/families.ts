@@ -2,14 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { DEFAULT_SCHOOL_YEAR_START, type Family } from '@newsletter/shared';
 import type { ClientSession } from 'mongoose';
 import { inSnapshot, inTransaction } from '../../database/connection.ts';
-import { noFamily, Refusal, signedOut } from '../../lib/errors.ts';
-import { Families, type FamilyRow } from '../../models/Family.ts';
+import { Refusal, signedOut } from '../../lib/errors.ts';
+import { collectionOf } from '../../models/collectionOf.ts';
+import { Families, type FamilyRow, memberIdsOf } from '../../models/Family.ts';
 import { Sessions } from '../../models/Session.ts';
 import { type UserRow, Users } from '../../models/User.ts';
-import { type Commit, commitTo, familyFilter, type Membership } from './commit.ts';
+import { type Commit, commitTo, type Membership, openTo } from './commit.ts';
 import { newInvitation } from './invitations.ts';
-
-export const memberIdsOf = ({ members }: FamilyRow): string[] => members.map(({ userId }) => userId);
 
 export async function familyOf(row: FamilyRow, session: ClientSession): Promise<Family> {
   const memberIds = memberIdsOf(row);
@@ -30,13 +29,11 @@ export async function familyOf(row: FamilyRow, session: ClientSession): Promise<
   };
 }
 
-export function currentFamily(member: Membership): Promise<Family> {
-  return inSnapshot(async (session) => {
-    const row = await Families.findOne(familyFilter(member), null, { session }).lean();
-    if (!row) throw noFamily();
-    return familyOf(row, session);
-  });
-}
+export const ownFamily = async (member: Membership, session: ClientSession): Promise<FamilyRow> =>
+  openTo(member, await collectionOf(Families).findOne({ _id: member.familyId }, { session }));
+
+export const currentFamily = (member: Membership): Promise<Family> =>
+  inSnapshot(async (session) => familyOf(await ownFamily(member, session), session));
 
 /** Points the user at the family. Writing the user's row keeps two calls at once from making two memberships. */
 export async function enrol(userId: string, familyId: string, session: ClientSession): Promise<UserRow> {

@@ -1,6 +1,6 @@
 import { type Family, LIMITS } from '@newsletter/shared';
 import { notFound, Refusal } from '../../lib/errors.ts';
-import { Families } from '../../models/Family.ts';
+import { Families, memberIdsOf } from '../../models/Family.ts';
 import { idsUnder } from '../../models/idRange.ts';
 import { Notices } from '../../models/Notice.ts';
 import { Receipts } from '../../models/Receipt.ts';
@@ -10,7 +10,7 @@ import { Users } from '../../models/User.ts';
 import { eraseLoosePages, releasePages } from '../notices/pageStore.ts';
 import { dropMemberReminders, planMemberReminders } from '../reminders/planning.ts';
 import { type Commit, commitTo, type Membership } from './commit.ts';
-import { amendFamily, assertOwner, enrol, familyOf, memberIdsOf } from './families.ts';
+import { amendFamily, assertOwner, enrol, familyOf } from './families.ts';
 import { invitingFamilyId, newInvitation, unknownInvitation } from './invitations.ts';
 
 /** Joining again is harmless, so a call whose reply was lost can be repeated. */

@@ -2,7 +2,6 @@
  * Page files, in GridFS. GridFS cannot join a transaction, so a file is listed as loose before it is written and
  * again when its notice lets go of it. Whatever stays loose is erased, and no crash can strand a page.
  */
-import { buffer } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 import { addHours } from 'date-fns/addHours';
 import { type ClientSession, mongo } from 'mongoose';
@@ -87,6 +86,6 @@ export async function loadPage(key: string): Promise<PageFile | null> {
     .find({ _id: fileId(key) })
     .toArray();
   if (!file) return null;
-  const bytes = await buffer(bucket().openDownloadStream(file._id));
+  const bytes = Buffer.concat(await bucket().openDownloadStream(file._id).toArray());
   return { name: file.filename, bytes, contentType: String(file.metadata?.contentType) };
 }

@@ -22,13 +22,6 @@ export interface ReadRequest {
 /** How a worker answers: a refused file is an answer, whereas an error means that the reader broke. */
 export type Answer<T> = { value: T } | { refused: { code: string; message: string; fileName?: string } };
 
-export interface ReaderOptions {
-  entry: WorkerEntry;
-  admissionMs: number;
-  /** The longest that a reading may go without reaching its next page. */
-  pageMs: number;
-}
-
 export class ReadingTimeout extends Error {}
 
 export interface Readers {
@@ -43,12 +36,10 @@ function valueOf<T>(answer: Answer<T>): T {
   throw new Refusal(422, code, message, { fileName });
 }
 
-export function startReaders(count: number, options: Partial<ReaderOptions> = {}): Readers {
-  const {
-    entry = workerEntry('reader', import.meta.url),
-    admissionMs = SERVER_LIMITS.admissionSeconds * 1000,
-    pageMs = SERVER_LIMITS.pageReadingSeconds * 1000,
-  } = options;
+export function startReaders(
+  count: number,
+  entry: WorkerEntry = workerEntry('reader', import.meta.url),
+): Readers {
   const poolOf = (maxWorkers: number): Pool =>
     workerpool.pool(entry.script, {
       maxWorkers,
@@ -68,7 +59,7 @@ export function startReaders(count: number, options: Partial<ReaderOptions> = {}
   return {
     async admit(files) {
       const attempt = async (): Promise<Answer<AdmittedFile[]>> =>
-        admitting.exec('admit', [files]).timeout(admissionMs);
+        admitting.exec('admit', [files]).timeout(SERVER_LIMITS.admissionSeconds * 1000);
       // A worker can die of something other than these files, so a crash gets a second try.
       const answer = await attempt()
         .catch((error: Error) => (error.name === 'TimeoutError' ? null : attempt()))
@@ -93,7 +84,7 @@ export function startReaders(count: number, options: Partial<ReaderOptions> = {}
       const watchdog = setTimeout(() => {
         hasStalled = true;
         cancel();
-      }, pageMs);
+      }, SERVER_LIMITS.pageReadingSeconds * 1000);
       signal.addEventListener('abort', cancel);
       try {
         return valueOf<ReadResult>(await task);

@@ -6,7 +6,8 @@ import { holdPages, releasePages, withStoredPages } from './pageStore.ts';
 import type { ReadResult } from './readers.ts';
 import { type LeasedNotice, whileLeased } from './readingQueue.ts';
 
-const PAGE_PROBLEMS: Record<PageProblem, string> = {
+/** The problems that leave nothing of a page to review. */
+const PAGE_PROBLEMS: Partial<Record<PageProblem, string>> = {
   'no-text': 'has no text that could be read',
   blurred: 'is too blurred to read',
   'not-english': 'is not in English, the only language that can be read',
@@ -19,11 +20,8 @@ export async function recordProgress(notice: LeasedNotice, readingPage: number):
 }
 
 function problemWith({ pages, sections }: Reading): string | null {
-  if (pages.every(({ problem }) => problem !== null)) {
-    return pages
-      .map(({ problem }, index) => `Page ${index + 1} ${PAGE_PROBLEMS[problem ?? 'no-text']}.`)
-      .join(' ');
-  }
+  const problems = pages.map(({ problem }) => problem && PAGE_PROBLEMS[problem]);
+  if (problems.every(Boolean)) return problems.map((problem, at) => `Page ${at + 1} ${problem}.`).join(' ');
   if (sections.length <= LIMITS.entriesPerNotice) return null;
   return `This notice has more than ${LIMITS.entriesPerNotice.toLocaleString('en')} entries. Scan it in parts.`;
 }

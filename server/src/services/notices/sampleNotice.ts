@@ -46,9 +46,8 @@ function print(pen: SKRSContext2D, today: string): void {
     });
   });
 
-  write('Class Picnic: date to be confirmed. Please bring a blanket.', 1010);
-  write('Thank you for all your help at home!', 1110);
-  write('The Maple Class teachers', 1170);
+  write('Thank you for all your help at home!', 1010);
+  write('The Maple Class teachers', 1070);
 }
 
 /** A JPEG. The canvas is loaded only here, as most servers draw this once for each family at most. */

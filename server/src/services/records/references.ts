@@ -1,5 +1,8 @@
 import type { Change, EntryFields, ItemFields } from '@newsletter/shared';
 
+/** Any change but a tick, which names one item and has a path of its own. */
+export type Edit = Exclude<Change, { type: 'tick' }>;
+
 type Ids = Record<'children' | 'entries' | 'items', string[]>;
 
 /** Every id in a change's path and body. None may be another family's. */
@@ -10,7 +13,7 @@ export interface References {
   noticeIds: string[];
 }
 
-export function referencesOf(change: Change): References {
+export function referencesOf(change: Edit): References {
   const optional: Ids = { children: [], entries: [], items: [] };
   const required: Ids = { children: [], entries: [], items: [] };
   const noticeIds: string[] = [];
@@ -46,7 +49,6 @@ export function referencesOf(change: Change): References {
       required.entries.push(change.id);
       break;
     case 'delete-item':
-    case 'tick':
       required.items.push(change.id);
       break;
     case 'confirm':

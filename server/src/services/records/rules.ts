@@ -42,7 +42,17 @@ async function checkCount<T extends { id: string; familyId: string; deleted?: bo
   const added = [...shelf.written.values()].filter(
     (record) => isLive(record) && !isLive(shelf.stored.get(record.id)),
   );
-  if (added.length > 0 && (await shelf.hasMoreLiveThan(limit - added.length))) {
+  if (added.length === 0) return;
+  const rows = await shelf.count('all');
+  if (rows + added.length <= limit) return;
+  if ((await shelf.count('live')) + added.length > limit) {
     throw overLimit(`A family can have at most ${limit.toLocaleString('en')} ${noun}.`);
+  }
+  // The markers of deleted records stay for good, since a device may pull, or send an old edit, at any later time.
+  const lifetimeLimit = limit * SERVER_LIMITS.lifetimeRecordsFactor;
+  if (rows + added.filter(({ id }) => !shelf.stored.has(id)).length > lifetimeLimit) {
+    throw overLimit(
+      `A family can make at most ${lifetimeLimit.toLocaleString('en')} ${noun}, deleted ones included.`,
+    );
   }
 }

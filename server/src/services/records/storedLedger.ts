@@ -1,17 +1,9 @@
-import {
-  type Change,
-  type Child,
-  type Entry,
-  type Kept,
-  type KeptItem,
-  type Ledger,
-  ledgerOf,
-} from '@newsletter/shared';
+import { type Child, type Entry, type Kept, type KeptItem, type Ledger, ledgerOf } from '@newsletter/shared';
 import { notFound } from '../../lib/errors.ts';
 import { Notices } from '../../models/Notice.ts';
 import { Children, Entries, Items } from '../../models/records.ts';
 import type { Commit } from '../family/commit.ts';
-import { referencesOf } from './references.ts';
+import { type Edit, referencesOf } from './references.ts';
 import { StoredShelf } from './StoredShelf.ts';
 
 export const SHELVES = ['children', 'entries', 'items'] as const;
@@ -23,7 +15,7 @@ export interface StoredLedger extends Ledger {
 }
 
 /** Loads just the records that a change can read or write, and refuses one that names another family's. */
-export async function loadLedger(commit: Commit, change: Change): Promise<StoredLedger> {
+export async function loadLedger(commit: Commit, change: Edit): Promise<StoredLedger> {
   const { session, family } = commit;
   const shelves = {
     children: new StoredShelf<Kept<Child>>(Children, 'child', commit),
@@ -43,9 +35,9 @@ export async function loadLedger(commit: Commit, change: Change): Promise<Stored
   }
 
   if (change.type === 'delete-child') {
-    await items.load({ familyId: family._id, childId: change.id });
-    await entries.load({ familyId: family._id, childIds: change.id });
-    await entries.loadIds(items.all().map(({ entryId }) => entryId));
+    const familyId = family._id;
+    await entries.load({ familyId, childIds: change.id });
+    await entries.loadIds(await Items.distinct('entryId', { familyId, childId: change.id }).session(session));
   }
   if (entries.stored.size > 0) await items.load({ entryId: { $in: [...entries.stored.keys()] } });
 

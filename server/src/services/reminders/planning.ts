@@ -2,12 +2,12 @@
 import { dayOf, type Entry, type Kept, type ReminderSlot, shiftDay, slotsOf } from '@newsletter/shared';
 import type { ClientSession } from 'mongoose';
 import { collectionOf } from '../../models/collectionOf.ts';
+import { memberIdsOf } from '../../models/Family.ts';
 import { idsUnder } from '../../models/idRange.ts';
 import { Entries, recordOf } from '../../models/records.ts';
 import { Reminders } from '../../models/Reminder.ts';
 import { type UserRow, Users } from '../../models/User.ts';
 import type { Commit } from '../family/commit.ts';
-import { memberIdsOf } from '../family/families.ts';
 import type { StoredShelf } from '../records/StoredShelf.ts';
 import { DurablePushService } from './DurablePushService.ts';
 import { reminderTime } from './times.ts';

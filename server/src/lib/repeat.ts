@@ -1,4 +1,4 @@
-import { logFailure } from '../lib/errors.ts';
+import { logFailure } from './errors.ts';
 
 export interface Job {
   /** Looks for work now, without waiting out the interval. */
