@@ -10,7 +10,7 @@ export const boxAround = (items: readonly Placed[]): Box => enclose(items.map(({
 export const runOf = (words: Word[]): TextRun => ({ words, box: boxAround(words) });
 export const joinRuns = (runs: readonly TextRun[]): TextRun => runOf(runs.flatMap(({ words }) => words));
 export const lineText = (words: readonly Word[]): string => words.map(({ text }) => text).join(' ');
-const leftToRight = <T extends Placed>(items: readonly T[]): T[] =>
+export const leftToRight = <T extends Placed>(items: readonly T[]): T[] =>
   items.toSorted((a, b) => a.box.left - b.box.left);
 export const gapBetween = (upper: Placed, lower: Placed): number => lower.box.top - upper.box.bottom;
 

@@ -3,6 +3,7 @@ import type { TextRun } from '../text/types.ts';
 import { columnAt } from './aligned/rows.ts';
 import { neighbours, range, shareOf, splitBefore } from './collections.ts';
 import { boxAround, gapBetween, linesOf, startsInLowerCase, stripsOf } from './lines.ts';
+import { isHorizontal } from './ruled/grids.ts';
 import { isRuledBetween, type Sheet } from './sheet.ts';
 
 /** Whether many of the lines belong to sentences that wrap. */
@@ -27,6 +28,19 @@ function formRows(left: TextRun[], right: TextRun[], slack: number, em: number):
   return shareOf(level, Boolean) >= 0.7;
 }
 
+/** Whether two upright lines run down the gap before a column, as the sides of two boxes do. */
+function isBetweenBoxes(x: number, runs: TextRun[], { rulings, em }: Sheet): boolean {
+  const left = boxAround(runs.filter(({ box }) => box.left < x));
+  const sides = rulings.filter(
+    (ruling) =>
+      !isHorizontal(ruling) &&
+      ruling.at > left.right &&
+      ruling.at < x &&
+      Math.min(ruling.to, left.bottom) - Math.max(ruling.from, left.top) > 3 * em,
+  );
+  return sides.some(({ at }) => at > sides[0]!.at + em / 2 || at < sides[0]!.at - em / 2);
+}
+
 /** The first column edge whose sides are read one after the other; none if all are read across, as a table. */
 export function edgeBetweenTexts(runs: TextRun[], edges: number[], sheet: Sheet): number | undefined {
   const { em } = sheet;
@@ -35,6 +49,9 @@ export function edgeBetweenTexts(runs: TextRun[], edges: number[], sheet: Sheet)
       runs.filter(({ box }) => columnAt(edges, box.left) === column),
       em,
     );
+  // Tiles also stand side by side, but only a table in a box has columns of its own.
+  const betweenTables = edges.slice(1, -1).find((x) => isBetweenBoxes(x, runs, sheet));
+  if (betweenTables !== undefined) return betweenTables;
   const rules = neighbours(stripsOf(runs, em)).filter(([upper, lower]) =>
     isRuledBetween(upper.box, lower.box, sheet),
   );

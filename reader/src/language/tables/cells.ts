@@ -7,8 +7,10 @@ export const isBlank = (text: string): boolean =>
   !isTick(text) &&
   /^[^\p{L}\p{N}]*(?:n\/?a|nil|none|nothing(?: (?:needed|required|planned))?)?[^\p{L}\p{N}]*$/iu.test(text);
 
-/** Says that its row applies to its column. */
-export const isTick = (text: string): boolean => /^(?:[✓✔☑√●○◯◎xXvVoO]|yes)$/iu.test(text);
+/** Says that its row applies to its column. A photo reads ✓ as < or v, and ○ as o. */
+export const isTick = (text: string): boolean => /^(?:[✓✔☑√<●○◯◎×xvo]|yes)$/iu.test(text);
+
+export const isExShaped = (text: string): boolean => /^[x×]$/i.test(text);
 
 export const isCross = (text: string): boolean => /^(?:[✗✘]|no)$/iu.test(text);
 
@@ -34,8 +36,11 @@ export const addsToEvent = (text: string): boolean =>
   ) &&
     text.split(' ').length <= 3);
 
-export const namesAMenu = (text: string): boolean =>
-  /\bmenus?\b|\b(?:lunch|meal|dinner)s? (?:plan|calendar|choices)\b/i.test(text);
+/** A title over days on which a family has nothing to do. */
+export const listsNoEvents = (title: string): boolean =>
+  /\bmenus?\b|\b(?:lunch|meal|dinner)s? (?:plan|calendar|choices)\b|\bbirthdays\b|\bhappy birthday\b/i.test(
+    title,
+  );
 
 export const shutsSchool = (text: string): boolean => /\b(?:no school|closed)\b/i.test(text);
 
@@ -48,3 +53,8 @@ const WEEKDAY_INITIALS = [/^su?/i, /^m/i, /^tu?/i, /^w/i, /^(?:th?|r)/i, /^f/i, 
 
 export const isInitialOf = (text: string, weekday: number): boolean =>
   text.length <= 2 && WEEKDAY_INITIALS[weekday]!.test(text);
+
+export const isPartOfDay = (text: string): boolean =>
+  /^(?:morning|afternoon|evening|all day|[ap]\.?m\.?)$/i.test(text);
+
+export const isAmount = (text: string): boolean => /^[\d,.]+ ?%$|^(?:\d{3,}|\d+,\d{3})$/.test(text);

@@ -29,3 +29,22 @@ export const standsForADate = (text: string): boolean =>
 
 /** Starts with a day such as "7th -", though its digit may be misread. */
 export const startsWithOrdinal = (text: string): boolean => /^\S{0,2}(?:st|nd|rd|th) ?[-–—:]/.test(text);
+
+/** One line leads into the next, or follows from the last: "3 May –" or "and 9 June". */
+export const linksDates = (upper: string, lower: string): boolean =>
+  /(?:[-–~,&]|\b(?:to|and|until))$/i.test(upper) || /^(?:[-–~&(]|(?:to|and|until)\b)/i.test(lower);
+
+const DAY = String.raw`\d{1,2}(?:st|nd|rd|th)?`;
+/** Days, then a capital or a dash; not an hour. */
+const LEADING_DAYS = new RegExp(
+  String.raw`^${DAY}(?:\s?[-–&,]\s?${DAY})*(?=\s?[:.]?\s?\p{Lu}|\s?[-–—]\s?\p{L})(?!\s?[AP]\.?M\b)`,
+  'u',
+);
+
+/** The "19-21" of "19-21 Book fair". */
+export const leadingDaysIn = (text: string): string | undefined => LEADING_DAYS.exec(text)?.[0];
+
+export const startsWithDays = (text: string): boolean => LEADING_DAYS.test(text);
+
+export const isPieceOfMonthName = (word: string): boolean =>
+  MONTH_NAMES.some((name) => name.toLowerCase().includes(word.toLowerCase().replace(/\P{L}/gu, '')));

@@ -2,3 +2,4 @@ export * from './cells.ts';
 export * from './dates.ts';
 export * from './topics.ts';
 export * from './likeness.ts';
+export * from './doubts.ts';

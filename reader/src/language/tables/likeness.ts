@@ -1,38 +1,54 @@
-/** How a cell reads, for telling what its column holds when the header does not say. */
+/** How a cell reads, by its grammar, for telling what its column holds when the header does not say. */
+import { is, isNamedPerson } from '../grammar/phrases.ts';
+import { parse } from '../grammar/sentences.ts';
+import type { Token } from '../grammar/tokens.ts';
+import { TIME_NOUNS } from '../grammar/vocabulary.ts';
 import { givesAnOrder } from './cells.ts';
 
-const COUNTED =
-  /^(?:an?|some|something|any|anything|your|own|one|two|three|four|five|six|old|spare|empty|named|clean|warm)\s/i;
-/** "Hat, coat" or "Brushes and rollers": a list that goes on in lower case. */
-const LISTED = /^[^.:!(\n]+(?:[,;+]| and| or| &) \p{Ll}[^.:!]*$/u;
-const ACTIVITY = /\b(?!(?:cloth|stock|str|spr|someth|anyth|noth|legg|earr|th)ings?\b)\p{L}{3,}ing\b/iu;
-const OCCASION =
-  /\b(?:day|week|night|trip|visit|walk|hunt|party|show|fair|festival|parade|concert|assembly|lesson|class|session|workshop|club|test|check|drill|match|race|sale|meeting|holiday|break|closed?|begins?|starts?|ends?|opens?|due)\b/i;
+/** A cell's opening words tell its kind. */
+const OPENING = /^[^\n(:.!]{0,80}/;
 
-/** Starts as the name of a thing does: "A baby picture", "2 apples". */
-export const namesAThing = (text: string): boolean => COUNTED.test(text) || /^\d+ \p{Ll}/u.test(text);
+const tokensIn = (text: string): Token[] => parse(OPENING.exec(text)![0]).tokens;
+const isLowerCase = (token?: Token): boolean => /^\p{Ll}/u.test(token?.text ?? '');
+const isCapitalised = (token?: Token): boolean => /^\p{Lu}\p{Ll}/u.test(token?.text ?? '');
 
-export const readsAsThings = (text: string): boolean =>
-  namesAThing(text) ||
-  givesAnOrder(text) ||
-  (LISTED.test(text) && !ACTIVITY.test(text.split(/\W/, 1).join()) && !/\d[:.]\d\d|\d ?[ap]m/.test(text));
+/** Starts as the name of a thing does, with an article or a count: "A baby picture", "2 apples". */
+export function namesAThing(text: string): boolean {
+  const [first, second] = tokensIn(text);
+  return is(first, 'DET', 'NUM', 'PRON') && isLowerCase(second) && !/^(?:the|no|our|we)$/.test(first!.word);
+}
 
-/** Names an occasion or an activity, or is capitalised as a name is. */
-export const readsAsEvent = (text: string): boolean =>
-  !COUNTED.test(text) &&
-  !givesAnOrder(text) &&
-  (OCCASION.test(text) ||
-    (ACTIVITY.test(text) && !text.includes(',')) ||
-    /^\p{Lu}\p{Ll}\S* (?:\S+ )?\p{Lu}\p{Ll}{2}/u.test(text));
-
-export const namesAPerson = (text: string): boolean =>
-  /^(?:mrs?|ms|miss|mx|dr|sr|fr|rev|coach|nurse|teacher|officer)\.? \p{L}/iu.test(text);
-
-export const isPartOfDay = (text: string): boolean =>
-  /^(?:morning|afternoon|evening|all day|[ap]\.?m\.?)$/i.test(text);
-
-/** A word that leans a header towards things to bring, though it is no proof alone. */
-export const hintsAtThings = (header: string): boolean =>
-  /\b(?:bring|wear|send|pack|(?:back|book ?)?(?:bag|pack)|have|take|carry|turn in|submit|contribut|shar(?:e|ing)|donat|prop|gear|dress|costume|ingredient|food|item|thing|stuff|object|essential|require|home|help|join in|ready|extras|checklist)/i.test(
-    header,
+/** Something is done or begins: it has a verb, an "-ing" at its head, or somewhere to go. */
+const tellsOfDoing = (tokens: Token[]): boolean =>
+  tokens.some(
+    (token, index) =>
+      (is(token, 'VERB') && !is(tokens[index + 1], 'NOUN')) ||
+      (is(token, 'VERB') && index === 0 && !token.word.endsWith('ed')) ||
+      (/\w{3}ing$/.test(token.word) && index === tokens.length - 1) ||
+      /^(?:to|at)$/.test(token.word),
   );
+
+/** "Hat, coat" and "Brushes and rollers" go on in lower case. */
+const isList = (tokens: Token[]): boolean =>
+  tokens.some(
+    (token, index) => (is(token, 'CCONJ') || /^[,;]$/.test(token.text)) && isLowerCase(tokens[index + 1]),
+  );
+
+export function readsAsThings(text: string): boolean {
+  const tokens = tokensIn(text);
+  const isTimed = parse(text).times.length > 0;
+  return namesAThing(text) || givesAnOrder(text) || (isList(tokens) && !isTimed && !tellsOfDoing(tokens));
+}
+
+/** Tells of doing, is a stretch of time, says when or for whom, or is capitalised as a name is. */
+export function readsAsEvent(text: string): boolean {
+  if (readsAsThings(text)) return false;
+  const tokens = tokensIn(text);
+  return (
+    tellsOfDoing(tokens) ||
+    tokens.some((token) => is(token, 'TIME', 'WHO') || TIME_NOUNS.has(token.word)) ||
+    (isCapitalised(tokens[0]) && tokens.slice(1, 3).some(isCapitalised))
+  );
+}
+
+export const namesAPerson = (text: string): boolean => isNamedPerson(tokensIn(text));

@@ -37,7 +37,7 @@ const TOPICS: [Topic, RegExp][] = [
   [
     'date',
     only(
-      '(?:needed|due|bring|send|hand in|return|pay|book|order|reply)(?: in)? (?:on|by), due, deadline, now, moved to',
+      '(?:needed|due|bring|send|hand in|return|pay|book|order|reply)(?: in)? (?:on|by), by, due, deadline, now, moved to',
     ),
   ],
   [
@@ -91,8 +91,9 @@ const TOPICS: [Topic, RegExp][] = [
   ['cost', endsIn('cost, price, fee, charge, amount')],
   [
     'note',
-    endsIn(`contact,
-      teacher, staff, leader, led by, transport, travel, role, other, why, how, status, length, duration, in charge, guest, speaker`),
+    endsIn(
+      `contact, teacher, staff, leader, led by, parent, family, helper, volunteer, reader, transport, travel, role, other, why, how, status, length, duration, in charge, guest, speaker`,
+    ),
   ],
 ];
 
@@ -125,3 +126,9 @@ export const headsAMemo = (label: string): boolean =>
 /** A heading over a table whose cells are things to take to school. */
 export const introducesThings = (heading: string): boolean =>
   /\b(?:what|things|items) to (?:bring|wear|send|pack)\b|\b(?:supply|kit|packing) list\b/i.test(heading);
+
+/** A word that leans a header towards things to bring, though it is no proof alone. */
+export const hintsAtThings = (header: string): boolean =>
+  /\b(?:bring|wear|send|pack|(?:back|book ?)?(?:bag|pack)|have|take|carry|turn in|submit|contribut|shar(?:e|ing)|donat|prop|gear|dress|costume|ingredient|food|item|thing|stuff|object|essential|require|home|help|join in|ready|extras|checklist)/i.test(
+    header,
+  );

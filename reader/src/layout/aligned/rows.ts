@@ -1,6 +1,14 @@
 import type { TextRun } from '../../text/types.ts';
 import { best, neighbours, splitBefore, unique } from '../collections.ts';
-import { boxAround, endsEarly, clearance, startsInLowerCase, type Strip, stripsOf } from '../lines.ts';
+import {
+  boxAround,
+  clearance,
+  endsEarly,
+  isBold,
+  startsInLowerCase,
+  type Strip,
+  stripsOf,
+} from '../lines.ts';
 import { isRuledBetween, type Sheet } from '../sheet.ts';
 
 type Line = Strip<TextRun>;
@@ -37,7 +45,8 @@ export function linesToRows(runs: TextRun[], edges: number[], sheet: Sheet): Tex
     line.items.every((run) => {
       const start = above.items.findLast((other) => columnOf(other) === columnOf(run));
       const { left, right } = columnBoxes[columnOf(run)]!;
-      return start && (startsInLowerCase(run) || !endsEarly(start, run, right - left));
+      const isNewHeading = start && isBold(run.words) && !start.words.some(({ bold }) => bold);
+      return start && (startsInLowerCase(run) || !(isNewHeading || endsEarly(start, run, right - left)));
     });
   const byLine = (group: Line[]): Line[][] => splitBefore(group, (line, above) => !wraps(line, above));
   const bySpacing = (group: Line[]): Line[][] => {

@@ -4,7 +4,7 @@ import { groupBy, neighbours, splitBefore } from '../collections.ts';
 import { boxAround, gapBetween, startsInLowerCase } from '../lines.ts';
 import { cellPassage } from '../passage.ts';
 import type { Cell } from '../types.ts';
-import { coverage, crosses, type Grid, trackAt } from './grids.ts';
+import { breaksCleanly, coverage, crosses, type Grid, trackAt } from './grids.ts';
 
 /** One row of one column. */
 interface Slot {
@@ -35,26 +35,29 @@ function slotsOf({ verticals, horizontals }: Grid, runs: readonly TextRun[]): Sl
 const frameAround = (slots: readonly Slot[]): Box => enclose(slots.map(({ frame }) => frame));
 const runsIn = (slots: readonly Slot[]): TextRun[] => slots.flatMap(({ runs }) => runs);
 
-/** Text in a merged cell starts at its left or is centred in it; otherwise a photo has lost a ruling. */
-function isSetAcross(slots: Slot[], own: Slot[], em: number): boolean {
+/** Text in a merged cell is centred in it, or starts at its left past a clean break; otherwise a photo has lost a ruling. */
+function isSetAcross(slots: Slot[], own: Slot[], { verticals, horizontals }: Grid, em: number): boolean {
   const text = boxAround(runsIn(own));
   const isCentredIn = (some: Slot[]): boolean => Math.abs(centreX(text) - centreX(frameAround(some))) < em;
   const isFlush = text.left - own[0]!.frame.left < em;
-  if (own[0] === slots[0]) return isFlush || !isCentredIn(own);
-  return isCentredIn(slots) && (own.length > 1 || isCentredIn(own) || !isFlush);
+  if (own[0] !== slots[0]) return isCentredIn(slots) && (own.length > 1 || isCentredIn(own) || !isFlush);
+  const isOpen = slots
+    .slice(own.length)
+    .every(({ column, frame }) => breaksCleanly(verticals[column]!, centreY(frame), horizontals, em));
+  return isCentredIn(slots) || (isOpen && (isFlush || !isCentredIn(own)));
 }
 
 /** Slots with no ruling between them are one cell, if they hold one text. */
-function joinAcross(row: Slot[], { verticals }: Grid, em: number): Slot[][] {
+function joinAcross(row: Slot[], grid: Grid, em: number): Slot[][] {
   const isCrossed = ({ frame }: Slot): boolean => runsIn(row).some((run) => crosses(run, frame.left, em));
   const unruled = splitBefore(row, (slot) => {
-    const printed = coverage(verticals[slot.column]!.pieces, slot.frame.top, slot.frame.bottom);
+    const printed = coverage(grid.verticals[slot.column]!.pieces, slot.frame.top, slot.frame.bottom);
     return printed > (isCrossed(slot) ? SURELY_PRINTED : PRINTED);
   });
   return unruled.flatMap((slots) => {
     const parts = splitBefore(slots, (slot) => !isCrossed(slot));
     const [own, ...others] = parts.filter((part) => runsIn(part).length > 0);
-    return own && others.length === 0 && isSetAcross(slots, own, em) ? [slots] : parts;
+    return own && others.length === 0 && isSetAcross(slots, own, grid, em) ? [slots] : parts;
   });
 }
 
@@ -71,11 +74,15 @@ function lostItsRulings(stack: Slot[][], slots: Slot[][], em: number): boolean {
   );
 }
 
-/** No cell leaves more than a blank line inside its text. */
-function splitAtWideGaps(stack: Slot[][], em: number): Slot[][] {
+/** Parts a stack at a gap that no cell leaves in its text, or at a ragged break, unless the text is centred over it. */
+function splitStack(stack: Slot[][], { verticals, horizontals }: Grid, em: number): Slot[][] {
+  const whole = stack.flat();
+  const isCentred = Math.abs(centreY(boxAround(runsIn(whole))) - centreY(frameAround(whole))) < 0.5 * em;
   const isApart = (stretch: Slot[], _: Slot[], above: Slot[][]): boolean => {
     const [upper, lower] = [runsIn(above.flat()), runsIn(stretch)];
-    return upper.length > 0 && lower.length > 0 && boxAround(lower).top - boxAround(upper).bottom > 2 * em;
+    if (upper.length > 0 && lower.length > 0) return boxAround(lower).top - boxAround(upper).bottom > 2 * em;
+    const line = horizontals[stretch[0]!.row]!;
+    return !isCentred && !breaksCleanly(line, centreX(frameAround(stretch)), verticals, em);
   };
   return splitBefore(stack, isApart).map((cell) => cell.flat());
 }
@@ -94,7 +101,7 @@ function joinDown(slots: Slot[][], grid: Grid, em: number): Slot[][] {
         return row > above[0]!.row + 1 || (coverage(pieces, left, right) > PRINTED && !runsThroughText);
       }),
   );
-  return stacks.flatMap((stack) => (lostItsRulings(stack, slots, em) ? stack : splitAtWideGaps(stack, em)));
+  return stacks.flatMap((stack) => (lostItsRulings(stack, slots, em) ? stack : splitStack(stack, grid, em)));
 }
 
 export function gridToCells(grid: Grid, runs: readonly TextRun[], page: number, em: number): Cell[] {

@@ -41,6 +41,13 @@ export function coverage(pieces: readonly Ruling[], from: number, to: number): n
   return covered / (to - from);
 }
 
+/** Whether the line's break at a place was printed so: it then stops and starts again at the lines across it. */
+export function breaksCleanly({ pieces }: GridLine, place: number, across: GridLine[], em: number): boolean {
+  const start = Math.max(across[0]!.at, ...pieces.map(({ to }) => to).filter((end) => end < place));
+  const end = Math.min(across.at(-1)!.at, ...pieces.map(({ from }) => from).filter((from) => from > place));
+  return pieces.length > 0 && [start, end].every((edge) => across.some(({ at }) => Math.abs(at - edge) < em));
+}
+
 function meet(a: Ruling, b: Ruling, slack: number): boolean {
   if (a.direction === b.direction) {
     return Math.abs(a.at - b.at) < slack / 2 && a.from < b.to + slack && b.from < a.to + slack;

@@ -2,7 +2,17 @@ import { type Box, centreX, centreY, contains } from '../../geometry.ts';
 import type { TextRun } from '../../text/types.ts';
 import { columnEdges } from '../aligned/columns.ts';
 import { groupBy, neighbours, shareOf, splitBefore, unique } from '../collections.ts';
-import { boxAround, clearance, type Placed, runsByLine, type Strip, stripsOf } from '../lines.ts';
+import {
+  boxAround,
+  clearance,
+  joinRuns,
+  leftToRight,
+  lineText,
+  type Placed,
+  runsByLine,
+  type Strip,
+  stripsOf,
+} from '../lines.ts';
 import { coverage, crosses, frameOf, type Grid, type GridLine, trackAt } from './grids.ts';
 
 export const runsInside = (grid: Grid, runs: readonly TextRun[]): TextRun[] => {
@@ -80,16 +90,23 @@ export function withoutStrayLines({ verticals, horizontals }: Grid): Grid {
 const withLinesAt = (lines: GridLine[], added: GridLine[]): GridLine[] =>
   [...lines, ...added].sort((a, b) => a.at - b.at);
 
-/** Adds a column wherever a ruled one holds two texts side by side, in most rows or from its header down. */
+/** A row's texts from left to right, however many lines each has. A day number in its corner is no text. */
+function textsAcross(row: TextRun[]): TextRun[] {
+  const runs = runsByLine(row).flatMap((line) => (/^\d+$/.test(lineText(joinRuns(line).words)) ? [] : line));
+  const texts = splitBefore(leftToRight(runs), ({ box }, _, text) => box.left > boxAround(text).right);
+  return texts.map(joinRuns);
+}
+
+/** Adds a column wherever a ruled one holds two texts side by side, in most rows or from its headers down. */
 export function withUnruledColumns(grid: Grid, runs: readonly TextRun[]): Grid {
   const inside = runsInside(grid, runs);
-  const rowsOf = (lines: TextRun[][]): number[] =>
-    unique(lines.map(([run]) => trackAt(grid.horizontals, centreY(run!.box))));
+  const rowOf = ({ box }: Placed): number => trackAt(grid.horizontals, centreY(box));
   const added = neighbours(grid.verticals).flatMap(([from, to]) => {
-    const lines = runsByLine(inside.filter(({ box }) => box.left > from.at && box.right < to.at));
-    const [rows, divided] = [rowsOf(lines), rowsOf(lines.filter(({ length }) => length > 1))];
-    const fewest = divided[0] === rows[0] ? 2 : Math.max(3, 0.6 * rows.length);
-    return divided.length >= fewest ? columnEdges(lines) : [];
+    const column = inside.filter(({ box }) => box.left > from.at && box.right < to.at);
+    const rows = groupBy(column, rowOf).map(textsAcross);
+    const divided = rows.filter(({ length }) => length > 1);
+    const isHeaded = divided.some(([text]) => rowOf(text!) < 2);
+    return divided.length >= (isHeaded ? 2 : Math.max(3, 0.6 * rows.length)) ? columnEdges(rows) : [];
   });
   return {
     ...grid,

@@ -8,6 +8,7 @@ import {
   isTick,
   saysNothingMore,
   standsForADate,
+  type TableDoubt,
   type Topic,
   topicOf,
 } from '../../language/tables/index.ts';
@@ -21,7 +22,7 @@ import {
   runOf,
   startsInLowerCase,
 } from '../../layout/lines.ts';
-import { passageOf, runsOf, textOf } from '../../layout/passage.ts';
+import { passageOf, runsOf, textOf, wordsOf } from '../../layout/passage.ts';
 import type { Cell, Passage, Table } from '../../layout/types.ts';
 import type { TextRun } from '../../text/types.ts';
 
@@ -41,15 +42,21 @@ export interface Field {
   topic?: Topic;
   /** Its first date, or part of one. */
   point?: DatePoint;
-  /** It was not printed in this place, and the evidence for it is thin. */
-  guessed?: boolean;
+  /** Why it may not belong where it stands. */
+  doubt?: TableDoubt;
 }
 
 /** Rows of fields; a merged cell is the same field in each place that it covers. */
 export type Matrix = Field[][];
 
+const FAINT = 0.3;
+
 export const wordCount = (text: string): number => text.split(/\s+/).filter(Boolean).length;
 export const isFilled = ({ content }: Field): boolean => content !== 'nothing';
+/** Nothing at all was read there, not even a dash. */
+export const isEmpty = ({ passage }: Field): boolean => passage.lines.length === 0;
+/** It came from a picture, and not from a text layer. */
+export const isScanned = ({ passage }: Field): boolean => wordsOf(passage).some(({ score }) => score < 1);
 export const isDate = ({ content }: Field): boolean => content === 'date';
 export const isLabel = (field: Field): boolean => field.topic !== undefined && !isDate(field);
 export const isBareNumber = ({ text }: Field): boolean => /^\d{1,2}(?:\s?[-–]\s?\d{1,2})?$/.test(text);
@@ -58,9 +65,11 @@ export const filledIn = (fields: readonly Field[]): Field[] => unique(fields).fi
 export const valuesIn = (fields: readonly Field[]): Field[] =>
   filledIn(fields).filter(({ content }) => content !== 'ditto');
 
-/** The finest part of a date that a field gives. */
-export const grainOf = ({ point }: Field): 'day' | 'weekday' | 'month' | undefined =>
-  (['day', 'weekday', 'month'] as const).find((part) => point?.[part] !== undefined);
+/** A row's only text. */
+export function loneFieldIn(row: readonly Field[]): Field | undefined {
+  const fields = filledIn(row);
+  return fields.length === 1 ? fields[0] : undefined;
+}
 
 export const transpose = (matrix: Matrix): Matrix =>
   (matrix[0] ?? []).map((_, column) => matrix.map((row) => row[column]!));
@@ -91,15 +100,6 @@ function contentOf(text: string, said: Recognised): Pick<Field, 'content' | 'poi
   return { content: isWho ? 'who' : 'text' };
 }
 
-/** Whether two dates are one school day apart. */
-export function isDayAfter({ point: later }: Field, { point: earlier }: Field): boolean {
-  if (later?.day === undefined || earlier?.day === undefined)
-    return later?.weekday === (earlier?.weekday ?? NaN) + 1;
-  const isMonday = later.weekday === 1 && earlier.weekday === 5;
-  const step = later.day - earlier.day;
-  return step === 1 || (isMonday && step === 3) || (later.day === 1 && earlier.day >= 28);
-}
-
 /** Whether the writer broke the line here; otherwise it ran out of room. */
 export function breaksBetween(line: TextRun, next: TextRun, frame: Box): boolean {
   const changesWeight =
@@ -113,7 +113,18 @@ export function breaksBetween(line: TextRun, next: TextRun, frame: Box): boolean
 
 export function fieldOf(passage: Passage, frame: Box, text = writtenText(passage, frame)): Field {
   const said = recognise(text);
-  return { text, passage, frame, said, topic: topicOf(text), ...contentOf(text, said) };
+  const { content, point } = contentOf(text, said);
+  const isFaintMonth = point?.month !== undefined && wordsOf(passage).every(({ score }) => score < FAINT);
+  return {
+    text,
+    passage,
+    frame,
+    said,
+    content,
+    point,
+    topic: topicOf(text),
+    ...(isFaintMonth && { doubt: 'month' }),
+  };
 }
 
 function writtenText(passage: Passage, frame: Box): string {
@@ -126,8 +137,12 @@ function writtenText(passage: Passage, frame: Box): string {
 export const partOf = ({ passage, frame }: Field, lines: TextRun[]): Field =>
   fieldOf(lines.length > 0 ? passageOf(lines, passage.page) : { ...passage, lines: [] }, frame);
 
+export const blankAt = (field: Field): Field => partOf(field, []);
+
+export const linesIn = (field: Field): Field[] => runsOf(field.passage).map((line) => partOf(field, [line]));
+
 export function mergeFields(fields: Field[]): Field {
-  const printed = unique(fields).filter(({ passage }) => passage.lines.length > 0);
+  const printed = unique(fields).filter((field) => !isEmpty(field));
   if (printed.length < 2) return printed[0] ?? fields[0]!;
   const pages = groupBy(printed, ({ passage }) => passage.page);
   const lines = pages.flatMap((onPage) => linesOf(onPage.flatMap(({ passage }) => runsOf(passage))));

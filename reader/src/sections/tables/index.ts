@@ -1,3 +1,3 @@
-export { isColourCoded } from './calendars/colourCoded.ts';
+export { isColourCoded } from './calendars/smallCalendars.ts';
 export { tableStatements } from './statements.ts';
 export { untangleTables } from './untangle.ts';

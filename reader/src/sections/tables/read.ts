@@ -10,14 +10,15 @@ import { rowsToEntries } from './entries/index.ts';
 import { type Field, filledIn, isDate, isFilled, type Matrix, tableToMatrix } from './fields.ts';
 import { splitIntoPanels } from './panels/split.ts';
 import { upright } from './panels/upright.ts';
-import { isProseRow, isSchedule } from './schedule.ts';
+
+import { isOfFigures, isProseRow, isSchedule } from './schedule.ts';
 
 export interface TableReading {
   entries: Entry[];
   /** The cells that are part of no entry, and are to be read as prose. */
   prose: Field[];
-  /** False for a table that only arranges the page, a form or a price list. */
-  isSchedule: boolean;
+  /** It only arranges the page, or is a form or a price list: all of it is prose. */
+  isProse: boolean;
 }
 
 const DATE_AND_EVENT: Column[] = [
@@ -37,13 +38,14 @@ function readCalendar(matrix: Matrix, headings: string[]): TableReading | undefi
   if (!list) return undefined;
   const dated = list.filter(([date]) => isFilled(date!));
   const prose = filledIn(list.filter((row) => !dated.includes(row)).flat());
-  return { entries: rowsToEntries(dated, DATE_AND_EVENT, []), prose, isSchedule: true };
+  return { entries: rowsToEntries(dated, DATE_AND_EVENT, []), prose, isProse: false };
 }
 
 function readList(matrix: Matrix, [caption = '']: string[]): TableReading {
   const panel = upright(matrix);
+  if (isOfFigures(panel)) return { entries: [], prose: [], isProse: false };
   const columns = readColumns(panel, caption);
-  if (!isSchedule(panel, columns)) return { entries: [], prose: filledIn(matrix.flat()), isSchedule: false };
+  if (!isSchedule(panel, columns)) return { entries: [], prose: filledIn(matrix.flat()), isProse: true };
 
   const corners = columns
     .filter((column) => column.use === 'date' && isShared(column))
@@ -53,7 +55,7 @@ function readList(matrix: Matrix, [caption = '']: string[]): TableReading {
     .filter(({ length }) => length === 1)
     .flat();
   const titles = filledIn([...corners, ...banners, ...panel.titles]);
-  return { entries: rowsToEntries(panel.body, columns, titles), prose: [], isSchedule: true };
+  return { entries: rowsToEntries(panel.body, columns, titles), prose: [], isProse: false };
 }
 
 /**
@@ -69,6 +71,6 @@ export function readTable(table: Table, above: Passage[]): TableReading {
   return {
     entries: readings.flatMap(({ entries }) => entries),
     prose: [...readings.flatMap(({ prose }) => prose), ...filledIn(matrix.filter(isProseRow).flat())],
-    isSchedule: readings.some((reading) => reading.isSchedule),
+    isProse: readings.every(({ isProse }) => isProse),
   };
 }

@@ -1,7 +1,8 @@
-import { headsAMemo } from '../../language/tables/index.ts';
+import { headsAMemo, isAmount } from '../../language/tables/index.ts';
 import { shareOf } from '../../layout/collections.ts';
 import { type Column, hasUse } from './columns/column.ts';
-import { type Field, filledIn, grainOf, isDate, namesADay, wordCount } from './fields.ts';
+import { grainOf } from './dates.ts';
+import { type Field, filledIn, isDate, namesADay, wordCount } from './fields.ts';
 import type { Panel } from './panels/upright.ts';
 
 const LONGEST_EVENT = 20;
@@ -24,6 +25,10 @@ function areColumnsOfProse({ head, body, isTurned }: Panel): boolean {
   return isTurned && head.length === 0 && shareOf(body, (column) => column.slice(0, 2).some(isDay)) < 0.5;
 }
 
+/** Attendance, scores or prices: beside its first column, the table holds amounts. */
+export const isOfFigures = ({ body }: Panel): boolean =>
+  shareOf(filledIn(body.flatMap((row) => row.slice(1))), ({ text }) => isAmount(text)) > 0.8;
+
 /** One date beside some text may be a letterhead's, unless it comes first and gives no year. */
 function listsDates({ body }: Panel, columns: Column[]): boolean {
   const qualifiers = columns.flatMap((column) => column.qualifiers);
@@ -33,18 +38,23 @@ function listsDates({ body }: Panel, columns: Column[]): boolean {
   return columns.filter(({ topic }) => topic).length > 1 || (saysMore && (dates.length > 1 || isOneLine));
 }
 
+/** Several dated lines, or a paragraph: the contents of a box on the page, and not one value of a record. */
+const isPassage = ({ said, text }: Field): boolean => said.dates.length > 2 || wordCount(text) > LONGEST_CELL;
+
 /** Whether a panel tells of events: dates and what falls on them, or classes and what each needs. */
 export function isSchedule(panel: Panel, columns: Column[]): boolean {
   const { head, body } = panel;
   if (areColumnsOfProse(panel) || head.flat().some(({ text }) => headsAMemo(text))) return false;
   if (hasUse(columns, 'date') || columns.some(({ qualifiers }) => qualifiers.some(isDate)))
     return listsDates(panel, columns);
+  if (body.length < 2) return false;
   if (hasUse(columns, 'who') && hasUse(columns, 'time', 'bring')) return true;
   if (!hasUse(columns, 'what')) return false;
+  if (body.flat().some(isPassage)) return false;
   if (head.length > 0 && hasUse(columns, 'bring')) return true;
 
   const isDatedEvent = (field: Field): boolean => namesADay(field) && wordCount(field.text) < LONGEST_EVENT;
   const isDated = (row: Field[]): boolean =>
     head.length > 0 ? row.some(isDatedEvent) : row[0]!.said.dates[0]?.start === 0;
-  return body.length > 1 && (hasUse(columns, 'time') || shareOf(body, isDated) > 0.6);
+  return hasUse(columns, 'time') || shareOf(body, isDated) > 0.6;
 }

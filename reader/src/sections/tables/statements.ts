@@ -1,13 +1,14 @@
-import { changesTheDay, namesAMenu } from '../../language/tables/index.ts';
+import { TABLE_DOUBTS } from '../../language/tables/index.ts';
 import { unique } from '../../layout/collections.ts';
 import { passagesOf, textOf } from '../../layout/passage.ts';
 import type { Passage, Table } from '../../layout/types.ts';
 import type { Part, Role, Statement } from '../statement.ts';
 import type { Use } from './columns/column.ts';
-import { type Entry, type Value, valuesFor } from './entries/entry.ts';
-
-import { marksIn } from './footnotes.ts';
+import { grainOf } from './dates.ts';
+import type { Entry, Value } from './entries/entry.ts';
 import { withFragmentsJoined } from './entries/fragments.ts';
+import { eventsAmong } from './entries/routine.ts';
+import { marksIn } from './footnotes.ts';
 import { readTable } from './read.ts';
 import { cellsToProse } from './untangle.ts';
 
@@ -21,25 +22,32 @@ const ROLES: Partial<Record<Use, Role>> = {
   bring: 'bring',
 };
 
-const valueToPart = ({ field: { text, passage, guessed }, use, label }: Value): Part => ({
-  role: ROLES[use] ?? 'note',
-  text,
-  passage,
-  ...(label && { label: label.text.replaceAll('\n', ' ') }),
-  ...(guessed && { guessed }),
-});
+/** A day with no weekday of its own can still be borne out by one in another cell. */
+const isGuessedDay = ({ field, use }: Value): boolean =>
+  use === 'date' &&
+  field.doubt !== undefined &&
+  field.doubt !== 'ticks' &&
+  grainOf(field) === 'day' &&
+  field.point?.weekday === undefined;
+
+function valueToPart(value: Value): Part {
+  const { field, use, label } = value;
+  return {
+    role: ROLES[use] ?? 'note',
+    text: field.text,
+    passage: field.passage,
+    ...(label && { label: label.text.replaceAll('\n', ' ') }),
+    ...(isGuessedDay(value) && { guessed: true }),
+  };
+}
+
+function doubtsAbout({ values }: Entry): string[] {
+  const hasGuessedDay = values.some(isGuessedDay);
+  const doubted = values.filter(({ use }) => !(hasGuessedDay && use === 'date'));
+  return unique(doubted.flatMap(({ field }) => field.doubt ?? [])).map((doubt) => TABLE_DOUBTS[doubt]);
+}
 
 const noteOf = (passage: Passage): Part => ({ role: 'note', text: textOf(passage), passage });
-
-/** A date with nothing on it is no event, and neither is a meal. */
-function isEvent(entry: Entry, above: Passage[]): boolean {
-  const said = valuesFor(entry, 'what', 'bring', 'note', 'meal', 'who', 'time');
-  const titles = [...entry.context.map(({ text }) => text), ...above.slice(0, 2).map(textOf)];
-  const isMeal = valuesFor(entry, 'meal').length > 0 && valuesFor(entry, 'what', 'bring').length === 0;
-  return isMeal || titles.some(namesAMenu)
-    ? said.some(({ field }) => changesTheDay(field.text))
-    : said.length > 0;
-}
 
 function entryToStatement(entry: Entry, { footnotes = [] }: Table, above: Passage[]): Statement {
   const marks = entry.values.flatMap(({ field }) => marksIn(field.text));
@@ -47,6 +55,7 @@ function entryToStatement(entry: Entry, { footnotes = [] }: Table, above: Passag
   return {
     parts: [...withFragmentsJoined(entry).map(valueToPart), ...notes],
     inherited: unique([...entry.context.map(({ passage }) => passage), ...above]),
+    doubts: doubtsAbout(entry),
   };
 }
 
@@ -55,7 +64,9 @@ export function tableStatements(table: Table, above: Passage[]): Statement[] {
   const { entries, prose } = readTable(table, above);
   const paragraphs = prose.flatMap(({ passage }) => cellsToProse([passage])).flatMap(passagesOf);
   return [
-    ...entries.filter((entry) => isEvent(entry, above)).map((entry) => entryToStatement(entry, table, above)),
+    ...eventsAmong(entries, above.slice(0, 2).map(textOf)).map((entry) =>
+      entryToStatement(entry, table, above),
+    ),
     ...paragraphs.map((passage) => ({ parts: [noteOf(passage)], inherited: above })),
   ];
 }

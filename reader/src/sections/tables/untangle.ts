@@ -41,7 +41,9 @@ function rowToProse(row: Cell[]): Block[] {
   if (passages.some(({ lines }) => lines.length > 2))
     return passages.flatMap((passage) => cellsToProse([passage]));
   const lines = passages.flatMap((passage) => passage.lines);
-  return [{ kind: 'paragraph', passage: { lines, page: passages[0]!.page, box: boxAround(passages) } }];
+  const passage = { lines, page: passages[0]!.page, box: boxAround(passages) };
+  // As a paragraph, a row of bold headers would pass for a heading over all that follows.
+  return [row.length > 2 ? { kind: 'list', items: [passage], bullets: [] } : { kind: 'paragraph', passage }];
 }
 
 function tableToProse({ cells }: Table): Block[] {
@@ -63,7 +65,7 @@ function tableToProse({ cells }: Table): Block[] {
 export function untangleTables(blocks: Block[]): Block[] {
   const untangled = withYearListed(blocks).flatMap((block, index, all) => {
     if (block.kind !== 'table') return block;
-    return readTable(block, []).isSchedule ? withFootnotes(block, all.slice(index + 1)) : tableToProse(block);
+    return readTable(block, []).isProse ? tableToProse(block) : withFootnotes(block, all.slice(index + 1));
   });
   return withHeadings(untangled);
 }

@@ -1,9 +1,10 @@
 import { shareOf } from '../../../layout/collections.ts';
 import { runsOf } from '../../../layout/passage.ts';
+import { grainOf } from '../dates.ts';
 import {
+  blankAt,
   type Field,
   filledIn,
-  grainOf,
   isDate,
   isFilled,
   type Matrix,
@@ -20,7 +21,7 @@ const startsWithDay = (field: Field): boolean => namesADay(field) && field.said.
 function splitBox(field: Field): [day: Field, rest: Field] {
   const lines = runsOf(field.passage);
   const [day, rest] = [partOf(field, lines.slice(0, 1)), partOf(field, lines.slice(1))];
-  return isDate(day) && grainOf(day) === 'day' && !isDate(rest) ? [day, rest] : [partOf(field, []), field];
+  return isDate(day) && grainOf(day) === 'day' && !isDate(rest) ? [day, rest] : [blankAt(field), field];
 }
 
 /** Rewrites a grid whose every box starts with its own date as a list of dates and events. */

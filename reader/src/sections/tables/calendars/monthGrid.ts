@@ -4,13 +4,15 @@ import { isInitialOf, isMonthName, writeDate } from '../../../language/tables/in
 import { best, groupBy, range, splitBefore, unique } from '../../../layout/collections.ts';
 import { boxAround, runOf } from '../../../layout/lines.ts';
 import type { Word } from '../../../text/types.ts';
+import { grainOf } from '../dates.ts';
 import {
+  blankAt,
   type Field,
   fieldOf,
   filledIn,
-  grainOf,
   isDate,
   isFilled,
+  linesIn,
   type Matrix,
   mergeFields,
   partOf,
@@ -109,10 +111,9 @@ function eventIn(field: Field, days: DatePoint[]): Field {
 function anchorIn(weeks: Matrix): { offset: number; month: DatePoint } | undefined {
   const numbered = placesIn(weeks).filter(({ field }) => numberIn(field));
   const anchors = numbered.flatMap((place) => {
-    const [date] = place.field.said.dates;
-    const point = date?.start === 0 && date.points[0]?.day ? date.points[0] : undefined;
+    const { point } = linesIn(place.field)[0]!;
     const isBorneOut = numbered.filter((other) => offsetOf(other) === offsetOf(place)).length > 2;
-    return point?.month && isBorneOut ? [{ offset: offsetOf(place), month: point }] : [];
+    return point?.day && point.month && isBorneOut ? [{ offset: offsetOf(place), month: point }] : [];
   });
   return anchors[0];
 }
@@ -167,7 +168,7 @@ export function monthGridToList(printed: Matrix, monthAbove: DatePoint | undefin
     // The spare boxes around the month hold notes, unless they are numbered as a neighbouring month's days.
     const isSpare =
       !numberIn(field) && days.some(({ day, month: own }) => !day || (!anchor && own !== month.month));
-    if (isSpare) return [[partOf(event, []), event]];
+    if (isSpare) return [[blankAt(event), event]];
     const text = unique([days[0]!, days.at(-1)!])
       .map(writeDate)
       .join(' - ');

@@ -1,19 +1,15 @@
-import { centreX, heightOf, overlapX } from '../../../geometry.ts';
-import { recognise } from '../../../language/index.ts';
-import { startsWithOrdinal } from '../../../language/tables/index.ts';
-import { best, median, neighbours, shareOf, splitBefore } from '../../../layout/collections.ts';
+import { heightOf, overlapX } from '../../../geometry.ts';
+import { isPieceOfMonthName, startsWithDays, startsWithOrdinal } from '../../../language/tables/index.ts';
+import { shareOf, splitBefore } from '../../../layout/collections.ts';
 import { boxAround, emOf, gapBetween, lineText, runOf } from '../../../layout/lines.ts';
 import { passageOf, passagesOf } from '../../../layout/passage.ts';
 import type { Block, Cell, Table } from '../../../layout/types.ts';
 import type { TextRun, Word } from '../../../text/types.ts';
-import { startsWithDays } from '../entries/events.ts';
+import { monthsBetween, type Title, titleOver, titlesAmong, titlesInColumns } from './monthTitles.ts';
+import { calendarDaysIn } from './smallCalendars.ts';
 
 /** Of a small calendar's thirty numbers, those that a fair photo gives. */
 const NUMBERS_A_MONTH = 10;
-
-interface Title extends TextRun {
-  month: number;
-}
 
 interface Note {
   title: Title;
@@ -21,7 +17,9 @@ interface Note {
 }
 
 const textIn = ({ words }: TextRun): string => lineText(words);
-const hasWords = (run: TextRun): boolean => /\p{L}{3}/u.test(textIn(run));
+/** A title that a photo has broken up, such as "Sept tember", has none. */
+const hasWords = ({ words }: TextRun): boolean =>
+  words.some(({ text }) => /\p{L}{3}/u.test(text) && !isPieceOfMonthName(text));
 
 /** The block's text in its printed pieces, whatever structure it was given. A day keeps the words after it. */
 function runsIn(block: Block): TextRun[] {
@@ -30,28 +28,6 @@ function runsIn(block: Block): TextRun[] {
   return passagesOf(block).flatMap(({ lines }) =>
     lines.flatMap((words) => splitBefore(words, isApart).map(runOf)),
   );
-}
-
-function asTitle(run: TextRun): Title[] {
-  if (run.words.length > 3 || !hasWords(run)) return [];
-  const { dates, rest } = recognise(textIn(run));
-  const { month, day } = dates[0]?.points[0] ?? {};
-  return dates.length === 1 && month && !day && !/\p{L}/u.test(rest) ? [{ ...run, month }] : [];
-}
-
-function columnsOf(titles: Title[]): Title[][] {
-  const fromLeft = titles.toSorted((a, b) => centreX(a.box) - centreX(b.box));
-  const columns = splitBefore(fromLeft, (title, left) => overlapX(title.box, left.box) < 0);
-  return columns.map((column) => column.sort((a, b) => a.box.top - b.box.top));
-}
-
-/** A note belongs to the last title above it in the nearest column, unless that is so far up that one went unread. */
-function titleOver({ box }: TextRun, columns: Title[][]): Title | undefined {
-  const x = Math.min(centreX(box), box.left + 5 * heightOf(box));
-  const column = best(columns, (titles) => -Math.abs(centreX(boxAround(titles)) - x))!;
-  const title = column.findLast((other) => other.box.top < box.bottom + heightOf(box) / 2);
-  const pitch = median(columns.flatMap(neighbours).map(([upper, lower]) => lower.box.top - upper.box.top));
-  return title && (pitch === 0 || box.top - title.box.top < 1.25 * pitch) ? title : undefined;
 }
 
 /** The lines that start with a day, the lines that finish them, and undated lines set just like them. */
@@ -68,14 +44,14 @@ function notesAmong(lines: TextRun[], columns: Title[][]): Note[] {
     );
     const isAligned = dated.some(({ box }) => Math.abs(box.left - line.box.left) < em / 2);
     if (above && !dated.includes(line)) above.lines.push(line);
-    else if (title && isAligned && (dated.includes(line) || !/[.!]$/.test(textIn(line))))
+    else if (title && isAligned && (dated.includes(line) || !/[.!]$|\d{4}/.test(textIn(line))))
       notes.push({ title, lines: [line] });
   }
   return notes;
 }
 
 function notesToTable(notes: Note[], first: Title, page: number): Table {
-  const placeInYear = ({ title }: Note): number => (title.month - first.month + 12) % 12;
+  const placeInYear = ({ title }: Note): number => monthsBetween(first, title);
   const cells = notes
     .toSorted((a, b) => placeInYear(a) - placeInYear(b))
     .flatMap(({ title, lines }, row) =>
@@ -89,20 +65,17 @@ function notesToTable(notes: Note[], first: Title, page: number): Table {
 
 function listNotes(blocks: Block[], page: number): Block[] {
   const runs = blocks.flatMap(runsIn);
-  const titles = runs.flatMap(asTitle);
+  const titles = titlesAmong(runs);
   if (titles.length < 3) return blocks;
-  const columns = columnsOf(titles);
-  const lines = runs.filter((run) => hasWords(run) && !titles.some(({ words }) => words === run.words));
-  const numbers = runs.flatMap((run) =>
-    hasWords(run) ? [] : run.words.filter(({ text }) => /^\d+$/.test(text)),
-  );
-  const notes = notesAmong(lines, columns);
-
-  const hasCalendars = numbers.length >= Math.max(titles.length * NUMBERS_A_MONTH, lines.length);
-  const hasMonthBoxes =
-    titles.length >= 6 && columns.length > 1 && shareOf(lines, (line) => startsWithDays(textIn(line))) > 0.4;
+  const lines = runs.filter(hasWords);
+  const days = calendarDaysIn(runs);
+  const hasCalendars = days.length >= Math.max(titles.length * NUMBERS_A_MONTH, lines.length);
+  const dated = lines.filter((line) => startsWithDays(textIn(line)));
+  const columns = titlesInColumns(titles, boxAround([...titles, ...(hasCalendars ? days : dated)]));
+  const hasMonthBoxes = titles.length >= 6 && columns.length > 1 && dated.length > 0.4 * lines.length;
   if (!hasCalendars && !hasMonthBoxes) return blocks;
 
+  const notes = notesAmong(lines, columns);
   const taken = new Set([...notes.flatMap((note) => note.lines), ...titles].flatMap(({ words }) => words));
   const isTaken = ({ words }: TextRun): boolean => taken.has(words[0]!);
   const others = blocks.flatMap((block): Block[] => {

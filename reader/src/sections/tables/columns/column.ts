@@ -1,6 +1,7 @@
 import { isPartOfDay, namesAPerson, saysNothingMore, type Topic } from '../../../language/tables/index.ts';
 import { shareOf } from '../../../layout/collections.ts';
-import { type Field, grainOf } from '../fields.ts';
+import { grainOf } from '../dates.ts';
+import { type Field } from '../fields.ts';
 
 export type Use =
   | 'date'
@@ -54,3 +55,6 @@ export const isOpen = (column: Column): boolean => column.use === 'open' && isSh
 /** It has words, and they are neither people's names nor times of day. */
 export const couldName = (column: Column): boolean =>
   mostly(column, ({ text }) => !saysNothingMore(text) && !namesAPerson(text) && !isPartOfDay(text));
+
+export const holdsMarks = (column: Column): boolean =>
+  mostly(column, ({ content }) => content === 'tick' || content === 'cross');

@@ -28,17 +28,18 @@ export function withoutCounters(columns: Column[]): Column[] {
 
 /** A second column of days ends the first, if it says so or stands unlabelled beside it. */
 export function withEndDates(columns: Column[]): Column[] {
+  const isPair = columns.filter(holdsFullDays).length === 2 && hasUse(columns, 'what');
   return columns.map((column, index) => {
     const earlier = columns.slice(column.topic === 'end' ? 0 : index - 1, index);
     const isEnd =
-      (column.topic === 'end' || column.headers.length === 0) &&
+      (column.topic === 'end' || (column.headers.length === 0 && isPair)) &&
       holdsFullDays(column) &&
       earlier.some(holdsFullDays);
     return isEnd ? { ...column, use: 'end-date' } : column;
   });
 }
 
-/** Of several columns of days, each is about what its header names, unless one is plainly the row's date. */
+/** A column of days is about what its header names, unless one is plainly the row's date. */
 export function withOtherDatesTold(columns: Column[]): Column[] {
   const days = columns.filter((column) => holdsDays(column) && isShared(column) && !holdsNumbers(column));
   const main = days.find(
@@ -48,7 +49,8 @@ export function withOtherDatesTold(columns: Column[]): Column[] {
       (column.topic === 'date' && !isHeaded(column, namesAnOccasion)),
   );
   return columns.map((column) => {
-    if (days.length < 2 || !days.includes(column) || column === main) return column;
+    const isRowsDate = days.length === 1 && (column.topic !== undefined || hasUse(columns, 'what', 'bring'));
+    if (isRowsDate || !days.includes(column) || column === main || column.headers.length === 0) return column;
     if (!main) return { ...column, qualifiers: column.headers };
     return { ...column, use: isHeaded(column, namesDeadline) ? 'deadline' : 'note' };
   });

@@ -1,6 +1,6 @@
 import { namesAnOccasion, readsAsEvent, type Topic } from '../../../language/tables/index.ts';
 import { best, splitBefore } from '../../../layout/collections.ts';
-import { wordCount } from '../fields.ts';
+import { namesADay, wordCount } from '../fields.ts';
 import {
   type Column,
   couldName,
@@ -51,19 +51,24 @@ export function withEventTold(columns: Column[]): Column[] {
   const scoreOf = (column: Column): number =>
     (column.topic ? (CLAIMS[column.topic] ?? 0.5) : 0.5) +
     varietyOf(column, columns) +
-    0.6 * shareThat(column, readsAsEvent) -
+    0.6 * shareThat(column, readsAsEvent) +
+    Number(!hasUse(columns, 'date') && mostly(column, namesADay)) -
     2 * Number(!couldName(column)) -
     // Unlabelled, the event comes before what is said of it.
     (column.headers.length === 0 ? 0.35 * columns.filter(isOpen).indexOf(column) : 0);
   const candidates = namingColumns(columns);
   const event = best(candidates, scoreOf);
   const isWholeName = event !== undefined && (event.topic === 'what' || shareThat(event, readsAsEvent) > 0.5);
+  const isPrefix = (column: Column): boolean =>
+    columns.indexOf(column) < columns.indexOf(event!) &&
+    column.body.every(({ text }) => wordCount(text) <= 2) &&
+    !event!.body.some(namesADay);
   const completes = (column: Column): boolean =>
     column !== event &&
     column.use !== 'note' &&
     column.headers.length > 0 &&
     (!isWholeName ||
-      column.topic !== undefined ||
+      (column.topic !== undefined && isPrefix(column)) ||
       (event.topic !== 'what' && shareThat(column, readsAsEvent) > 0.5)) &&
     couldName(column) &&
     mostly(column, ({ text }) => wordCount(text) <= 6);

@@ -1,7 +1,7 @@
 import type { Topic } from '../../../language/tables/index.ts';
 import { shareOf } from '../../../layout/collections.ts';
 import { type Content, type Field, isBareNumber, namesADay, wordCount } from '../fields.ts';
-import { type Column, isShared, mostly, type Use } from './column.ts';
+import { type Column, holdsMarks, isShared, mostly, type Use } from './column.ts';
 
 const USE_BY_TOPIC: Partial<Record<Topic, Use>> = {
   time: 'time',
@@ -26,14 +26,12 @@ const isDatedEvent = (field: Field): boolean => namesADay(field) && wordCount(fi
 export function plainUse(column: Column): Use {
   const { topic, headers, body } = column;
   const labelled = topic && USE_BY_TOPIC[topic];
-  const holds = (...contents: Content[]): boolean =>
-    mostly(column, ({ content }) => contents.includes(content));
+  const holds = (kind: Content): boolean => mostly(column, ({ content }) => content === kind);
   const mentions = (kind: 'dates' | 'times'): boolean => mostly(column, ({ said }) => said[kind].length > 0);
 
   if (body.length === 0 || (topic === 'week' && mostly(column, isFigure))) return 'unused';
-  if (isShared(column) && headers.length > 0 && holds('tick', 'cross')) {
-    return topic === 'bring' || topic === 'meal' ? 'bring' : 'note';
-  }
+  if (isShared(column) && headers.length > 0 && holdsMarks(column))
+    return topic === 'bring' ? 'bring' : 'note';
   if (topic === 'bring' && mostly(column, isBareNumber)) return 'note';
   if (labelled && (topic === 'former-date' || (topic !== 'what' && mostly(column, isFigure))))
     return labelled;

@@ -1,6 +1,12 @@
 import { recognise } from '../../../language/index.ts';
-import { addsToEvent, shutsSchool } from '../../../language/tables/index.ts';
-import { neighbours, splitBefore } from '../../../layout/collections.ts';
+import {
+  addsToEvent,
+  isRoutine,
+  leadingDaysIn,
+  shutsSchool,
+  startsWithDays,
+} from '../../../language/tables/index.ts';
+import { neighbours, shareOf, splitBefore } from '../../../layout/collections.ts';
 import {
   emOf,
   endsSentence,
@@ -12,56 +18,36 @@ import {
 import { isBulleted, withoutBullet } from '../../../layout/markers.ts';
 import { runsOf } from '../../../layout/passage.ts';
 import type { TextRun } from '../../../text/types.ts';
+import { type Column, isShared } from '../columns/column.ts';
+import { asWeek, grainOf, isSpan, startsWithItsDay } from '../dates.ts';
 import { breaksBetween, type Field, fieldOf, partOf, wordCount } from '../fields.ts';
-
-const DAY = String.raw`\d{1,2}(?:\p{Ll}{2})?`;
-/** Days, then a capital or a dash; not an hour. */
-const LEADING_DAYS = new RegExp(
-  String.raw`^${DAY}(?:\s?[-–&,]\s?${DAY})*(?=\s?[:.]?\s?\p{Lu}|\s?[-–—]\s?\p{L})(?!\s?[AP]\.?M\b)(?<![ap]m)`,
-  'u',
-);
+import { type Entry, type Value, valuesFor } from './entry.ts';
 
 const textIn = (...lines: TextRun[]): string => lineText(joinRuns(lines).words);
 const hasTime = (...lines: TextRun[]): boolean => recognise(textIn(...lines)).times.length > 0;
 const hasName = (...lines: TextRun[]): boolean => /\p{L}{3}/u.test(recognise(textIn(...lines)).rest);
-const startsWith = (kind: 'dates' | 'times', line: TextRun): boolean =>
-  recognise(textIn(line))[kind][0]?.start === 0;
+const startsWithTime = (line: TextRun): boolean => recognise(textIn(line)).times[0]?.start === 0;
+const holdsWeeks = ({ use, body }: Column): boolean => use === 'date' && shareOf(body, isSpan) > 0.8;
 const startsBold = (line: TextRun): boolean => line.words[0]!.bold;
-
-export const startsWithDays = (text: string): boolean => LEADING_DAYS.test(text);
-
-/** Parts "19-21 Book fair" into its days and its event. */
-export function splitLeadingDays({
-  said: { text },
-  passage,
-  frame,
-}: Field): [days: Field, event: Field] | undefined {
-  const days = LEADING_DAYS.exec(text)?.[0];
-  if (!days) return undefined;
-  return [
-    fieldOf(passage, frame, days),
-    fieldOf(passage, frame, text.slice(days.length).replace(/^[\s\-–—:.]+/, '')),
-  ];
-}
 
 /** Whether the lines ahead have a time of their own, after an event that has one or that needs none. */
 function hasSecondTime(event: TextRun[], [line, next]: TextRun[], { frame }: Field): boolean {
   const above = event.at(-1)!;
   if (shutsSchool(textIn(...event)) && hasTime(line!) && hasName(line!)) return true;
-  const isNewLine = breaksBetween(above, line!, frame) || hasTime(above) || startsWith('times', line!);
-  const opensEvent = hasName(line!) || startsWith('times', event[0]!);
+  const isNewLine = breaksBetween(above, line!, frame) || hasTime(above) || startsWithTime(line!);
+  const opensEvent = hasName(line!) || startsWithTime(event[0]!);
   return isNewLine && opensEvent && hasTime(...event) && hasTime(line!, next ?? line!);
 }
 
 /** Parts a cell that names several events: at a day, a bullet, a blank line, a new bold title or a second time. */
-export function splitEvents(field: Field, needsDay: boolean): Field[] {
+function splitEvents(field: Field, needsDay: boolean): Field[] {
   const lines = runsOf(field.passage);
   const em = emOf(lines);
   const leading = Math.max(0, Math.min(0.35 * em, ...neighbours(lines).map((pair) => gapBetween(...pair))));
 
   const events = splitBefore(lines, (line, above, event) => {
     const ahead = lines.slice(lines.indexOf(line)).slice(0, 2);
-    if (needsDay && (startsWithDays(textIn(line)) || startsWith('dates', line))) return true;
+    if (needsDay && (startsWithDays(textIn(line)) || startsWithItsDay(textIn(line)))) return true;
     if (addsToEvent(textIn(...withoutBullet([line])))) return false;
     if (isBulleted(line) || isBulleted(event[0]!)) return isBulleted(line) && isBulleted(event[0]!);
     if (startsInLowerCase(line) || !hasName(...event) || !hasName(...ahead)) return false;
@@ -73,17 +59,58 @@ export function splitEvents(field: Field, needsDay: boolean): Field[] {
 
 function isEventName(line: TextRun): boolean {
   const text = textIn(line);
-  const isBrief = wordCount(recognise(text).rest) >= 2 && wordCount(text) <= 9 && !endsSentence(text);
+  const { rest, audiences } = recognise(text);
+  const isBrief = wordCount(rest) + audiences.length >= 2 && wordCount(text) <= 9 && !endsSentence(text);
   return isBrief && /^[\p{Lu}\d]/u.test(text) && !addsToEvent(text) && !shutsSchool(text);
 }
 
 /** In a plain diary, each line that the writer broke is most likely an event of its own. */
-export function splitLines(field: Field): Field[] {
+function splitLines(field: Field): Field[] {
   const events = splitBefore(runsOf(field.passage), (line, above, event) => {
     const isUnderTitle = startsBold(event[0]!) && !startsBold(line);
     const isOpen = /[,:&(–-]$/.test(textIn(above)) || !hasName(...event) || shutsSchool(textIn(...event));
     return !isUnderTitle && !isOpen && breaksBetween(above, line, field.frame) && isEventName(line);
   });
   if (events.length < 2) return [field];
-  return events.map((event, index) => ({ ...partOf(field, event), guessed: index > 0 }));
+  return events.map((event, index) => ({ ...partOf(field, event), doubt: index > 0 ? 'split' : undefined }));
+}
+
+/** Parts "19-21 Book fair" into its days and its event. */
+function withLeadingDaysApart(what: Value): Value[] {
+  const {
+    said: { text },
+    passage,
+    frame,
+  } = what.field;
+  const days = leadingDaysIn(text);
+  if (!days) return [what];
+  const event = text.slice(days.length).replace(/^[\s\-–—:.]+/, '');
+  return [
+    { field: fieldOf(passage, frame, days), use: 'date' },
+    { ...what, field: fieldOf(passage, frame, event) },
+  ];
+}
+
+/** One entry for each event that its cell names. Under a month or a week, an event may bring its own day. */
+export function perEvent(entry: Entry, columns: Column[]): Entry[] {
+  const [what] = valuesFor(entry, 'what');
+  if (!what) return [entry];
+  const dates = valuesFor(entry, 'date').map(({ field }) => field);
+  const isUnderMonth = dates.every((date) => grainOf(date) === 'month');
+  const isUnderWeek = !isUnderMonth && dates.every(isSpan) && columns.some(holdsWeeks);
+  const isDiary = columns.every(
+    (column) => ['date', 'what', 'unused'].includes(column.use) && isShared(column),
+  );
+  return splitEvents(what.field, isUnderMonth || isUnderWeek)
+    .flatMap((field) => (isDiary ? splitLines(field) : field))
+    .filter(({ text }) => !isRoutine(text))
+    .map((field) => {
+      const values = entry.values.flatMap((value) => {
+        if (value === what)
+          return isUnderMonth ? withLeadingDaysApart({ ...what, field }) : { ...what, field };
+        const isWeek = isUnderWeek && value.use === 'date' && startsWithItsDay(field.text);
+        return isWeek ? { ...value, field: asWeek(value.field) } : value;
+      });
+      return { ...entry, values };
+    });
 }

@@ -1,7 +1,9 @@
 import { recogniseWhen } from '../../../language/index.ts';
 import { writeWeekly } from '../../../language/tables/index.ts';
+
 import { type Entry, type Value, valuesFor } from './entry.ts';
-import { grainOf, wordCount } from '../fields.ts';
+import { grainOf, hasDatePerLine } from '../dates.ts';
+import { type Field, linesIn, wordCount } from '../fields.ts';
 
 const LONGEST_NAME = 4;
 
@@ -59,6 +61,23 @@ function withFullName(entry: Entry): Entry {
   return replacing(entry, [kind, name], `${kind.field.text.replaceAll('\n', ' ')} - ${name.field.text}`);
 }
 
+/** Whole dates one under another are a list, whose days and months must not run together. */
+function withDatesListed(entry: Entry): Entry {
+  const isWhole = ({ point }: Field): boolean => point?.day !== undefined && point.month !== undefined;
+  const list = valuesFor(entry, 'date').find(
+    ({ field }) => hasDatePerLine(field) && linesIn(field).every(isWhole),
+  );
+  return list
+    ? replacing(
+        entry,
+        [list],
+        linesIn(list.field)
+          .map(({ text }) => text)
+          .join(', '),
+      )
+    : entry;
+}
+
 /** Joins the cells that only make sense together. */
 export const withFragmentsJoined = (entry: Entry): Value[] =>
-  withFullName(withRepeat(withRange(entry))).values;
+  withFullName(withRepeat(withRange(withDatesListed(entry)))).values;

@@ -1,8 +1,10 @@
-import { isRoutine, writeWeek } from '../../../language/tables/index.ts';
+import { textAt } from '../../../language/index.ts';
+import { changesTheDay, isRoutine } from '../../../language/tables/index.ts';
 import { groupBy, neighbours, unique } from '../../../layout/collections.ts';
 import type { Column, Use } from '../columns/column.ts';
 import type { Entry, Value } from './entry.ts';
-import { type Field, grainOf, isDate, isDayAfter, isFilled } from '../fields.ts';
+import { asWeek, grainOf, isDayAfter } from '../dates.ts';
+import { type Field, isDate, isFilled } from '../fields.ts';
 
 interface Slot {
   column: Column;
@@ -16,20 +18,10 @@ function useOfHeader({ content, said }: Field): Use | undefined {
 }
 
 /** "Year 3" and "Year 3 kit" are one lane. */
-const laneOf = ({ column }: Slot): string =>
-  column.qualifiers
-    .map(
-      ({
-        said: {
-          text,
-          audiences: [audience],
-        },
-        topic,
-      }) => {
-        return topic && audience ? text.slice(audience.start, audience.end) : text;
-      },
-    )
-    .join('\n');
+function nameOfLane({ said, topic }: Field): string {
+  const [audience] = said.audiences;
+  return topic && audience ? textAt(said.text, audience) : said.text;
+}
 
 function valuesOf(slots: Slot[]): Value[] {
   const said = slots.filter(({ field }) => isFilled(field) && field.content !== 'cross');
@@ -56,13 +48,7 @@ function withWeeksNamed(own: Value[], headers: Value[]): Value[] {
   const hasWeekday = (values: Value[]): boolean =>
     values.some(({ field, use }) => use === 'date' && grainOf(field) === 'weekday');
   const named = (values: Value[]): Value[] =>
-    values.map((value) => {
-      const { field, use } = value;
-      const isDay = use === 'date' && field.point?.month !== undefined && grainOf(field) === 'day';
-      return isDay && field.said.dates[0]?.form === 'days'
-        ? { ...value, field: { ...field, text: writeWeek(field.text) } }
-        : value;
-    });
+    values.map((value) => (value.use === 'date' ? { ...value, field: asWeek(value.field) } : value));
   if (hasWeekday(own) === hasWeekday(headers)) return [...own, ...headers];
   return hasWeekday(own) ? [...own, ...named(headers)] : [...named(own), ...headers];
 }
@@ -82,7 +68,7 @@ export function rowToEntries(row: Field[], columns: Column[], captions: Field[])
   const shared = valuesOf(slots.filter(({ column }) => column.qualifiers.length === 0));
   const lanes = groupBy(
     slots.filter(({ column }) => column.qualifiers.length > 0),
-    laneOf,
+    ({ column }) => column.qualifiers.map(nameOfLane).join('\n'),
   );
   if (lanes.length === 0) return [{ values: shared, context: captions }];
 
@@ -98,8 +84,12 @@ export function rowToEntries(row: Field[], columns: Column[], captions: Field[])
     !shared.some((value) => value.field === field && isDate(field));
   const used = lanes.filter((lane) => lane.some(({ field }) => saysSomething(field)));
 
+  const isEvent = ['date', 'what'].every((use) => shared.some((value) => value.use === use));
+  if (used.length === 0 && isEvent) return [{ values: shared, context: captions }];
+
   return groupBy(used, sayingOf).map((alike) => {
-    const isForAll = alike.length > 2 && alike.length === lanes.length;
+    const closesSchool = alike.length > 1 && changesTheDay(alike[0]![0]!.field.text);
+    const isForAll = alike.length === lanes.length && (alike.length > 2 || closesSchool);
     const uses = alike[0]!.map(({ column }) => column.use);
     const headsDates = uses.includes('date') && !uses.includes('what');
     const headers = unique(alike.flat().flatMap(({ column }) => column.qualifiers));

@@ -1,9 +1,16 @@
 import { best, groupBy, range, shareOf, unique } from '../../../layout/collections.ts';
-import { type Field, filledIn, grainOf, isDate, type Matrix, transpose, valuesIn } from '../fields.ts';
+import { grainOf } from '../dates.ts';
+import { type Field, filledIn, isDate, isLabel, type Matrix, transpose, valuesIn } from '../fields.ts';
 
 const MOST_HEADER_ROWS = 3;
 
 const canHead = ({ topic, content }: Field): boolean => topic !== undefined || content === 'who';
+
+/** A row that names the columns. */
+export function isLabelRow(row: Field[]): boolean {
+  const fields = filledIn(row);
+  return fields.filter(isLabel).length >= 2 && shareOf(fields, isLabel) > 0.5 && !fields.some(isDate);
+}
 
 /** Whether a field is one of its column's dates, even misread; a month or a week in the corner is coarser. */
 function isAmongDates(field: Field, column: Field[]): boolean {

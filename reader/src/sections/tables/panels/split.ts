@@ -1,25 +1,10 @@
 import { range, shareOf, splitBefore, unique } from '../../../layout/collections.ts';
-import { runsOf } from '../../../layout/passage.ts';
-import {
-  type Field,
-  filledIn,
-  grainOf,
-  isDate,
-  isFilled,
-  isLabel,
-  type Matrix,
-  namesADay,
-  partOf,
-  transpose,
-} from '../fields.ts';
+import { grainOf } from '../dates.ts';
+import { type Field, filledIn, isDate, isFilled, isLabel, type Matrix, transpose } from '../fields.ts';
+import { isLabelRow } from './headers.ts';
+import { mended, withoutSplitColumns } from './mend.ts';
 
 const isDivided = (row: Field[]): boolean => unique(row).length > 1;
-
-/** A row that names the columns. */
-function isLabelRow(row: Field[]): boolean {
-  const fields = filledIn(row);
-  return fields.filter(isLabel).length >= 2 && shareOf(fields, isLabel) > 0.5 && !fields.some(isDate);
-}
 
 /** A row that gives each column its date. */
 function isDateRow(row: Field[]): boolean {
@@ -94,34 +79,9 @@ function splitSideBySide(matrix: Matrix): Matrix[] {
   return lists?.map(transpose) ?? [matrix];
 }
 
-/** Drops a column that is only the other half of its neighbour's merged cells. */
-function withoutSplitColumns(matrix: Matrix): Matrix {
-  const differs = (column: Field[], left: Field[]): boolean =>
-    column.some((field, row) => field !== left[row]);
-  return transpose(splitBefore(transpose(matrix), differs).map(([column]) => column!));
-}
-
-/** Rewrites a form that sets two labels and their values on each row, with one to a row. */
-function withPairsStacked(matrix: Matrix): Matrix {
-  const labelled = transpose(matrix).map((column) => shareOf(filledIn(column), isLabel) > 0.5);
-  if (labelled.length !== 4 || labelled.some((isLabels, index) => isLabels !== (index % 2 === 0)))
-    return matrix;
-  return matrix.flatMap((row) => (row[2] === row[1] ? [row.slice(0, 2)] : [row.slice(0, 2), row.slice(2)]));
-}
-
-/** Parts the header from the first entry, where a photo has lost the ruling between them. */
-function withHeaderParted(matrix: Matrix): Matrix {
-  const [top = [], ...others] = matrix;
-  if (top.some(({ passage }) => passage.lines.length === 0) || unique(top).length < top.length) return matrix;
-  if (shareOf(top, ({ passage }) => passage.lines.length > 1) < 0.6) return matrix;
-  const labels = top.map((field) => partOf(field, runsOf(field.passage).slice(0, 1)));
-  const values = top.map((field) => partOf(field, runsOf(field.passage).slice(1)));
-  return isLabelRow(labels) && values.some(namesADay) ? [labels, values, ...others] : matrix;
-}
-
 /** Cuts a table into the parts that each have one set of headers. */
 export const splitIntoPanels = (matrix: Matrix): Matrix[] =>
-  splitSideBySide(withPairsStacked(withHeaderParted(matrix)))
+  splitSideBySide(mended(matrix))
     .flatMap(splitAtHeaders)
     .flatMap(splitCards)
     .map(withoutSplitColumns)

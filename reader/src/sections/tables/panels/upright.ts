@@ -1,5 +1,5 @@
 import { unique } from '../../../layout/collections.ts';
-import { type Field, filledIn, isDate, isLabel, type Matrix, partOf, transpose } from '../fields.ts';
+import { blankAt, type Field, filledIn, isDate, isLabel, type Matrix, transpose } from '../fields.ts';
 import { headerDepth } from './headers.ts';
 
 /** A part of a table with one set of headers, which run across it while its dates run down. */
@@ -12,14 +12,14 @@ export interface Panel {
   isTurned: boolean;
 }
 
-/** The largest share of any one line that passes. A lone pass proves little. */
-function bestShare(lines: Matrix, passes: (field: Field) => boolean): number {
-  const shares = lines.map(filledIn).map((fields) => {
-    const count = fields.filter(passes).length;
-    return (count > 1 ? count : count / 2) / Math.max(2, fields.length);
-  });
-  return Math.max(0, ...shares);
-}
+/** The largest share of any one line that passes, less for a short line, which proves little. */
+const bestShare = (lines: Matrix, passes: (field: Field) => boolean): number =>
+  Math.max(
+    0,
+    ...lines
+      .map(filledIn)
+      .map((fields) => Math.max(0, fields.filter(passes).length - 0.5) / Math.max(2, fields.length)),
+  );
 
 /** How well a matrix reads as labels across the top, with one kind of thing down each column. */
 function fitAsList(rows: Matrix): number {
@@ -41,6 +41,6 @@ export function upright(matrix: Matrix): Panel {
   // A header that is merged with the blank below it is no value.
   const body = rows
     .slice(depth)
-    .map((row) => row.map((field, column) => (field === head.at(-1)?.[column] ? partOf(field, []) : field)));
+    .map((row) => row.map((field, column) => (field === head.at(-1)?.[column] ? blankAt(field) : field)));
   return { titles: filledIn(matrix.slice(0, top).flat()), head, body, isTurned };
 }

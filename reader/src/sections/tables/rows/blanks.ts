@@ -1,14 +1,18 @@
 import { heightOf } from '../../../geometry.ts';
-import { wordsOf } from '../../../layout/passage.ts';
-import { type Column, hasUse, isShared, type Use } from '../columns/column.ts';
-import { type Field, grainOf, isBareNumber, isFilled, type Matrix, partOf } from '../fields.ts';
 
-/** One character is no event, time or thing to bring: it is a dash or a speck that a photo misread. */
-export const withoutSpecks = (row: Field[], columns: Column[]): Field[] =>
-  row.map((field, index) => {
-    const isSpeck = field.text.length === 1 && (field.content === 'text' || field.content === 'date');
-    return isSpeck && ['what', 'time', 'bring'].includes(columns[index]!.use) ? partOf(field, []) : field;
-  });
+import { neighbours, shareOf } from '../../../layout/collections.ts';
+import { type Column, hasUse, isShared, mostly, type Use } from '../columns/column.ts';
+import { grainOf } from '../dates.ts';
+import {
+  blankAt,
+  type Field,
+  fieldOf,
+  isBareNumber,
+  isEmpty,
+  isFilled,
+  isScanned,
+  type Matrix,
+} from '../fields.ts';
 
 /** Whether a date sits halfway down the lines beside it, in a row with no ruling or padding. */
 function isCentredIn(row: Field[], { passage: { lines, box }, frame }: Field): boolean {
@@ -37,16 +41,29 @@ export function withCentredDates(rows: Matrix, columns: Column[]): Matrix {
   return fits ? rows.map((row, index) => row.with(column, spread[index]!)) : rows;
 }
 
+/** In a list of every day, a number that a photo has lost or misread is the one between its neighbours. */
+export function withDaysCounted(rows: Matrix, columns: Column[]): Matrix {
+  const column = columns.findIndex((each) => each.use === 'date' && mostly(each, isBareNumber));
+  const days = rows.map((row) => Number(row[column]?.text || NaN));
+  if (shareOf(neighbours(days), ([day, next]) => next === day + 1) < 0.6) return rows;
+  return rows.map((row, index) => {
+    const day = (days[index - 1] ?? NaN) + 1;
+    if (days[index] === day || days[index + 1] !== day + 1) return row;
+    const { passage } = rows[index - 1]![column]!;
+    return row.with(column, fieldOf(passage, row[column]!.frame, String(day)));
+  });
+}
+
 /** The same words said again, which is not the same as one merged cell. */
-const repeated = (upper: Field, { frame }: Field): Field => ({
+const repeated = (upper: Field, { frame, doubt }: Field): Field => ({
   ...upper,
   frame,
+  doubt: doubt ?? upper.doubt,
   passage: { ...upper.passage },
 });
 
 /** A photo can lose a lone digit, and then its row only looks as if it shared the day above. */
-const mayHaveLostDigit = (upper: Field): boolean =>
-  isBareNumber(upper) && wordsOf(upper.passage).some(({ score }) => score < 1);
+const mayHaveLostDigit = (upper: Field): boolean => isBareNumber(upper) && isScanned(upper);
 
 /** Fills each ditto mark from the row above, and each blank that stands for "the same". */
 export function filledFromAbove(row: Field[], above: Field[], columns: Column[]): Field[] {
@@ -55,24 +72,24 @@ export function filledFromAbove(row: Field[], above: Field[], columns: Column[])
       (field, index) => isFilled(field) && field.content !== 'ditto' && uses.includes(columns[index]!.use),
     );
 
-  return row.map((field, index) => {
+  return row.map((field, index): Field => {
     const [upper, column] = [above[index]!, columns[index]!];
     if (field.content === 'ditto') return repeated(upper, field);
-    if (field.passage.lines.length > 0 || !isFilled(upper) || !isShared(column)) return field;
+    if (!isEmpty(field) || !isFilled(upper) || !isShared(column)) return field;
 
     const leadsRow = !row.slice(0, index).some(isFilled);
     if (column.use === 'date' && (!says('date') || (leadsRow && grainOf(upper) === 'month'))) {
       const isDoubtful = mayHaveLostDigit(upper) || hasUse(columns.slice(0, index), 'what');
-      return isDoubtful ? { ...upper, guessed: true } : upper;
+      return isDoubtful ? { ...upper, doubt: 'neighbour' } : upper;
     }
     if (leadsRow && (column.use === 'who' || column.use === 'what')) return upper;
     const lacksEvent = column.use === 'what' && says('time', 'who') && !says('what', 'note');
-    return lacksEvent ? { ...repeated(upper, field), guessed: true } : field;
+    return lacksEvent ? { ...repeated(upper, field), doubt: 'neighbour' } : field;
   });
 }
 
 /** A row's day numbers alone: the best guess for the row before it, if that one's has been lost. */
 export const daysIn = (row: Field[], columns: Column[]): Field[] =>
   row.map((field, index) =>
-    columns[index]!.use === 'date' && mayHaveLostDigit(field) ? field : partOf(field, []),
+    columns[index]!.use === 'date' && mayHaveLostDigit(field) ? field : blankAt(field),
   );

@@ -1,0 +1,9 @@
+/** What the reader says to a parent when it is unsure of a table's structure. */
+export const TABLE_DOUBTS = {
+  neighbour: 'Part of this was taken from the row above, so it may not apply.',
+  split: 'This may be part of the entry before it.',
+  ticks: 'A tick in this row may have been missed, so check who this is for.',
+  month: 'The heading of this month could not be read.',
+};
+
+export type TableDoubt = keyof typeof TABLE_DOUBTS;

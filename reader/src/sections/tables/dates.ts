@@ -1,0 +1,50 @@
+/** How the dates in neighbouring cells bear on one another. */
+import { recognise, textAt } from '../../language/index.ts';
+import { linksDates, writeDate, writeWeek } from '../../language/tables/index.ts';
+import { neighbours } from '../../layout/collections.ts';
+import { type Field, fieldOf, linesIn } from './fields.ts';
+
+const PARTS = ['day', 'weekday', 'month'] as const;
+
+/** The finest part of a date that a field gives. */
+export const grainOf = ({ point }: Field): (typeof PARTS)[number] | undefined =>
+  PARTS.find((part) => point?.[part] !== undefined);
+
+/** Whether two dates are one school day apart. */
+export function isDayAfter({ point: later }: Field, { point: earlier }: Field): boolean {
+  if (later?.day === undefined || earlier?.day === undefined)
+    return later?.weekday === (earlier?.weekday ?? NaN) + 1;
+  const isMonday = later.weekday === 1 && earlier.weekday === 5;
+  const step = later.day - earlier.day;
+  return step === 1 || (isMonday && step === 3) || (later.day === 1 && earlier.day >= 28);
+}
+
+/** Two dates each have a day, a month or a weekday; the halves of one date share none, and a range's are linked. */
+export function areTwoDates(upper: Field, lower: Field): boolean {
+  const [first, second] = [upper, lower].map(({ point, said }) => point ?? said.dates[0]?.points[0]);
+  const overlap = PARTS.some((part) => first?.[part] !== undefined && second?.[part] !== undefined);
+  return overlap && !linksDates(upper.text, lower.text);
+}
+
+export const hasDatePerLine = (field: Field): boolean =>
+  field.passage.lines.length > 1 && neighbours(linesIn(field)).every((pair) => areTwoDates(...pair));
+
+/** A week, or days from one to another. */
+export const isSpan = ({ said }: Field): boolean =>
+  said.dates.some(({ form }) => form === 'range' || form === 'week');
+
+/** "Friday: disco" and "6/3 Fire drill" do, where "October holidays" does not. */
+export function startsWithItsDay(text: string): boolean {
+  const [date] = recognise(text).dates;
+  return date?.start === 0 && (date.points[0]?.day ?? date.points[0]?.weekday) !== undefined;
+}
+
+/** A day, or a range of days, as the week that it starts. */
+export function asWeek(field: Field): Field {
+  const { said, passage, frame, doubt } = field;
+  const date = said.dates.find(({ form, points: [first] }) => form !== 'week' && first?.day && first.month);
+  const first = date?.points[0];
+  if (!first) return field;
+  const day = first.reversible ? textAt(said.text, date).split(/[-–~]/)[0]! : writeDate(first);
+  return { ...fieldOf(passage, frame, writeWeek(day)), doubt };
+}
