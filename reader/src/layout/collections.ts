@@ -19,6 +19,17 @@ export function best<T>(items: readonly T[], scoreOf: (item: T) => number): T | 
   return items[scores.indexOf(scores.reduce((top, score) => Math.max(top, score), -Infinity))];
 }
 
+/** How many of the numbers, which are in order, are no more than the limit. */
+export function countUpTo(sorted: readonly number[], limit: number): number {
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (sorted[middle]! <= limit) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** Each item with the one after it. */
 export const neighbours = <T>(items: readonly T[]): [T, T][] =>
   items.slice(1).map((item, index) => [items[index]!, item]);

@@ -36,7 +36,7 @@ function prominenceOf(blocks: Block[], index: number, ems: Map<number, number>):
   const em = ems.get(passage.page)!;
   const text = textOf(passage);
   const size = emOf(runsOf(passage)) / em;
-  if (passage.lines.length > 3 || !/\p{L}{2}/u.test(text) || /[,;]$/.test(text)) return undefined;
+  if (passage.lines.length > 3 || !/\p{L}[\p{L}\d&]/u.test(text) || /[,;]$/.test(text)) return undefined;
   if (size > 1.45) return size;
   if (/\p{Ll}{3}\.$/u.test(text) || size < 0.85) return undefined;
   if (size > 1.15 || isBold(wordsOf(passage))) return Math.max(size, 1);

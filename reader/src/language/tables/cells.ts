@@ -58,3 +58,6 @@ export const isPartOfDay = (text: string): boolean =>
   /^(?:morning|afternoon|evening|all day|[ap]\.?m\.?)$/i.test(text);
 
 export const isAmount = (text: string): boolean => /^[\d,.]+ ?%$|^(?:\d{3,}|\d+,\d{3})$/.test(text);
+
+export const isDuration = (text: string): boolean =>
+  /^(?:[\d.]+ ?(?:h|hr|hour|m|min|minute)s?\b ?)+$/i.test(text);

@@ -3,3 +3,5 @@ export * from './dates.ts';
 export * from './topics.ts';
 export * from './likeness.ts';
 export * from './doubts.ts';
+
+export { namesDeadline, namesFallback } from '../status.ts';

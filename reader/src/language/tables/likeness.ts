@@ -3,6 +3,7 @@ import { is, isNamedPerson } from '../grammar/phrases.ts';
 import { parse } from '../grammar/sentences.ts';
 import type { Token } from '../grammar/tokens.ts';
 import { TIME_NOUNS } from '../grammar/vocabulary.ts';
+import { recognise } from '../recognise.ts';
 import { givesAnOrder } from './cells.ts';
 
 /** A cell's opening words tell its kind. */
@@ -36,7 +37,7 @@ const isList = (tokens: Token[]): boolean =>
 
 export function readsAsThings(text: string): boolean {
   const tokens = tokensIn(text);
-  const isTimed = parse(text).times.length > 0;
+  const isTimed = recognise(text).times.length > 0;
   return namesAThing(text) || givesAnOrder(text) || (isList(tokens) && !isTimed && !tellsOfDoing(tokens));
 }
 

@@ -112,9 +112,9 @@ export function topicOf(label: string): Topic | undefined {
 
 /** The header of a column of dates says what happens on them, as "Costume due" does and "Date" does not. */
 export const namesAnOccasion = (label: string): boolean =>
-  /\p{L}{3}/u.test(
+  /\p{L}{3}|\p{Lu}{2}/u.test(
     label.replace(
-      /\b(?:date of \w+|(?:date|day|time|when|week|month|and|the|new|first|last|start|end|event|needed|by)s?)\b/gi,
+      /\b(?:date of \w+|(?:date|day|time|when|week|weekday|month|and|of|on|the|new|first|last|start|end|event|needed|by)s?)\b/gi,
       '',
     ),
   );

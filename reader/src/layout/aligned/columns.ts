@@ -1,26 +1,40 @@
 import { heightOf, overlapY } from '../../geometry.ts';
 import type { TextRun } from '../../text/types.ts';
-import { best, median, neighbours, range, shareOf, splitBefore } from '../collections.ts';
+import { best, countUpTo, median, neighbours, range, shareOf, splitBefore, unique } from '../collections.ts';
 import { gapBetween, joinRuns, runOf, runsByLine, startsInLowerCase, type Strip } from '../lines.ts';
+
+type Stretch = [from: number, to: number];
+
+/** For each place, from left to right, how many of the stretches it lies in. */
+function tally(places: number[], stretches: Stretch[]): number[] {
+  const changes = places.map(() => 0);
+  for (const [from, to] of stretches) {
+    const [first, end] = [countUpTo(places, from), countUpTo(places, to)];
+    if (first < end) changes[first]!++;
+    if (first < end && end < places.length) changes[end]!--;
+  }
+  let count = 0;
+  return changes.map((change) => (count += change));
+}
 
 /** The fewest places that part the runs of each line, where more lines have a gap than have print. */
 export function columnEdges(lines: readonly TextRun[][]): number[] {
   const runs = lines.flat();
-  let gaps = lines.flatMap((line) =>
-    neighbours(line).map(([a, b]) => ({ from: a.box.right, to: b.box.left })),
+  const places = unique(runs.map(({ box }) => Math.floor(box.left) - 1)).sort((a, b) => a - b);
+  const crossings = tally(
+    places,
+    runs.map(({ box }) => [box.left, box.right]),
   );
-  const places = [...new Set(runs.map(({ box }) => Math.floor(box.left) - 1))].map((x) => ({
-    x,
-    crossings: runs.filter(({ box }) => box.left < x && box.right > x).length,
-  }));
-  const gain = ({ x, crossings }: (typeof places)[number]): number =>
-    gaps.filter(({ from, to }) => from <= x && x <= to).length - 1.5 * crossings;
+  let gaps = lines.flatMap((line) => neighbours(line).map(([a, b]): Stretch => [a.box.right, b.box.left]));
 
   const edges: number[] = [];
-  for (let place = best(places, gain); place && gain(place) > 0; place = best(places, gain)) {
-    const { x } = place;
+  while (gaps.length > 0) {
+    const gains = tally(places, gaps).map((count, index) => count - 1.5 * crossings[index]!);
+    const index = best(range(0, places.length), (place) => gains[place]!)!;
+    if (gains[index]! <= 0) break;
+    const x = places[index]!;
     edges.push(x);
-    gaps = gaps.filter(({ from, to }) => x < from || x > to);
+    gaps = gaps.filter(([from, to]) => x <= from || x > to);
   }
   return edges.sort((a, b) => a - b);
 }

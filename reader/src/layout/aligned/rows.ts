@@ -1,5 +1,5 @@
 import type { TextRun } from '../../text/types.ts';
-import { best, neighbours, splitBefore, unique } from '../collections.ts';
+import { best, countUpTo, neighbours, splitBefore, unique } from '../collections.ts';
 import {
   boxAround,
   clearance,
@@ -16,8 +16,7 @@ type Line = Strip<TextRun>;
 /** More full lines than a wrapped row is likely to have. */
 const CROWDED = 4;
 
-export const columnAt = (edges: readonly number[], x: number): number =>
-  edges.filter((edge) => edge <= x).length;
+export const columnAt = (edges: readonly number[], x: number): number => countUpTo(edges, x);
 
 /** The gap above which lines are in different rows, when the table spaces its rows wider than its lines. */
 function rowGap(lines: Line[], em: number): number {

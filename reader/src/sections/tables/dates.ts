@@ -1,8 +1,8 @@
 /** How the dates in neighbouring cells bear on one another. */
-import { recognise, textAt } from '../../language/index.ts';
+import { recognise, recogniseWhen, textAt } from '../../language/index.ts';
 import { linksDates, writeDate, writeWeek } from '../../language/tables/index.ts';
-import { neighbours } from '../../layout/collections.ts';
-import { type Field, fieldOf, linesIn } from './fields.ts';
+import { splitBefore } from '../../layout/collections.ts';
+import { type Field, fieldOf, linesIn, mergeFields } from './fields.ts';
 
 const PARTS = ['day', 'weekday', 'month'] as const;
 
@@ -26,8 +26,19 @@ export function areTwoDates(upper: Field, lower: Field): boolean {
   return overlap && !linksDates(upper.text, lower.text);
 }
 
-export const hasDatePerLine = (field: Field): boolean =>
-  field.passage.lines.length > 1 && neighbours(linesIn(field)).every((pair) => areTwoDates(...pair));
+/** A range can wrap anywhere, as in "26 March – 9" and "April". */
+function finishesRange(line: Field, above: Field): boolean {
+  const [date, ...others] = recogniseWhen(`${above.text} ${line.text}`).dates;
+  return /[-–~]/.test(above.text) && date?.form === 'range' && others.length === 0;
+}
+
+/** The dates that a cell holds one under another, however each of them wraps. */
+export function datesStackedIn(field: Field): Field[] {
+  const startsDate = (line: Field, _: Field, above: Field[]): boolean =>
+    areTwoDates(mergeFields(above), line) && !finishesRange(line, mergeFields(above));
+  const dates = splitBefore(linesIn(field), startsDate);
+  return dates.length > 1 ? dates.map(mergeFields) : [field];
+}
 
 /** A week, or days from one to another. */
 export const isSpan = ({ said }: Field): boolean =>

@@ -1,8 +1,9 @@
 import { centreX } from '../../../geometry.ts';
-import type { DatePoint } from '../../../language/index.ts';
-import { isInitialOf, isMonthName, writeDate } from '../../../language/tables/index.ts';
+import { type DatePoint, recognise } from '../../../language/index.ts';
+import { isInitialOf, isMonthName, saysNothingMore, writeDate } from '../../../language/tables/index.ts';
 import { best, groupBy, range, splitBefore, unique } from '../../../layout/collections.ts';
-import { boxAround, runOf } from '../../../layout/lines.ts';
+import { boxAround, lineText, runOf } from '../../../layout/lines.ts';
+import { wordsOf } from '../../../layout/passage.ts';
 import type { Word } from '../../../text/types.ts';
 import { grainOf } from '../dates.ts';
 import {
@@ -93,18 +94,64 @@ function dateOf(day: number, { month, year }: DatePoint): DatePoint {
   return { day: date.getUTCDate(), month: date.getUTCMonth() + 1, year: year && date.getUTCFullYear() };
 }
 
+/** A misread number, or the day's place in a rota, such as "B" or "Day 2". */
+function isLabelOfDay(line: Word[]): boolean {
+  const { rest, times, audiences } = recognise(lineText(line));
+  return (
+    times.length + audiences.length === 0 &&
+    /^(?:\S{0,2}|\p{L}{3} \d)$/u.test(lineText(line)) &&
+    saysNothingMore(rest)
+  );
+}
+
 /** What a box says besides its number, be that right or misread, and a month's name beside it. */
 function eventIn(field: Field, days: DatePoint[]): Field {
   const number = numberIn(field);
   const isCorner = (line: Word[]): boolean =>
     line.includes(number!) &&
     (line.length === 1 || days.some(({ day }) => day === parseInt(number!.text, 10)));
-  const isSmudge = (line: Word[]): boolean => line.length === 1 && /^(?!\p{Lu}{2})..?$/u.test(line[0]!.text);
-  const lines = field.passage.lines.map((line, index) => {
-    if (!isCorner(line)) return index === 0 && isSmudge(line) ? [] : line;
-    return line.filter((word) => word !== number && !(line.length === 2 && isMonthName(word.text)));
+  const lines = field.passage.lines.map((line) =>
+    isCorner(line)
+      ? line.filter((word) => word !== number && !(line.length === 2 && isMonthName(word.text)))
+      : line,
+  );
+  const start = lines.findIndex((line) => !isLabelOfDay(line));
+  return partOf(
+    field,
+    lines
+      .slice(start < 0 ? lines.length : start)
+      .filter(({ length }) => length > 0)
+      .map(runOf),
+  );
+}
+
+interface Day {
+  box: Field;
+  date: DatePoint;
+  isSpare: boolean;
+}
+
+/** A row of date and event for each text in the grid. One that lies across several days runs from the first to the last. */
+function daysToRows(days: Day[]): Matrix {
+  const told = groupBy(days, ({ box }) => box).flatMap((covered) => {
+    const event = eventIn(
+      covered[0]!.box,
+      covered.map(({ date }) => date),
+    );
+    return isFilled(event) && !isDate(event) && event.content !== 'tick'
+      ? covered.map((day) => ({ ...day, event }))
+      : [];
   });
-  return partOf(field, lines.filter(({ length }) => length > 0).map(runOf));
+  const isSameText = (a: Field, b: Field): boolean =>
+    a.text === b.text && wordsOf(a.passage)[0] === wordsOf(b.passage)[0];
+  return groupBy(told, ({ event }) => told.find((other) => isSameText(other.event, event))).map((covered) => {
+    const { event, box } = covered[0]!;
+    if (covered.some(({ isSpare }) => isSpare)) return [blankAt(event), event];
+    const text = unique([covered[0]!.date, covered.at(-1)!.date])
+      .map(writeDate)
+      .join(' - ');
+    return [fieldOf(event.passage, box.frame, text), event];
+  });
 }
 
 /** A box that prints its month beside its number, as term planners do, and the day that it names. */
@@ -160,19 +207,11 @@ export function monthGridToList(printed: Matrix, monthAbove: DatePoint | undefin
     : (title ?? {});
   const dates = datesOf(weeks, anchor?.offset ?? offsetOf(agreeing[0]!), month);
 
-  const rows = groupBy(placesIn(weeks), ({ field }) => field).flatMap((places): Matrix => {
-    const { field } = places[0]!;
-    const days = places.map(({ week, column }) => ({ ...dates[week]![column], weekday: weekdays?.[column] }));
-    const event = eventIn(field, days);
-    if (!isFilled(event) || isDate(event) || event.content === 'tick') return [];
+  const days = placesIn(weeks).map(({ field, week, column }): Day => {
+    const date = { ...dates[week]![column], weekday: weekdays?.[column] };
     // The spare boxes around the month hold notes, unless they are numbered as a neighbouring month's days.
-    const isSpare =
-      !numberIn(field) && days.some(({ day, month: own }) => !day || (!anchor && own !== month.month));
-    if (isSpare) return [[blankAt(event), event]];
-    const text = unique([days[0]!, days.at(-1)!])
-      .map(writeDate)
-      .join(' - ');
-    return [[fieldOf(event.passage, field.frame, text), event]];
+    const isSpare = !numberIn(field) && (!date.day || (!anchor && date.month !== month.month));
+    return { box: field, date, isSpare };
   });
-  return [...captions.map((caption) => [caption, caption]), ...rows];
+  return [...captions.map((caption) => [caption, caption]), ...daysToRows(days)];
 }

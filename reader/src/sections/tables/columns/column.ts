@@ -6,7 +6,8 @@ import { type Field } from '../fields.ts';
 export type Use =
   | 'date'
   | 'end-date'
-  | 'deadline'
+  /** A second event in each row, with a date of its own: a deadline, a rehearsal. */
+  | 'other-event'
   | 'time'
   | 'who'
   | 'what'
@@ -33,8 +34,11 @@ export interface Column {
   body: Field[];
 }
 
+/** Enough cells to judge a column by. */
+const SAMPLE = 40;
+
 export const mostly = ({ body }: Column, passes: (field: Field) => boolean): boolean =>
-  shareOf(body, passes) > 0.5;
+  shareOf(body.slice(0, SAMPLE), passes) > 0.5;
 
 export const isShared = ({ qualifiers }: Column): boolean => qualifiers.length === 0;
 
@@ -48,7 +52,7 @@ export const hasUse = (columns: readonly Column[], ...uses: Use[]): boolean =>
   columns.some(({ use }) => uses.includes(use));
 
 export const shareThat = ({ body }: Column, passes: (text: string) => boolean): number =>
-  shareOf(body, ({ text }) => passes(text));
+  shareOf(body.slice(0, SAMPLE), ({ text }) => passes(text));
 
 export const isOpen = (column: Column): boolean => column.use === 'open' && isShared(column);
 

@@ -1,7 +1,7 @@
-import { namesDeadline } from '../../../language/index.ts';
-import { namesAnOccasion } from '../../../language/tables/index.ts';
+import { namesAnOccasion, namesDeadline, namesFallback } from '../../../language/tables/index.ts';
 import { shareOf } from '../../../layout/collections.ts';
-import { isBareNumber, isDate } from '../fields.ts';
+import { grainOf } from '../dates.ts';
+import { isBareNumber, isDate, namesADay } from '../fields.ts';
 import { type Column, hasUse, holdsDays, isHeaded, isShared, mostly } from './column.ts';
 
 const holdsNumbers = ({ use, body }: Column): boolean => use === 'date' && shareOf(body, isBareNumber) > 0.7;
@@ -52,7 +52,22 @@ export function withOtherDatesTold(columns: Column[]): Column[] {
     const isRowsDate = days.length === 1 && (column.topic !== undefined || hasUse(columns, 'what', 'bring'));
     if (isRowsDate || !days.includes(column) || column === main || column.headers.length === 0) return column;
     if (!main) return { ...column, qualifiers: column.headers };
-    return { ...column, use: isHeaded(column, namesDeadline) ? 'deadline' : 'note' };
+    const isEvent = isHeaded(column, namesAnOccasion) && !isHeaded(column, namesFallback);
+    return { ...column, use: isEvent ? 'other-event' : 'note' };
+  });
+}
+
+/** Beside the row's date, "PE days" are no part of it, and "Aquarium (6/17)" is another event. */
+export function withAsidesTold(columns: Column[]): Column[] {
+  if (!columns.some(holdsFullDays)) return columns;
+  return columns.map((column): Column => {
+    const isWeekly = column.use === 'date' && mostly(column, (field) => grainOf(field) === 'weekday');
+    if (isWeekly && isShared(column) && isHeaded(column, namesAnOccasion)) return { ...column, use: 'note' };
+    const isDated =
+      column.use === 'note' && !column.topic && mostly(column, (field) => namesADay(field) && !isDate(field));
+    return isDated && column.headers.length > 0 && hasUse(columns, 'what')
+      ? { ...column, use: 'other-event' }
+      : column;
   });
 }
 

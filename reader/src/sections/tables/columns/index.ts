@@ -1,8 +1,14 @@
 import { groupBy, shareOf, unique } from '../../../layout/collections.ts';
 import { type Field, filledIn, isDate, transpose, valuesIn } from '../fields.ts';
 import type { Panel } from '../panels/upright.ts';
-import type { Column } from './column.ts';
-import { withEndDates, withOtherDatesTold, withoutCounters, withSumsOwed } from './dateColumns.ts';
+import { type Column, isOpen } from './column.ts';
+import {
+  withAsidesTold,
+  withEndDates,
+  withOtherDatesTold,
+  withoutCounters,
+  withSumsOwed,
+} from './dateColumns.ts';
 import { withEventTold } from './event.ts';
 import { withLanesTold, withRepeatedLabelsInLanes } from './lanes.ts';
 import { plainUse } from './plainUse.ts';
@@ -20,6 +26,15 @@ function groupHeadersIn(tier: Field[], labels: Field[]): Field[] {
   const spanning = filledIn(tier).filter((header) => topicsUnder(header).length > 1);
   return groupBy(spanning, (header) => topicsUnder(header).join()).flatMap((alike) =>
     alike.length > 1 ? alike : [],
+  );
+}
+
+/** A table that starts with a meal is a menu, and its other choices are meals too. */
+function withMealsTold(columns: Column[]): Column[] {
+  const isMenu = columns.find(({ use }) => ['meal', 'what', 'open'].includes(use))?.use === 'meal';
+  const longest = Math.max(...columns.map(({ body }) => body.length));
+  return columns.map((column) =>
+    isMenu && isOpen(column) && column.body.length > 0.7 * longest ? { ...column, use: 'meal' } : column,
   );
 }
 
@@ -43,6 +58,7 @@ export function readColumns({ head, body, isTurned }: Panel, caption: string): C
   });
   // Each step sees the columns together, as the steps before it left them.
   const steps: ((columns: Column[]) => Column[])[] = [
+    withMealsTold,
     (told) => withThingsTold(told, caption),
     withRepeatedLabelsInLanes,
     (told) => withLanesTold(told, isTurned),
@@ -50,6 +66,7 @@ export function readColumns({ head, body, isTurned }: Panel, caption: string): C
     withoutCounters,
     withEndDates,
     withOtherDatesTold,
+    withAsidesTold,
     withSumsOwed,
   ];
   return steps.reduce((told, step) => step(told), columns);

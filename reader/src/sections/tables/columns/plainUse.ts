@@ -1,4 +1,4 @@
-import type { Topic } from '../../../language/tables/index.ts';
+import { isDuration, type Topic } from '../../../language/tables/index.ts';
 import { shareOf } from '../../../layout/collections.ts';
 import { type Content, type Field, isBareNumber, namesADay, wordCount } from '../fields.ts';
 import { type Column, holdsMarks, isShared, mostly, type Use } from './column.ts';
@@ -39,5 +39,9 @@ export function plainUse(column: Column): Use {
     return 'open';
   if (holds('date') || (topic === 'date' && mentions('dates'))) return 'date';
   if (holds('time') || (topic === 'start' && mentions('times'))) return topic === 'end' ? 'note' : 'time';
-  return labelled ?? (isShared(column) && holds('who') ? 'who' : 'open');
+  if (mostly(column, ({ text }) => isDuration(text))) return 'note';
+  return (
+    labelled ??
+    (holds('who') && !column.qualifiers.some(({ said }) => said.audiences.length > 0) ? 'who' : 'open')
+  );
 }

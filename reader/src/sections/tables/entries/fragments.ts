@@ -2,8 +2,8 @@ import { recogniseWhen } from '../../../language/index.ts';
 import { writeWeekly } from '../../../language/tables/index.ts';
 
 import { type Entry, type Value, valuesFor } from './entry.ts';
-import { grainOf, hasDatePerLine } from '../dates.ts';
-import { type Field, linesIn, wordCount } from '../fields.ts';
+import { datesStackedIn, grainOf } from '../dates.ts';
+import { type Field, wordCount } from '../fields.ts';
 
 const LONGEST_NAME = 4;
 
@@ -64,20 +64,24 @@ function withFullName(entry: Entry): Entry {
 /** Whole dates one under another are a list, whose days and months must not run together. */
 function withDatesListed(entry: Entry): Entry {
   const isWhole = ({ point }: Field): boolean => point?.day !== undefined && point.month !== undefined;
-  const list = valuesFor(entry, 'date').find(
-    ({ field }) => hasDatePerLine(field) && linesIn(field).every(isWhole),
-  );
-  return list
-    ? replacing(
-        entry,
-        [list],
-        linesIn(list.field)
-          .map(({ text }) => text)
-          .join(', '),
-      )
-    : entry;
+  return valuesFor(entry, 'date').reduce((whole, value) => {
+    const dates = datesStackedIn(value.field);
+    const isList = dates.length > 1 && dates.every(isWhole);
+    return isList ? replacing(whole, [value], dates.map(({ text }) => text).join(', ')) : whole;
+  }, entry);
+}
+
+/** "W/c" or "From", where other rows have a weekday, leads into the date beside it. */
+function withLeadIn(entry: Entry): Entry {
+  const [lead, date] = valuesFor(entry, 'date');
+  const leadsIn =
+    lead && date && !lead.field.point && (lead.field.topic === 'date' || lead.field.topic === 'start');
+  return leadsIn ? replacing(entry, [date, lead], textIn([lead, date])) : entry;
 }
 
 /** Joins the cells that only make sense together. */
 export const withFragmentsJoined = (entry: Entry): Value[] =>
-  withFullName(withRepeat(withRange(withDatesListed(entry)))).values;
+  [withDatesListed, withLeadIn, withRange, withRepeat, withFullName].reduce(
+    (whole, join) => join(whole),
+    entry,
+  ).values;

@@ -1,6 +1,6 @@
 import { addsToEvent } from '../../../language/tables/index.ts';
 import type { Column } from '../columns/column.ts';
-import { type Field, isDate, loneFieldIn, type Matrix } from '../fields.ts';
+import { type Field, isDate, loneFieldIn, type Matrix, namesADay } from '../fields.ts';
 import { daysIn, filledFromAbove } from '../rows/blanks.ts';
 import { rowsAsMeant } from '../rows/index.ts';
 import { captionIn, under, withRestartsDoubted } from './captions.ts';
@@ -9,18 +9,20 @@ import { perEvent } from './events.ts';
 import { rowToEntries } from './lanes.ts';
 import { mergeSpanning } from './spanning.ts';
 
-/** A date under a header such as "Forms due" is an entry of its own, for the same classes. */
-function withDeadlines(entry: Entry): Entry[] {
+/** A date under a header such as "Forms due", or a cell with its own date, is another entry for the same classes. */
+function withOtherEvents(entry: Entry): Entry[] {
   const about = valuesFor(entry, 'what').map(({ field }): Value => ({ field, use: 'note' }));
-  const deadlines = valuesFor(entry, 'deadline').flatMap(({ field, label }): Entry[] => {
-    if (!label || !isDate(field)) return [];
-    const values: Value[] = [
-      { field, use: 'date' },
-      { field: label, use: 'what' },
-    ];
+  const others = valuesFor(entry, 'other-event').flatMap(({ field, label }): Entry[] => {
+    if (!label || !(isDate(field) || namesADay(field))) return [];
+    const values: Value[] = isDate(field)
+      ? [
+          { field, use: 'date' },
+          { field: label, use: 'what' },
+        ]
+      : [{ field, use: 'what', label }];
     return [{ ...entry, values: [...values, ...valuesFor(entry, 'who'), ...about] }];
   });
-  return [entry, ...deadlines];
+  return [entry, ...others];
 }
 
 /** The lone text of a row that goes on about the event above, as a value of that event. */
@@ -53,6 +55,6 @@ export function rowsToEntries(body: Matrix, columns: Column[], titles: Field[]):
     }
   });
   return withRestartsDoubted(mergeSpanning(entries))
-    .flatMap(withDeadlines)
+    .flatMap(withOtherEvents)
     .flatMap((entry) => perEvent(entry, columns));
 }

@@ -13,7 +13,7 @@ import {
   partOf,
   transpose,
 } from '../fields.ts';
-import { splitAtLines } from '../rows/stacked.ts';
+import { splitBeside } from '../rows/stacked.ts';
 import { withWrappedDatesJoined } from '../rows/wrapped.ts';
 import { isLabelRow } from './headers.ts';
 
@@ -38,7 +38,7 @@ function withLabelsParted(matrix: Matrix): Matrix {
   const rows = matrix.flatMap((row) => {
     const labels = linesIn(row[0]!);
     const areLabels = labels.every(isLabel) && labels.some(({ topic }) => topic === 'date');
-    return labels.length > 1 && areLabels ? splitAtLines(row, row[0]!) : [row];
+    return labels.length > 1 && areLabels ? splitBeside(row, labels) : [row];
   });
   const firstLabel = rows.find(([label]) => isLabel(label!))?.[0]!.text;
   return rows.map((row, index) => {

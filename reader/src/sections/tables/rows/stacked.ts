@@ -1,39 +1,41 @@
 import { centreY, heightOf, overlapY } from '../../../geometry.ts';
 import { linksDates } from '../../../language/tables/index.ts';
-import { neighbours } from '../../../layout/collections.ts';
+import { splitBefore } from '../../../layout/collections.ts';
 import { areLevel, startsInLowerCase } from '../../../layout/lines.ts';
 import { runsOf } from '../../../layout/passage.ts';
 import type { TextRun } from '../../../text/types.ts';
 import type { Column } from '../columns/column.ts';
-import { hasDatePerLine } from '../dates.ts';
-import { type Field, linesIn, partOf } from '../fields.ts';
+import { datesStackedIn } from '../dates.ts';
+import { type Field, linesIn, mergeFields, partOf } from '../fields.ts';
 
-/** Whether each of a field's lines is a date, a time or a class by itself. */
-function holdsSeveral(field: Field, { use }: Column): boolean {
-  if (use === 'date') return hasDatePerLine(field);
-  if (field.passage.lines.length < 2 || (use !== 'time' && use !== 'who')) return false;
-  const lines = linesIn(field);
-  const areLinked = neighbours(lines).some(([upper, lower]) => linksDates(upper.text, lower.text));
-  return !areLinked && lines.every(({ content }) => content === use);
+/** The dates, times or classes that a cell holds one under another; for any other cell, itself. */
+function stackedIn(field: Field, { use }: Column): Field[] {
+  if (field.passage.lines.length < 2 || !['date', 'time', 'who'].includes(use)) return [field];
+  if (use === 'date') return datesStackedIn(field);
+  const values = splitBefore(linesIn(field), (line, above) => !linksDates(above.text, line.text)).map(
+    mergeFields,
+  );
+  return values.every(({ content }) => content === use) ? values : [field];
 }
 
 /** Where a photo has lost a ruling, a cell holds its neighbour's value too: keep the one beside this event. */
 function ownPartOf(field: Field, column: Column, event: Field): Field {
-  const lines = runsOf(field.passage).filter(({ box }) => overlapY(box, event.frame) > heightOf(box) / 2);
-  const isMerged = heightOf(field.frame) > 1.3 * heightOf(event.frame) && column.use !== 'who';
-  return isMerged && lines.length === 1 && holdsSeveral(field, column) ? partOf(field, lines) : field;
+  if (heightOf(field.frame) < 1.3 * heightOf(event.frame) || column.use === 'who') return field;
+  const beside = stackedIn(field, column).filter(
+    ({ passage: { box } }) => overlapY(box, event.frame) > heightOf(box) / 2,
+  );
+  return beside.length === 1 ? beside[0]! : field;
 }
 
-/** Parts a row at each line of one of its fields. */
-export function splitAtLines(row: Field[], key: Field): Field[][] {
-  const starts = runsOf(key.passage);
-  const startOf = (line: TextRun): TextRun =>
-    starts.findLast(({ box }) => box.top < centreY(line.box)) ?? starts[0]!;
-  return starts.map((start) =>
+/** Parts a row at the top of each of some fields, which are one under another. */
+export function splitBeside(row: Field[], keys: Field[]): Field[][] {
+  const keyOf = (line: TextRun): Field =>
+    keys.findLast(({ passage }) => passage.box.top < centreY(line.box)) ?? keys[0]!;
+  return keys.map((key) =>
     row.map((field) =>
       partOf(
         field,
-        runsOf(field.passage).filter((line) => startOf(line) === start),
+        runsOf(field.passage).filter((line) => keyOf(line) === key),
       ),
     ),
   );
@@ -44,16 +46,16 @@ export function splitStackedEntries(printed: Field[], columns: Column[]): Field[
   const event = printed[columns.findIndex(({ use }) => use === 'what')];
   if (!event) return [printed];
   const row = printed.map((field, index) => ownPartOf(field, columns[index]!, event));
+  const stacks = row.map((field, index) => stackedIn(field, columns[index]!));
   const titles = runsOf(event.passage).filter((line) => !startsInLowerCase(line));
-  const hasTitle = (line: TextRun): boolean => titles.some(({ box }) => areLevel(box, line.box));
-  const key = row.find(
-    (field, index) => holdsSeveral(field, columns[index]!) && runsOf(field.passage).every(hasTitle),
-  );
-  if (!key) return [row];
+  const hasTitle = ({ passage }: Field): boolean =>
+    titles.some(({ box }) => areLevel(box, runsOf(passage)[0]!.box));
+  const keys = stacks.find((stack) => stack.length > 1 && stack.every(hasTitle));
+  if (!keys) return [row];
 
-  const isCommon = (field: Field, column: Column): boolean =>
-    (column.use === 'date' || column.use === 'who') && !holdsSeveral(field, column);
-  return splitAtLines(row, key).map((part) =>
-    part.map((own, index) => (isCommon(row[index]!, columns[index]!) ? row[index]! : own)),
+  const isCommon = (index: number): boolean =>
+    ['date', 'who'].includes(columns[index]!.use) && stacks[index]!.length === 1;
+  return splitBeside(row, keys).map((part) =>
+    part.map((own, index) => (isCommon(index) ? row[index]! : own)),
   );
 }
