@@ -11,7 +11,8 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   // Far above what a test needs, so that a slow machine fails none.
   timeout: 420_000,
-  expect: { timeout: 60_000 },
+  // Under the minute after which an open app pulls anyway, which would hide a lost live update.
+  expect: { timeout: 45_000 },
   reporter: 'list',
   use: {
     launchOptions: LAUNCH_OPTIONS,

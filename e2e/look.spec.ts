@@ -24,7 +24,10 @@ function textOnScreen() {
 }
 
 const seriousFaults = (page) => async (screen: string) => {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   const faults = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
@@ -96,6 +99,12 @@ test('in a wide window the app is a centred column, and fetches no handwriting t
   const page = await site.open(owner, { viewport: { width: 1280, height: 800 }, isMobile: false });
   await expect(heading(page, 'Today')).toBeVisible();
   expect(await page.getByRole('main').boundingBox()).toMatchObject({ x: 360, width: 560 });
-  const fetched = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
-  expect(fetched.filter((url) => url.endsWith('.ttf'))).toEqual([expect.stringMatching(/icons/i)]);
+  const fonts = () =>
+    page.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .map(({ name }) => name)
+        .filter((url) => url.endsWith('.ttf')),
+    );
+  await expect.poll(fonts).toEqual([expect.stringMatching(/icons/i)]);
 });

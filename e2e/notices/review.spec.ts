@@ -168,7 +168,7 @@ test('every field is edited in place, and edits, additions and deletions survive
   expect((await parent.api.changes()).notices).toMatchObject([{ title: 'April at school' }]);
 });
 
-test('the strip opens the page with its region marked, and the page zooms', async ({ stage }) => {
+test('the strip opens the page with its region marked, and the page zooms', async ({ stage, site }) => {
   const { page } = await stage.parent();
   await scan(page, await stage.pdf(SPRING));
   const strip = button(card(page, 'Sports Day'), 'Show on page 1');
@@ -177,11 +177,15 @@ test('the strip opens the page with its region marked, and the page zooms', asyn
   await expect(page.getByRole('heading', { name: 'Page 1 of 1' })).toBeVisible();
   const mark = page.getByTestId('region-mark').last();
   await expect(mark).toBeInViewport();
+  // Zooming arrives after the screen does, and takes over the page's touches.
+  await page
+    .locator('[style*="touch-action: none"]')
+    .filter({ has: page.getByTestId('region-mark') })
+    .waitFor();
   const { width } = await mark.boundingBox();
-  await expect(async () => {
-    await button(page, 'Zoom in').click();
-    expect((await mark.boundingBox()).width).toBeGreaterThan(width * 1.5);
-  }).toPass();
+  await button(page, 'Zoom in').click();
+  await expect.poll(async () => (await mark.boundingBox()).width).toBeGreaterThan(width * 1.5);
+  expect(site.crashes).toEqual([]);
 });
 
 test('entries for other ages are folded, can all be removed, or all given to a child', async ({ stage }) => {

@@ -20,8 +20,11 @@ function storeSession({ token, user }) {
   if (location.protocol !== 'http:') return;
   indexedDB.open('newsletter').onupgradeneeded = ({ target }) => {
     const values = target.result.createObjectStore('values');
-    values.put(JSON.stringify(token), 'v1/session/token');
-    values.put(JSON.stringify(user), 'v1/session/user');
+    const put = (key, value) => values.put(JSON.stringify(value), `v1/${key}`);
+    put('session/token', token);
+    put('session/user', user);
+    put('preferences', { userId: user.id, values: user.preferences, unsent: {} });
+    if (user.familyId) put(`scopes/${user.id}`, `families/${user.id}/${user.familyId}/`);
   };
 }
 
@@ -46,6 +49,8 @@ export async function openSite(browser: Browser, settings: Record<string, string
     contexts.push(context);
     context.on('weberror', (failure) => crashes.push(failure.error().message));
     await context.addInitScript(shiftClock, offset);
+    // tsx, which runs the benchmarks, wraps named functions in a helper that pages lack.
+    await context.addInitScript('globalThis.__name = (named) => named');
     if (session) await context.addInitScript(storeSession, session);
     const page = await context.newPage();
     await page.goto('/');
@@ -55,6 +60,7 @@ export async function openSite(browser: Browser, settings: Record<string, string
   return {
     url: server.url,
     mail,
+    /** The errors that no page caught. */
     crashes,
     /** People who use the API directly, to set a scene. */
     signIn: server.signIn,

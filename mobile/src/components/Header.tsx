@@ -36,7 +36,7 @@ export function Header({ title, subtitle, leading, actions }: HeaderProps): Reac
           {title}
         </Text>
         {subtitle && (
-          <Text variant={leading ? 'secondary' : 'row'} tone="muted" center={Boolean(leading)}>
+          <Text variant={leading ? 'secondary' : 'row'} tone="muted" center={Boolean(leading)} maxScale={1.5}>
             {subtitle}
           </Text>
         )}

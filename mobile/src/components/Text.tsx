@@ -5,7 +5,7 @@ import { MAX_TEXT_SCALE, TEXT_VARIANTS, type TextVariant, typeface, type Weight 
 
 export type Tone = 'text' | 'muted' | 'accent' | 'danger' | 'success' | 'warning' | 'onFill';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
   /** In place of a tone. */

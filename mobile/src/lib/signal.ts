@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export interface Signal<T> {
+interface Signal<T> {
   listen(listener: (value: T) => unknown): Unsubscribe;
   /** Resolves once every listener has finished. One that fails does not hold up the others. */
   emit(value: T): Promise<void>;

@@ -117,6 +117,46 @@ it('keeps the token in the keychain alone, readable while locked, and versions w
   expect(storedKeys().filter((key) => !key.startsWith('v1/'))).toEqual([]);
 });
 
+it('opens what format 1 stored, and sends its queue', async () => {
+  const [at, itemId] = ['2027-03-09T08:00:00.000Z', '0b0e3f0a-7c1d-4a55-9a57-5d1f0c6e11cd'];
+  const id = '6f1c9f64-2f0b-4b8e-8d0e-7a3b5c9d10ab';
+  const scope = `v1/families/${server.user.id}/${FAMILY_ID}`;
+  const entry = {
+    id,
+    kind: 'announcement',
+    title: 'Sports Day',
+    date: '2027-03-12',
+    endDate: null,
+    time: null,
+    childIds: [],
+    doubts: [],
+  };
+  const item = { id: itemId, entryId: id, label: 'hat', childId: null, checked: false, tickUpdatedAt: null };
+  const tick = { type: 'tick', id: itemId, fields: { checked: true, updatedAt: at } };
+  const stored = {
+    'v1/session/user': server.user,
+    'v1/preferences': {
+      userId: server.user.id,
+      values: { ...DEFAULT_PREFERENCES, theme: 'light' },
+      unsent: {},
+    },
+    [`${scope}/copy/head`]: { cursor: at, family: null, complete: true },
+    [`${scope}/copy/ab`]: { [`entry:${id}`]: entry },
+    [`${scope}/copy/cd`]: { [`item:${itemId}`]: item },
+    [`${scope}/queue/001804579200000-${id}`]: { id, summary: 'Ticking “hat”', changes: [tick] },
+  };
+  for (const [key, value] of Object.entries(stored)) disk[key] = JSON.stringify(value);
+  mockPhone.keychain.set('session-token', { value: 'token' });
+
+  const app = launch();
+  await app.startRuntime();
+  expect(app.usePreferences.getState().theme).toBe('light');
+  expect(app.currentRecords().entriesFrom('2027-03-10')).toEqual([entry]);
+  expect(app.currentRecords().itemsOf(id)).toMatchObject([{ label: 'hat', checked: true }]);
+  await settle();
+  expect(sent(`PATCH /items/${itemId}`)).toEqual([tick.fields]);
+});
+
 it('tells the server its push token, its time zone and what it has armed', async () => {
   const app = await signIn();
   await app.saveEntry(entryId, entryDraft());

@@ -9,7 +9,7 @@ import { storage } from '../lib/storage';
 import { Lane } from '../lib/lane';
 import { activeEngine } from './copy';
 
-export type PreferenceEdit = Partial<Omit<Preferences, 'updatedAt'>>;
+type PreferenceEdit = Partial<Omit<Preferences, 'updatedAt'>>;
 
 interface Stored {
   userId: string | null;

@@ -15,7 +15,7 @@ import { activeEngine, closeCopy, openCopy } from './copy';
 import { loadPreferences, reconcilePreferences } from './preferences';
 import { loadServerAddress } from './serverAddress';
 
-export interface Session {
+interface Session {
   status: 'loading' | 'signed-out' | 'signed-in';
   user: User | null;
   /** Why the user is suddenly on Welcome or Family Setup, when they did not choose it. */

@@ -1,6 +1,6 @@
 export { type Theme, themedStyles, useTheme } from './context';
 export { KIND_LABELS } from './kinds';
 export { COLUMN_WIDTH, FAB_CLEARANCE, radius, spacing, TOUCH } from './metrics';
-export { type Colors, inkOn, wash } from './palettes';
+export { inkOn, wash } from './palettes';
 export { useTextScale } from './textScale';
 export type { TextVariant } from './typography';

@@ -1,7 +1,7 @@
 import type { EntryKind, Preferences } from '@newsletter/shared';
 
 export type ThemeName = Preferences['theme'];
-export type AccentName = Preferences['accent'];
+type AccentName = Preferences['accent'];
 
 /** Every colour but a surface or a fill reads as text on the page, a card, a raised part and its own wash. */
 export interface Colors {

@@ -73,32 +73,35 @@ export function DoubtList<T extends EntryFields>({
 
   return (
     <View style={styles.box}>
-      {entry.doubts.map((doubt) => (
-        <View key={doubt.kind + doubt.reason} style={styles.doubt}>
-          <View style={styles.reason}>
-            <Icon name="help-circle" tone="warning" />
-            <Text variant="row" style={styles.words}>
-              {doubt.reason}
-            </Text>
-          </View>
-          <View
-            style={[styles.answers, answersTo(doubt).length === 0 && doubt.kind !== 'no-date' && styles.none]}
-          >
-            {answersTo(doubt).map(({ label, give }, at) => (
-              <Tappable key={at} onPress={give} style={styles.answer}>
-                <Text variant="row" weight="600" center>
-                  {label}
-                </Text>
-              </Tappable>
-            ))}
-            {doubt.kind === 'no-date' && (
-              <View style={[styles.answer, styles.picker]}>
-                <DateField label="Give it a date" value={null} suggestion={entry.date} onChange={setDate} />
+      {entry.doubts.map((doubt) => {
+        const answers = answersTo(doubt);
+        return (
+          <View key={doubt.kind + doubt.reason} style={styles.doubt}>
+            <View style={styles.reason}>
+              <Icon name="help-circle" tone="warning" />
+              <Text variant="row" style={styles.words}>
+                {doubt.reason}
+              </Text>
+            </View>
+            {answers.length > 0 && (
+              <View style={styles.answers}>
+                {answers.map(({ label, give }, at) => (
+                  <Tappable key={at} onPress={give} style={styles.answer}>
+                    <Text variant="row" weight="600" center>
+                      {label}
+                    </Text>
+                  </Tappable>
+                ))}
               </View>
             )}
           </View>
+        );
+      })}
+      {isUndated(entry) && (
+        <View style={[styles.answer, styles.picker]}>
+          <DateField label="Give it a date" value={null} suggestion={entry.date} onChange={setDate} />
         </View>
-      ))}
+      )}
     </View>
   );
 }
@@ -109,7 +112,6 @@ const useStyles = themedStyles(({ colors }) => ({
   reason: { flexDirection: 'row', gap: spacing.sm },
   words: { flex: 1 },
   answers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  none: { display: 'none' },
   picker: { paddingHorizontal: 0 },
   answer: {
     flexGrow: 1,

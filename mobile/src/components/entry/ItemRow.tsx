@@ -1,12 +1,13 @@
 import { dayOf, type Item } from '@newsletter/shared';
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import BouncyCheckbox from 'react-native-bouncy-checkbox';
 import { formatClock, formatDay } from '../../lib/format';
 import { tickItem, useItem, useRecords } from '../../store/records';
 import { useSession } from '../../store/session';
 import { inkOn, spacing, themedStyles, useTextScale, useTheme } from '../../theme';
+import { MAX_TEXT_SCALE } from '../../theme/typography';
 import { Icon } from '../Icon';
 import { spaceKeyProps } from '../spaceKey';
 import { Tappable, type TappableProps } from '../Tappable';
@@ -21,9 +22,15 @@ interface ItemRowProps {
 }
 
 const BOX = 28;
+const LINE = 22;
 const TICKER_WIDTH = 72;
 /** Above this text size, who ticked an item goes beneath its label. */
 const ROOMY_TEXT_SCALE = 1.25;
+
+const besideFirstLine = (scale: number): ViewStyle => ({
+  alignSelf: 'flex-start',
+  marginTop: (LINE * Math.min(scale, MAX_TEXT_SCALE) - BOX) / 2,
+});
 
 /** The library always listens for a long press, which would swallow a slow tap. */
 const PressOnly = (props: TappableProps): ReactElement => <Tappable {...props} onLongPress={undefined} />;
@@ -66,7 +73,7 @@ export const ItemRow = memo(function ItemRow({ itemId, note, context }: ItemRowP
       TouchableComponent={PressOnly}
       style={styles.row}
       size={BOX}
-      iconStyle={item.checked ? styles.ticked : styles.unticked}
+      iconStyle={[item.checked ? styles.ticked : styles.unticked, isStacked && besideFirstLine(scale)]}
       innerIconStyle={styles.noRing}
       iconComponent={item.checked ? <Icon name="checkmark" size={20} color={inkOn(colors.success)} /> : <></>}
       textComponent={

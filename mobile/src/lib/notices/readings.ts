@@ -1,5 +1,5 @@
 /** What was read from a notice, and its page pictures: fetched once, then kept, so that Review works offline. */
-import type { Notice, NoticeWithReading, Reading } from '@newsletter/shared';
+import type { Notice, NoticeWithReading, PageProblem, Reading } from '@newsletter/shared';
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { failureOf, queryClient } from '../../api';
 import { storageScope } from '../../store/session';
@@ -27,6 +27,9 @@ const folderOf = (id: string): string => `${storageScope()}readings/${id}/`;
 
 export const isBeingRead = (notice?: Pick<Notice, 'status'>): boolean =>
   notice?.status === 'queued' || notice?.status === 'processing';
+
+export const wantsRetake = (problem: PageProblem | null): boolean =>
+  problem === 'blurred' || problem === 'no-text';
 
 /** Nothing is written for a member who signed out while the answer was on its way. */
 async function keep(id: string, folder: string, write: () => Promise<void>): Promise<void> {
@@ -113,7 +116,7 @@ export async function fetchForOffline(notice: Notice): Promise<void> {
     const { pages } = await queryClient.fetchQuery(readingQuery(id));
     for (let page = 1; page <= pageCount && storageScope(); page++)
       await queryClient.prefetchQuery(pictureQuery(id, page));
-    if (pages.every(({ problem }) => !problem)) return;
+    if (!pages.some(({ problem }) => wantsRetake(problem))) return;
   }
   await queryClient.prefetchQuery(uploadsQuery(notice));
 }

@@ -23,7 +23,7 @@ export const boxOf = (region: Region, page: Size): Box => ({
   height: (region.bottom - region.top) * page.height,
 });
 
-export interface Strip {
+interface Strip {
   /** Wider than the space given only where the print would otherwise be too small. */
   frame: Size;
   picture: Box;

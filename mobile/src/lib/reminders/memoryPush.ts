@@ -2,7 +2,7 @@ import type { Entry, PushPermission, PushService } from '@newsletter/shared';
 import { newId } from '../ids';
 import { storage } from '../storage';
 
-export interface Scheduled {
+interface Scheduled {
   entry: Entry;
   when: Date;
 }

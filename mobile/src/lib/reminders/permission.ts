@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createSignal } from '../signal';
 import { notifier } from './notifier';
 
-export interface NotificationPermission {
+interface NotificationPermission {
   /** `unavailable` is a browser without notifications, as on plain HTTP. Null until it has been read. */
   status: PushPermission | 'unavailable' | null;
   request(): Promise<void>;

@@ -14,7 +14,7 @@ import { type Ref, ServerCopy } from './serverCopy';
 import type { QueuedChange, Refusal, SyncCalls, SyncStatus } from './types';
 import { FamilyView } from './view';
 
-export interface EngineParts {
+interface EngineParts {
   author: Author;
   /** The start of every storage key. */
   scope: string;

@@ -3,7 +3,7 @@ import type { LiveMessage, LiveRequest, Reminder } from '@newsletter/shared';
 import { TIMEOUT_MS } from '../../api/http';
 import { backoffMs } from '../lane';
 
-export interface LiveListener {
+interface LiveListener {
   /** The socket came up or went down: news may have been missed, or the token may have expired. */
   onGap(): void;
   onChanged(): void;

@@ -3,7 +3,7 @@ import type { DeviceStorage } from '../storage/types';
 import { createTurns } from '../turns';
 import type { QueuedChange } from './types';
 
-export interface Action {
+interface Action {
   id: string;
   /** What the user did, for the message if it is refused. */
   summary: string;

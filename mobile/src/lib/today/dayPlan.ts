@@ -16,7 +16,7 @@ export interface DayPlan {
 }
 
 /** A range's things belong to its first day; an undated entry is on this day only because it was scanned then. */
-export const isPackedOn = (day: string, entry: Entry): boolean =>
+const isPackedOn = (day: string, entry: Entry): boolean =>
   entry.date === day && !isUnmatched(entry) && !isUndated(entry);
 
 /** The order never depends on what is ticked, so that no row moves under a thumb. */

@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, Screen, Text } from '../../components';
 import { PRODUCT_NAME } from '../../lib/productName';
 import { useSession } from '../../store/session';
-import { spacing } from '../../theme';
+import { spacing, useTextScale } from '../../theme';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { WelcomePicture } from './WelcomePicture';
 
 export function WelcomeScreen(): ReactElement {
   const explanation = useSession((session) => session.explanation);
+  const hasRoom = useTextScale() < 1.5;
   const [email, setEmail] = useState('');
   const [codeSent, setCodeSent] = useState(false);
   const onSent = (to: string): void => {
@@ -19,7 +20,7 @@ export function WelcomeScreen(): ReactElement {
   return (
     <Screen>
       <View style={styles.column}>
-        <WelcomePicture />
+        {hasRoom && <WelcomePicture />}
         <View style={styles.titles}>
           <Text role="heading" variant="display" maxScale={1.5} center>
             {PRODUCT_NAME}

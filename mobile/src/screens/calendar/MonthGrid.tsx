@@ -115,7 +115,7 @@ const DayCell = memo(function DayCell({ day, entries, isSelected, isToday, onSel
           isSelected && { backgroundColor: isToday ? colors.accentFill : colors.text },
         ]}
       >
-        <Text variant="row" weight="600" color={ink}>
+        <Text variant="row" weight="600" color={ink} maxScale={1.8}>
           {Number(day.slice(8))}
         </Text>
       </View>

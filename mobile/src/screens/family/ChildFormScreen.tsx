@@ -8,8 +8,16 @@ import {
   yearOf,
 } from '@newsletter/shared';
 import { type ReactElement, useState } from 'react';
-import { askToConfirm, DateField, Group, IconButton, Row, Screen, TextField } from '../../components';
-import { Swatches } from '../../components/form/Swatches';
+import {
+  askToConfirm,
+  DateField,
+  Group,
+  IconButton,
+  Row,
+  Screen,
+  Swatches,
+  TextField,
+} from '../../components';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useToday } from '../../hooks/useToday';
 import {

@@ -55,10 +55,15 @@ const EventLink = memo(function EventLink({ entry }: { entry: Entry }): ReactEle
       <View style={styles.mark}>
         <KindMark kind={entry.kind} />
       </View>
-      <Text variant="note" weight="600" tone="muted" style={styles.words}>
+      <Text variant="note" weight="600" tone="muted" maxScale={1.5} style={styles.words}>
         {entry.time ? `${entry.title} · ${formatTime(entry.time)}` : entry.title}
         {entry.kind === 'needs_check' && (
-          <Text variant="note" weight="600" tone="warning">{` · ${KIND_LABELS.needs_check}`}</Text>
+          <Text
+            variant="note"
+            weight="600"
+            tone="warning"
+            maxScale={1.5}
+          >{` · ${KIND_LABELS.needs_check}`}</Text>
         )}
       </Text>
       <Icon name="chevron-forward" size={16} />

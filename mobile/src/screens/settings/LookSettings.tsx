@@ -1,8 +1,7 @@
 import { ACCENTS, ENTRY_KINDS, FONTS, THEMES } from '@newsletter/shared';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Group, Icon, KindMark, Row, Tappable, Text } from '../../components';
-import { Swatches } from '../../components/form/Swatches';
+import { Group, Icon, KindMark, Row, Swatches, Tappable, Text } from '../../components';
 import { setPreferences, usePreferences } from '../../store/preferences';
 import { radius, spacing, themedStyles } from '../../theme';
 import { colorsOf, type ThemeName } from '../../theme/palettes';

@@ -27,6 +27,13 @@ test('an upload names the file by its address, and tells when it is gone', async
   expect(await files.attach(form, 'pages', 'family/page.jpg', page)).toBe(false);
 });
 
+test('a copy outlasts its original', async () => {
+  await files.write('readings/upload-1', new Uint8Array([1, 2]).buffer);
+  await files.copy('readings/upload-1', 'scans/page.jpg');
+  await files.removeFolder('readings/');
+  expect(new File(await files.uriOf('scans/page.jpg')).size).toBe(2);
+});
+
 test('wiping one family’s folder leaves another’s, and may be done twice', async () => {
   for (const key of ['ours/a/1.jpg', 'theirs/1.jpg']) await files.write(key, new ArrayBuffer(1));
   await files.removeFolder('ours/');

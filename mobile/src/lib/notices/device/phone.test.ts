@@ -2,6 +2,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as picker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { camera } from './camera';
 import { pickFiles } from './documents';
 import { pickPhotos } from './photos';
@@ -75,6 +76,17 @@ test('a document may come without a type, and a cancelled choice is empty', asyn
     .mockResolvedValue({ assets: null });
   expect(await pickFiles()).toEqual([{ uri: 'file:///a', name: 'a.pdf', type: '' }]);
   expect(await pickFiles()).toEqual([]);
+});
+
+test.each([
+  ['ios', true],
+  ['android', false],
+])('on %s, a document is copied by the picker: %s', async (system, copyToCacheDirectory) => {
+  const replaced = jest.replaceProperty(Platform, 'OS', system);
+  getDocumentAsync.mockResolvedValue({ assets: null });
+  await pickFiles();
+  replaced.restore();
+  expect(getDocumentAsync.mock.lastCall).toMatchObject([{ copyToCacheDirectory }]);
 });
 
 test.each([

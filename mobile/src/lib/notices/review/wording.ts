@@ -31,7 +31,7 @@ function isSameWord(a: string, b: string): boolean {
 const missingFrom = (known: readonly string[], words: readonly string[]): string[] =>
   words.filter((word) => !known.some((other) => isSameWord(word, other)));
 
-export type Likeness = 'same' | 'similar' | 'different';
+type Likeness = 'same' | 'similar' | 'different';
 
 /** "Zoo trip" is only similar to "Field trip to the zoo", because "Book fair" is not "Book fair helpers". */
 export function likeness(a: string, b: string): Likeness {

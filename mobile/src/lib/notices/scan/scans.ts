@@ -38,7 +38,7 @@ export const blankScan = (id: string): Scan => ({
 
 export const oldestFirst = (a: Scan, b: Scan): number => a.startedAt.localeCompare(b.startedAt);
 
-export const scanFolder = (scanId: string): string => `${storageScope()}scans/${scanId}/`;
+const scanFolder = (scanId: string): string => `${storageScope()}scans/${scanId}/`;
 
 const EXTENSIONS: Record<string, string> = { 'image/jpeg': '.jpg', 'image/png': '.png' };
 

@@ -21,7 +21,7 @@ export function NoticeFailed({ notice }: { notice: Notice }): ReactElement {
         icon="alert-circle-outline"
         tone="danger"
         title="This notice could not be read"
-        message={`${notice.error ?? ''} Its pages are kept.${tries}`.trim()}
+        message={`${notice.error ?? ''} The pages are kept.${tries}`.trim()}
       >
         {hasTriedEnough && <Button label="Add entries manually" onPress={() => addEntry(notice)} />}
         <Button

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, EmptyState, Group, Row, Sheet, Text } from '../../../components';
 import { ChildChips } from '../../../components/entry';
+import { wantsRetake } from '../../../lib/notices/readings';
 import { type ReviewDraft, withAudience } from '../../../lib/notices/review/draft';
 import { useChildren } from '../../../store/records';
 import { spacing } from '../../../theme';
@@ -16,6 +17,10 @@ const PROBLEMS: Record<PageProblem, { title: string; message: string }> = {
   'not-english': {
     title: 'is not in English',
     message: 'Only English can be read, so compare the entries with the page.',
+  },
+  'colour-coded': {
+    title: 'marks its days in colour',
+    message: 'Colours and shading cannot be read, so add those days yourself.',
   },
 };
 
@@ -62,7 +67,7 @@ export function ReviewHeader({ notice, reading, draft, isEmpty }: ReviewHeaderPr
             tone="warning"
             title={`Page ${at + 1} ${PROBLEMS[problem].title}`}
             message={PROBLEMS[problem].message}
-            action={problem === 'not-english' ? undefined : action}
+            action={wantsRetake(problem) ? action : undefined}
           />
         );
       })}

@@ -4,7 +4,7 @@ import { camera } from '../../../lib/notices/device/camera';
 import type { Picked } from '../../../lib/notices/device/types';
 import { addPages } from '../../../lib/notices/scan/pages';
 
-export type Picker = () => Promise<Picked[] | 'denied'>;
+type Picker = () => Promise<Picked[] | 'denied'>;
 
 interface Picking {
   pick: (picker: Picker) => void;
