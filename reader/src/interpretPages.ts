@@ -1,4 +1,4 @@
-import { LIMITS, type PageSummary, type Reading } from '@newsletter/shared';
+import type { PageProblem, Reading, Section } from '@newsletter/shared';
 import { isEnglish } from './language/index.ts';
 import { layOut } from './layout/index.ts';
 import {
@@ -6,10 +6,11 @@ import {
   describeNotice,
   fromIso,
   statementsOf,
+  titleOfNotice,
   toSections,
   unusedLinesOf,
 } from './sections/index.ts';
-import { untangleTables } from './sections/tables/index.ts';
+import { isColourCoded, untangleTables } from './sections/tables/index.ts';
 import type { PageText } from './text/types.ts';
 
 export interface ReadingContext {
@@ -19,23 +20,31 @@ export interface ReadingContext {
   locale: string;
 }
 
-function summaryOf({ file, width, height, problem, runs }: PageText): PageSummary {
-  const text = runs.flatMap(({ words }) => words.map((word) => word.text)).join(' ');
-  return { file, width, height, problem: problem ?? (isEnglish(text) ? null : 'not-english') };
+const isForeign = ({ runs, problem }: PageText): boolean =>
+  problem === 'not-english' ||
+  (problem === null && !isEnglish(runs.flatMap(({ words }) => words.map(({ text }) => text)).join(' ')));
+
+function problemOf(page: PageText, sections: Section[]): PageProblem | null {
+  const entryCount = sections.filter(({ source }) => source.page === page.number).length;
+  return page.problem ?? (isColourCoded(page, entryCount) ? 'colour-coded' : null);
 }
 
 /** From the words on a notice's pages to its calendar entries. */
 export function interpretPages(pages: PageText[], { today, locale }: ReadingContext): Reading {
-  const summaries = pages.map(summaryOf);
-  const blocks = untangleTables(
-    layOut(pages.filter((_, index) => summaries[index]?.problem !== 'not-english')),
-  );
+  const english = pages.filter((page) => !isForeign(page));
+  const blocks = untangleTables(layOut(english));
   const notice = describeNotice(blocks, fromIso(today), locale);
   const drafts = assemble(statementsOf(blocks, notice), notice);
+  const sections = toSections(drafts, notice, pages);
   return {
-    title: notice.title.slice(0, LIMITS.titleLength),
-    sections: toSections(drafts, notice, pages),
+    title: titleOfNotice(notice, drafts),
+    sections,
     unusedLines: unusedLinesOf(blocks, drafts, notice, pages),
-    pages: summaries,
+    pages: pages.map((page) => ({
+      file: page.file,
+      width: page.width,
+      height: page.height,
+      problem: english.includes(page) ? problemOf(page, sections) : 'not-english',
+    })),
   };
 }

@@ -1,20 +1,32 @@
-const COMMON = new Set(
-  `the and of to for is are will be on at with your our you we please this that from by have has not all school day children child
-  class bring dear parents no date time week term year grade it as or`.split(/\s+/),
-);
-/** Small words of other languages that share our alphabet, none of which is English. */
-const FOREIGN = new Set(
-  `de la el los las del que y para por con una un su sus les le des du et est pour vous nous dans au aux der das und ist wir sie mit für den
-  zu il di che della não os da uma het een van voor och att är på się nie ve bir için và của các yang dan untuk ang mga ng yr`.split(
-    /\s+/,
-  ),
-);
-const ENOUGH_WORDS = 15;
+import { isKnownWord } from './grammar/tagger.ts';
+import { words } from './grammar/vocabulary.ts';
+
+/** Hardly a line of English is without one of these, and no neighbouring language shares them. */
+const TELLTALES = words('the and of for with your our you please this that from have are be');
+const FEWEST_WORDS = 4;
+const FEWEST_PAGE_WORDS = 12;
+
+/** Words that are long enough to belong to one language. */
+const wordsIn = (text: string): string[] => text.replace(/\S*[@/.]\w\S*/g, '').match(/\p{L}{3,}/gu) ?? [];
+const isKnown = (word: string): boolean => isKnownWord(word.toLowerCase());
+
+/** Capitalised words are left out, since names are in no dictionary. */
+export function isForeignSentence(text: string): boolean {
+  const plain = wordsIn(text).filter((word) => !/^\p{Lu}/u.test(word));
+  return (
+    plain.length >= FEWEST_WORDS &&
+    plain.filter(isKnown).length < plain.length / 2 &&
+    !plain.some((word) => TELLTALES.has(word))
+  );
+}
 
 /** Whether a page can be read as English. A short page, or one in two languages, is given the benefit of the doubt. */
 export function isEnglish(text: string): boolean {
-  const words = text.toLowerCase().match(/\p{L}+/gu) ?? [];
-  const english = words.filter((word) => COMMON.has(word)).length;
-  const foreign = words.filter((word) => FOREIGN.has(word) || !/\p{Script=Latin}/u.test(word)).length;
-  return words.length < ENOUGH_WORDS || foreign < words.length / 10 || english > foreign / 3;
+  const all = wordsIn(text);
+  const telltales = all.filter((word) => TELLTALES.has(word.toLowerCase()));
+  return (
+    all.length < FEWEST_PAGE_WORDS ||
+    all.filter(isKnown).length > all.length * 0.55 ||
+    telltales.length > Math.max(1, all.length / 40)
+  );
 }

@@ -1,15 +1,28 @@
-import { isPast } from './grammar/clauses.ts';
-import { textAfter } from './spans.ts';
 import { WEEKDAY } from './dates/names.ts';
 import type { DateMention } from './dates/types.ts';
-import { is, says } from './grammar/phrases.ts';
+import { isPast } from './grammar/clauses.ts';
+import { is, isNoun, says } from './grammar/phrases.ts';
 import type { Sentence } from './grammar/sentences.ts';
+import { textAfter } from './spans.ts';
 import { standingOf } from './status.ts';
 import { titleOfSentence } from './titles/index.ts';
 
-const HABIT = /\b(?:as (?:usual|normal|always)|every|each|usually|always|weekly|normally|regular)\b/i;
+const HABIT =
+  /\b(?:as (?:usual|normal|always)|(?:every|each) (?:day|week|morning|afternoon|month)|usually|always|weekly|normally|regular)\b/i;
 const AHEAD =
-  /\b(?:will|shall|going to|please|due|bring|wear|remember|forget|no school|closed|must|should|need)\b|'ll\b/i;
+  /\b(?:will|shall|please|due|bring|wear|remember|forget|no school|closed|must|should|need|(?:am|is|are) \w+ing)\b|'ll\b|'(?:re|m) \w+ing\b|day is (?:the|our|an?) /i;
+
+/** It tells of what happens week after week, with no first or last day. */
+export function isHabit({ text, dates, clauses }: Sentence): boolean {
+  const weekdays = dates.filter(({ points }) => points[0]?.weekday !== undefined && !points[0].relative);
+  const isTimetable = weekdays.length > 2 && clauses.every(({ verb }) => verb < 0) && !/\bweek\b/i.test(text);
+  return (
+    !dates.some(isExact) &&
+    (dates.some(({ form, points }) => form === 'weekly' && points.length === 0) ||
+      isTimetable ||
+      (weekdays.length > 0 && /\bon a \w+day/i.test(text)))
+  );
+}
 
 export const isExact = ({ points }: DateMention): boolean => points.some(({ day }) => day !== undefined);
 
@@ -24,17 +37,25 @@ function fixesDay(date: DateMention, sentence: Sentence): boolean {
     );
   if (relative?.unit === 'day' && relative.count === 0 && date.form === 'days')
     return sentence.times.length > 0 || /\bdue\b/i.test(sentence.text);
+  if (isHabit(sentence)) return false;
+  // "... and pick-up is the next morning" only goes on about the event before.
+  if (relative?.unit === 'following' && weekday === undefined)
+    return !/\b(?:pick|collect|return|back|home)/i.test(sentence.text);
+  if (relative?.unit === 'same-day')
+    return sentence.times.length > 0 && titleOfSentence(sentence)?.kind === 'name';
   if (relative) return true;
   if (weekday === undefined || HABIT.test(sentence.text)) return false;
   const index = sentence.tokens.findIndex(({ start }) => start === date.start);
   const describesNoun =
-    is(sentence.tokens[index + 1], 'NOUN', 'PROPN') &&
+    isNoun(sentence.tokens[index + 1]) &&
     !says(sentence.tokens[index + 1], /^(?:morning|afternoon|evening|night)$/);
   return (
     !describesNoun &&
-    (index === 0
-      ? date.form === 'days'
-      : date.form === 'days' && (AHEAD.test(sentence.text) || sentence.times.length > 0))
+    date.form === 'days' &&
+    (index === 0 ||
+      AHEAD.test(sentence.text) ||
+      sentence.times.length > 0 ||
+      (index === 1 && says(sentence.tokens[0], /^on$/) && !sentence.clauses.some(isPast)))
   );
 }
 
@@ -45,38 +66,6 @@ export function eventDatesIn(sentence: Sentence): DateMention[] {
   return dates.filter(
     (date) =>
       isExact(date) || (fixesDay(date, sentence) && (!hasExact || date.points[0]?.relative?.unit === 'next')),
-  );
-}
-
-/** Cuts a sentence that dates several things into one piece for each. */
-export function splitByDate(sentence: Sentence): string[] {
-  const { text, tokens, clauses } = sentence;
-  const dates = eventDatesIn(sentence);
-  const starts = new Set(clauses.map((clause) => clause.tokens[0]?.start));
-  const opensWithDate =
-    tokens.slice(0, 2).some(({ start }) => start === dates[0]?.start) &&
-    clauses.every(({ verb }) => verb < 0);
-  const cuts = dates.slice(1).flatMap((date, index) => {
-    const between = tokens.filter(({ start }) => start >= (dates[index]?.end ?? 0) && start < date.start);
-    const joints = between.filter((token) =>
-      says(token, /^(?:[,;(|•·]|and|but|then|with|while|followed|before)$/),
-    );
-    const clauseStart = between.find(({ start }) => starts.has(start));
-    const joint =
-      joints.find(({ word }) => word === ';') ??
-      clauseStart ??
-      joints.find(({ word }) => word === 'and') ??
-      joints.at(-1);
-    return opensWithDate
-      ? [date.start]
-      : between.every((token) => is(token, 'PUNCT', 'CCONJ'))
-        ? []
-        : [joint?.start ?? dates[index]?.end ?? 0];
-  });
-  return [0, ...cuts].map((start, index) =>
-    text
-      .slice(start, cuts[index])
-      .replace(/^(?:[\s,;(]|and\b|but\b|then\b|with\b|followed by\b)+|(?:[\s,;(]|\band|\bbut)+$/g, ''),
   );
 }
 
@@ -93,15 +82,4 @@ export function isBrokenOff({ text, dates, times, audiences, tokens }: Sentence,
   const digit = date.end + match[0].length;
   const sums = tokens.filter((token) => is(token, 'MONEY'));
   return ![...dates, ...times, ...audiences, ...sums].some(({ start, end }) => start <= digit && digit < end);
-}
-
-/** It announces something, where another sentence would only chat or look back. */
-export function looksAhead({ text, clauses }: Sentence): boolean {
-  const isNews =
-    /\b(?:will|going to|off to|planning|putting on|hosting|holding|having|booked|arranged|offered|promised|agreed|coming|invited|look(?:ing)? forward|there is|time (?:for|to)|with an?|is our|almost here|on (?:their|its) way|are \w+ing)\b|'ll\b|'re\b|!$/i;
-  return (
-    isNews.test(text) &&
-    !clauses.every(isPast) &&
-    !/\b(?:thank|congrat|well done|hope|hello|welcome back)/i.test(text)
-  );
 }

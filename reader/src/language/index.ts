@@ -1,21 +1,16 @@
-export { classesIn } from './audiences/addressed.ts';
+export { bandAt, classesIn } from './audiences/addressed.ts';
 export { recogniseWho, type AudienceMention } from './audiences/index.ts';
 export * from './cues.ts';
 export type { DateMention, DatePoint } from './dates/types.ts';
-export { isEnglish } from './english.ts';
-export { eventDatesIn, isBrokenOff, isExact, looksAhead, splitByDate } from './events.ts';
+export { isEnglish, isForeignSentence } from './english.ts';
+export { eventDatesIn, isBrokenOff, isExact, isHabit } from './events.ts';
+export { looksAhead, isChat } from './tone.ts';
+export { splitByDate } from './pieces.ts';
 export { parse, splitSentences, type Sentence } from './grammar/sentences.ts';
-export {
-  withoutRepeatedPayment,
-  withoutSum,
-  asksPlainly,
-  isDaily,
-  itemsAskedIn,
-  itemsIfBareList,
-  itemsListedIn,
-  itemsReferredTo,
-  isPaperwork,
-} from './items/index.ts';
+export { asksPlainly, isDaily, itemsAskedIn } from './items/asked.ts';
+export { itemsIfBareList, itemsListedIn } from './items/listed.ts';
+export { itemsOwedIn } from './items/owed.ts';
+export * from './items/paperwork.ts';
 export * from './labels.ts';
 export * from './letter.ts';
 export { mend } from './mend.ts';
@@ -29,15 +24,10 @@ export {
   tellsOfStart,
   type Standing,
 } from './status.ts';
-export type { TimeMention } from './times.ts';
-export {
-  isName,
-  joinTitles,
-  titleOfDeadline,
-  titleOfLine,
-  titleOfSentence,
-  type Title,
-} from './titles/index.ts';
+export { settledBy, type ClockTime, type TimeMention } from './times.ts';
+export { gistOfSentence, titleOfDeadline, titleOfSentence } from './titles/index.ts';
+export { isName } from './titles/lines.ts';
+export { firstPhraseOf, isWholeName, joinTitles, type Title } from './titles/title.ts';
 export {
   columnNamesEvent,
   eventInLabel,

@@ -46,7 +46,8 @@ export function labelOf(text: string): Label | undefined {
     return !headsList && /^(?:\w+ ){0,2}\w+(?: (?:&|and|\/) \w+)?$/.test(text) ? 'when' : undefined;
   }
   if (topic === 'bring') {
-    const namesEvent = /(?<!\bthe) (?:day|week|night)$/i.test(text) && !ASKS_FOR_THINGS.test(text);
+    const namesEvent =
+      /(?<!\b(?:the|each|every)) (?:day|week|night)$/i.test(text) && !/\b(?:for|on|this|next)\b/i.test(text);
     return namesEvent || /\b(?:help|volunteers?|helpers?|to know)\b/i.test(text) ? undefined : 'bring';
   }
   return topic && LABELS[topic];
@@ -60,6 +61,12 @@ export function splitLabel(line: string): { label: string; value: string } | und
     );
   const { label = '', value = '' } = match?.groups ?? {};
   return match && label.split(' ').length <= MOST_LABEL_WORDS ? { label, value } : undefined;
+}
+
+/** Splits "Wheels Day – bring a bike ..." at the dash. */
+export function splitAtDash(line: string): { label: string; value: string } | undefined {
+  const [, label, value] = /^(\p{Lu}[^.!?,–—]{2,35}?) [-–—] (.+)$/su.exec(line) ?? [];
+  return label && value ? { label, value } : undefined;
 }
 
 /** A line as a known label and its value. With no colon, only a line that stands out or asks a question is a label. */
@@ -94,7 +101,8 @@ export function labelledListIn(text: string): string | undefined {
 
 export const labelsTime = (label = ''): boolean => /time|start/i.test(label);
 export const labelsReminder = (label = ''): boolean => /^reminders?:?$/i.test(label);
-export const labelsEnd = (label = ''): boolean => /\b(?:end|finish|return|back|until)/i.test(label);
+export const labelsEnd = (label = ''): boolean =>
+  /\b(?:end|finish|return|back|until)/i.test(label) && !/^(?:start|depart|leave|arriv)/i.test(label);
 export const labelsDate = (label = ''): boolean => /date|deadline/i.test(label);
 /** "Notes" and "Remarks" could hold anything, and say nothing themselves. */
 export const labelsRemark = (label = ''): boolean =>

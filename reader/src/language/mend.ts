@@ -35,6 +35,7 @@ const TYPOGRAPHY: Repair[] = [
   [/[‐‑−]/g, '-'],
   [/[〜∼]/g, '~'],
   [/[^\S\n]+/g, ' '],
+  [/\bpl[sz]\b/g, 'please'],
   // The dots that lead the eye from a name to its date.
   [
     pattern`(?<![.\s])\s?(?:\.\s?){4,}(?=\d|${NAME})|(?<=\d${ORDINAL_ENDING}?)\s?(?:\.\s?){4,}(?=[a-z])`,
@@ -63,6 +64,8 @@ const CHARACTERS: Repair[] = [
     toNumber,
   ],
   [/\b20\d\d-[\dOoIilg]{2}-[\dOoIilg]{2}\b/g, toDigits],
+  // "50ct" for "5 Oct"
+  [/(?<=\b(?:[1-9]|[12]\d|3[01]))0ct(?=ober|\b)(?! (?:box|pack|bag))/g, ' Oct'],
   // "l st February", "March ll"
   [pattern`\b[Il1]{1,2}\s?(?=(?:st|th)\s${MONTH})|(?<=${MONTH}\s)(?:[Il]l|l[IOo]|IO)\b`, toDigits],
   // "13th ctober", "0ct 5"

@@ -22,10 +22,10 @@ describe('splitSentences', () => {
 
 describe('splitByDate', () => {
   it('gives each dated thing its own piece', () => {
-    assert.deepEqual(splitByDate(parse('We close on 23 December and reopen on 4 January.')), [
-      'We close on 23 December',
-      'reopen on 4 January.',
-    ]);
+    assert.deepEqual(
+      splitByDate(parse('We close on 23 December and reopen on 4 January.')).map(({ text }) => text),
+      ['We close on 23 December.', 'We reopen on 4 January.'],
+    );
   });
 });
 

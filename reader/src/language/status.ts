@@ -8,20 +8,20 @@ const UNCONFIRMED =
 const DATE_TO_COME =
   /\b(?:date|day)s?\b[^.]{0,30}\b(?:to follow|to come|coming soon|(?:will|to) be (?:\w+ )?(?:informed|announced|confirmed|shared|sent|notified|given|set|communicated|advised|fixed)|will follow|not (?:yet )?(?:been )?(?:set|fixed|known|decided|confirmed)|yet to be|pending|undecided)|\b(?:n't|not|yet to|still to|waiting|awaiting|once we|when we|as soon as we|let you know|will (?:confirm|announce|send|share|advise))\b[^.]{0,25}\b(?:a|the|new|exact|firm) (?:date|day\b(?= yet))|n't[^.]{0,25}\ba (?:date|day) yet|\bno date (?:yet|has)\b/i;
 const MOVES =
-  /\b(?:moved?|moving|re-?schedul\w+|re-?arranged|postponed|changed?|brought forward|put back|pushed back|switched|delayed|shifted|now)\b/i;
+  /\b(?:moved?|moving|re-?schedul\w+|re-?arranged|postponed|changed?|brought forward|put back|pushed back|switched|delayed|shifted|extended|re-?booked|now(?! confirm))\b/i;
 const POSTPONED = /\b(?:postponed|put off|will be re-?(?:scheduled|arranged))\b/i;
 const CANCELLED =
-  /(?<!\b(?:not|never|n't|if|may(?= be| have| need)|might|could|unless)\b[^.,]{0,25})\b(?:cancell?ed|called off|(?:to|must) cancel|(?:not|no longer) (?:be )?(?:go(?:ing)? ahead|tak(?:e|ing) place|running|happening))\b/i;
+  /(?<!\b(?:not|never|n't|if|may(?= be| have| need)|might|could|unless)\b[^.,]{0,25})\b(?:cancell?ed|called off|(?:to|must) cancel|(?:(?<!could )not|cannot|can't|won't|no longer|unable) (?:now |be |to )?(?:go(?:ing)? ahead|tak(?:e|ing) place|running|happening|hold))\b/i;
 const FORMER =
-  /\b(?:originally|previously|formerly|instead of|rather than|in place of|(?:old|original|previous) date|(?:was|were|had been) (?:\w+ )?(?:due|scheduled|planned|booked|set|going|meant|supposed|to)|cancell?ed on|(?:cannot|can't|no longer) (?:make|do|come))\b[^,;.()]{0,32}$|\b(?:not|was)(?: on)?:? $/i;
+  /\b(?:originally|previously|formerly|instead of|rather than|in place of|(?:old|original|previous) date|(?:was|were|had been) (?:\w+ )?(?:due(?= to)|scheduled|planned|booked|set|going|meant|supposed|to)|cancell?ed on|(?:cannot|can't|no longer) (?:make|do|come))\b[^,;.()]{0,32}$|\b(?:not|was)(?: on)?:? $/i;
 const FALLBACK =
-  /\b(?:rain|snow|reserve|back-?up|postponement|alternat(?:e|ive)|contingency|wet[- ]weather|fall-?back|rain-?out)[- ](?:date|day)\b(?! make)|\bin (?:the )?(?:case|event) of\b|\b(?:if|should) (?:it|the (?:weather|field|ground)|wet|rain\w*|there is (?:rain|snow)|we (?:have|need) to)\b/i;
+  /\b(?:rain|snow|reserve|back-?up|postponement|alternat(?:e|ive)|contingency|wet[- ]weather|fall-?back|rain-?out|(?<=on the )make-?up)[- ](?:date|day)\b(?! make)|\((?:reserve|back-?up|rain)\b|\bin (?:the )?(?:case|event) of\b|\b(?:if|should) (?:it|the (?:weather|field|ground)|wet|rain\w*|there is (?:rain|snow)|we (?:have|need) to)\b/i;
 const DEADLINE_LEAD =
-  /\b(?:by|(?<!\b(?:day|night|week) )before|no later than|not later than|due(?: back| in)?(?: on)?|deadline\b[^.]{0,25}|closing date\b[^.]{0,25}|until)(?: the)?(?: (?:end of (?:the )?(?:school )?day|morning of|noon|[\d.:]+ ?[ap]\.?m\.?),?(?: on)?)?\W*$/i;
+  /\b(?:by|(?<!\b(?:day|night|week) )before|no later than|not later than|due(?: back| in)?(?: on)?|deadline\b[^.]{0,25}|(?:closing|last) date\b[^.]{0,38}|until|up to|(?<=(?:dropped|left|accepted|brought)\b.{0,30})through)(?: the)?(?: (?:end of (?:the )?(?:school )?day|morning of|noon|[\d.:]+ ?[ap]\.?m\.?),?(?: on)?)?\W*$/i;
 const DEADLINE_WORD =
-  /\b(?:payments?\b.{0,20}\bcloses?|due(?! to)|deadline|cut-off|closing date|payable|to be (?:returned|handed in|paid|submitted)|(?:be|please) (?:return|submit|hand|turn)(?:ed|ted)?)\b/i;
+  /\b(?:(?:payment|booking|order|registration|application|sign-up|link|entrie)s?\b.{0,30}\bcloses?|(?:need|drop) (?:it|them|this|these)|last day to|due(?! to)|deadline|cut-off|closing date|payable|to be (?:returned|handed in|paid|submitted)|(?:be|please) (?:return|submit|hand|turn)(?:ed|ted)?)\b/i;
 const BACKGROUND =
-  /\b(?:since|born(?: on)?(?: or \w+)?(?: between)?|as (?:of|at)|dated|printed|issued|updated|revised|reviewed|valid until|letter of|after|ahead of|expires?(?: on)?):? $/i;
+  /\b(?:since|born(?: on)?(?: or \w+)?(?: between)?|as (?:of|at)|dated|printed|issued|updated|revised|reviewed|review date|valid until|letter of|after|ahead of|expires?(?: on)?):? $/i;
 const NOT_THE_START =
   /\b(?:back|return\w*|finish\w*|end\w*|until|till|over|collect\w*|pick(?:ed)?[- ]?up|home|clos\w+|dismiss\w*)\b[^,;.]{0,28}$/i;
 const STARTS =
@@ -56,7 +56,7 @@ function withMoveUndone({ text, dates }: Sentence): { dates: DateMention[]; form
   const range = dates.find(
     (date) =>
       date.form === 'range' &&
-      /(?:mov|schedul|arrang|postpon|chang|forward|back|switch|shift)\w*\b(?:(?!\bto\b|run).)* from $/i.test(
+      /(?:mov|schedul|arrang|postpon|chang|forward|back|switch|shift|extend)\w*\b(?:(?!\bto\b|run).)* from $/i.test(
         textBefore(text, date),
       ),
   );

@@ -1,11 +1,13 @@
 import { CARDINAL_WORD, numberOf } from './numbers.ts';
 import { BLANK, findAll, pattern, type Recogniser, type Span } from './spans.ts';
 
-interface ClockTime {
+export interface ClockTime {
   /** HH:mm. For a span of time, its start. */
   time: string;
   /** The same hour in the other half of the day, where neither the print nor a school's habits settle it. */
   otherwise?: string;
+  /** One of the two is much the likelier at a school. */
+  isLikely?: boolean;
 }
 
 export type TimeMention = ClockTime & Span;
@@ -41,14 +43,17 @@ function timeOf(clock: string, half: Half | undefined, context: string): ClockTi
   if (half ?? (clock.startsWith('0') || hour >= 12)) return { time: format(minutesOf(clock, half)) };
   const [am, pm] = [format(minutesOf(clock, 'am')), format(minutesOf(clock, 'pm'))];
   if (hour < 6 || hour > 8) return { time: hour < 6 ? pm : am };
-  const [isMorning, isEvening] = [MORNING.test(context), EVENING.test(context)];
-  if (hour === 8) return { time: /evening|night/i.test(context) && !isMorning ? pm : am };
-  if (isMorning !== isEvening) return { time: isMorning ? am : pm };
-  return hour === 6
-    ? { time: pm }
-    : clock.length > 2 && minutesOf(clock) % 60 > 0
-      ? { time: am }
-      : { time: pm, otherwise: am };
+  if (hour === 8) return { time: /evening|night/i.test(context) && !MORNING.test(context) ? pm : am };
+  const isEarly = hour === 7 && minutesOf(clock) % 60 > 0;
+  const [time, otherwise] = isEarly ? [am, pm] : [pm, am];
+  return settledBy(context, { time, otherwise, isLikely: isEarly || hour === 6 });
+}
+
+/** Settles morning or evening, if the words say which. */
+export function settledBy(words: string, open: ClockTime): ClockTime {
+  const [am, pm] = [open.time, open.otherwise].sort();
+  const [isMorning, isEvening] = [MORNING.test(words), EVENING.test(words)];
+  return am && pm && isMorning !== isEvening ? { time: isMorning ? am : pm } : open;
 }
 
 /** "9:30", "9.30am", "1.30-3pm", "at 8", "PM 2:00", "10 o'clock". */
@@ -94,11 +99,13 @@ const noon: Recogniser<ClockTime> = {
   read: () => ({ time: '12:00' }),
 };
 
+/** What closes at midnight is due on the day named, and not on the next. */
+const midnight: Recogniser<ClockTime> = {
+  pattern: pattern`\b(?:12\s)?midnight\b(?!\s(?:feast|mass))`,
+  read: () => ({ time: '23:59' }),
+};
+
+const noonAlone = { ...noon, pattern: pattern`(?<!\d\s?|[-–~]\s?|to\s)${noon.pattern.source}` };
+
 export const findTimes = (text: string): TimeMention[] =>
-  findAll(text, [
-    words,
-    runTogether,
-    { ...noon, pattern: pattern`(?<!\d\s?|[-–~]\s?|to\s)${noon.pattern.source}` },
-    digits,
-    noon,
-  ]);
+  findAll(text, [words, runTogether, noonAlone, digits, noon, midnight]);

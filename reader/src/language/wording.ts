@@ -34,6 +34,9 @@ export function labelTime(time: string): string {
 export const UNTITLED_ENTRY = 'School event';
 export const UNTITLED_NOTICE = 'School notice';
 
+export const nameNoticeAfter = (event: string, hasOthers: boolean): string =>
+  hasOthers ? `${event} and other dates` : event;
+
 export const REASONS = {
   noDate: 'The notice gives no date for this.',
   onlyMonth: (month: number): string => `The notice says ${monthName(month)}, but not which day.`,
@@ -44,6 +47,8 @@ export const REASONS = {
   dayOrMonthFirst: 'The day and the month could be either way round.',
   noMonth: 'The notice gives the day but not the month.',
   whichWeek: (weekday: number): string => `The notice does not say which ${weekdayName(weekday)}.`,
+  noWeekday: 'The notice gives no weekday to check this date against.',
+  counted: 'The notice gives no date, so this is worked out from its wording.',
   countedFromScan: 'The notice has no date of its own, so this is counted from the day it was scanned.',
   passed: 'This date has already passed.',
   farAhead: 'This date is a long way ahead, so the month or year may be wrong.',
@@ -51,8 +56,9 @@ export const REASONS = {
   morningOrEvening: 'The notice does not say morning or evening.',
   oddHour: 'This is an unusual hour for school.',
   faintDate: (printed: string): string => `The print is hard to read here. It looks like “${printed}”.`,
+  lostDash: 'There seem to be two days here, with no dash or comma to be seen between them.',
   brokenDate: 'Part of this date could not be read.',
   guessed: 'This was taken from a neighbouring row, so it may not apply.',
-  split: 'This may be part of the entry before it.',
+
   noTitle: 'It is not clear what happens on this day.',
 };

@@ -2,22 +2,24 @@ import { REASONS } from '../language/index.ts';
 import { doubtBetween } from './doubts.ts';
 import type { Draft } from './drafts/draft.ts';
 import { draftsOf } from './drafts/index.ts';
-import { mergeDrafts } from './merge.ts';
-import type { Notice } from './notice.ts';
+import { mergeDrafts } from './merge/index.ts';
+import type { Notice } from './notice/index.ts';
 import type { Statement } from './statement.ts';
 import type { Day } from './when/days.ts';
+import type { Setting } from './when/resolve.ts';
 
-export { describeNotice } from './notice.ts';
+export { describeNotice } from './notice/index.ts';
 export { statementsOf } from './outline.ts';
-export { toSections, unusedLinesOf } from './results.ts';
+export { titleOfNotice, toSections } from './results.ts';
+export { unusedLinesOf } from './unusedLines.ts';
 export { fromIso } from './when/days.ts';
 
-/** What is over by the notice's own date is news, not a plan. If that is everything, the notice is an old one: keep it, and say so. */
-function withoutPast(drafts: Draft[], now: Day): Draft[] {
+/** What is over by the notice's own date is news, not a plan. If an undated notice has nothing else, it is an old one: keep it, and say so. */
+function withoutPast(drafts: Draft[], { now, hasOwnDate }: Setting): Draft[] {
   const isOver = ({ day, lastDay, isHistory }: Draft): boolean =>
     day !== null && (lastDay ?? day) < now + Number(isHistory);
   const current = drafts.filter((draft) => !isOver(draft));
-  if (current.some(({ day }) => day !== null)) return current;
+  if (hasOwnDate || current.some(({ day }) => day !== null)) return current;
   const plans = drafts.filter(
     (draft) =>
       !(
@@ -40,6 +42,6 @@ export function assemble(statements: Statement[], notice: Notice): Draft[] {
     previous = made.findLast(({ day, isHistory }) => day !== null && !isHistory)?.day ?? previous;
     return made;
   });
-  const merged = mergeDrafts(withoutPast(drafts, notice.setting.now), notice);
+  const merged = mergeDrafts(withoutPast(drafts, notice.setting), notice);
   return merged.toSorted((a, b) => (a.day ?? Number.MAX_VALUE) - (b.day ?? Number.MAX_VALUE));
 }

@@ -1,7 +1,7 @@
-import { isExact, parse, splitSentences, standingOf } from '../language/index.ts';
+import { isExact, parse, recognise, splitSentences, standingOf } from '../language/index.ts';
 import { splitBefore } from '../layout/collections.ts';
 import type { Block, Passage, Table } from '../layout/types.ts';
-import type { Notice } from './notice.ts';
+import type { Notice } from './notice/index.ts';
 import { withDatesPlaced } from './prose/dateLines.ts';
 import { linesOf, type Line } from './prose/lines.ts';
 import { proseStatements } from './prose/statements.ts';
@@ -41,6 +41,13 @@ function withDeadlinesApart(row: Statement): Statement[] {
   return [{ ...row, parts }, ...deadlines];
 }
 
+const weekdaysIn = (statements: Statement[]): Set<number> =>
+  new Set(
+    statements
+      .flatMap(({ parts }) => parts.flatMap(({ text }) => recognise(text).dates.filter(isExact)))
+      .flatMap(({ points }) => points.flatMap(({ weekday }) => weekday ?? [])),
+  );
+
 /** A heading ends those of its rank and below. A month's name holds until the next month's, however it is printed. */
 const under = (heading: Line, above: Line[]): Line[] => [
   heading,
@@ -68,7 +75,7 @@ export function statementsOf(blocks: Block[], notice: Notice): Statement[] {
   const inherited = (): Passage[] => headings.map(({ passage }) => passage);
 
   function closeStretch(): void {
-    statements.push(...proseStatements(stretch, inherited(), notice));
+    statements.push(...proseStatements(stretch, inherited(), notice, weekdaysIn(statements)));
     stretch = [];
   }
 

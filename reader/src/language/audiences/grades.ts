@@ -36,6 +36,19 @@ export const ordinalThenWord: Recogniser<Levels> = {
     /^class/.test(word) && /\b(the|our|their|your|a)\s$/i.test(before) ? null : { levels: gradesIn(list) },
 };
 
+const ROMAN = 'I II III IV V VI VII VIII IX X XI XII'.split(' ');
+
+/** "Classes III to V", "Std. IV". */
+export const romanClass: Recogniser<Levels> = {
+  pattern: new RegExp(
+    String.raw`\b(?:Class(?:es)?|CLASS(?:ES)?|Grades?|GRADES?|S(?:td|TD)\.?)  (?<list>[IVX]{1,4}\b(?:${LINK}[IVX]{1,4}\b){0,6})`,
+    'g',
+  ),
+  read: ({ list = '' }) => ({
+    levels: gradesIn(list.replace(/[IVX]+/g, (numeral) => String(ROMAN.indexOf(numeral) + 1))),
+  }),
+};
+
 /** "K-2", "TK–5th". */
 export const fromKindergarten: Recogniser<Levels> = {
   pattern: pattern`\b(?<list>(?:pre-?k|[jstp]?k)\s?(?:[-–~/]|to|through)\s?(?:1[0-2]|[1-9])${ORDINAL_ENDING}?)\b(?![:.]\d|\s?[ap]\.?m\b)`,

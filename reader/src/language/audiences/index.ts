@@ -2,7 +2,14 @@ import type { Band } from '@newsletter/shared';
 import { countFrom } from '../numbers.ts';
 import { findAll, type Span } from '../spans.ts';
 import { agedList, agesIn, monthsOld, pluralAges, underAge, yearsOld } from './ages.ts';
-import { fromKindergarten, gradesIn, keyStage, ordinalThenWord, wordThenNumber } from './grades.ts';
+import {
+  fromKindergarten,
+  gradesIn,
+  keyStage,
+  ordinalThenWord,
+  romanClass,
+  wordThenNumber,
+} from './grades.ts';
 import { bandsOf, LINK, RANGE_MARK, type Levels } from './levels.ts';
 import { everyone, stages } from './stages.ts';
 
@@ -19,6 +26,7 @@ const RECOGNISERS = [
   monthsOld,
   agedList,
   wordThenNumber,
+  romanClass,
   fromKindergarten,
   yearsOld,
   underAge,
@@ -56,8 +64,10 @@ export function findAudiences(text: string): AudienceMention[] {
 
 /** Reads text that is known to say who: there, "1st & 2nd" and "3-4" need no other word. Null if it names no one. */
 export function recogniseWho(text: string, label = ''): Band[] | null {
-  const line = text.replace(/\s+/g, ' ').trim();
-  if (/^(?:(?:\d\d?(?:st|nd|rd|th|[a-r])?|pre-?k|[kr]|and|to)\b[\s,&/+~–-]*){1,12}$/i.test(line)) {
+  const printed = text.replace(/\s+/g, ' ').trim();
+  // Under "Class", a year may have its class's name after it: "1 Robins".
+  const line = /\bclass/i.test(label) ? printed.replace(/^(\d) \p{Lu}\p{Ll}+$/u, '$1') : printed;
+  if (/^(?:(?:\d\d?(?:st|nd|rd|th|[a-rt-z])?|pre-?k|[kr]|and|to)\b[\s,&/+~–-]*){1,12}$/i.test(line)) {
     const bands =
       /\broom/i.test(label) && /^\d/.test(line)
         ? []

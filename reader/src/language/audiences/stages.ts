@@ -16,7 +16,7 @@ const stage = (names: string, meaning: Levels): Recogniser<Levels> => ({
 
 export const stages: Recogniser<Levels>[] = [
   stage(
-    String.raw`(?:junior|senior)(?:\s(?:&|and)\s(?:junior|senior))?\sinfants?|pre[-\s]?k(?:indergarten)?(?:\s?[34]\b)?|kindergarte?ners?|kinders|pre-?schoolers?|pre-?primary|eyfs|vpk|[jstp]k|[lu]kg|k[123]|n[12]|fs[12]|new\sentrants?`,
+    String.raw`(?:junior|senior)(?:\s(?:&|and)\s(?:junior|senior))?\sinfants?|pre[-\s]?k(?:indergarten)?(?:\s?[34]\b)?|kindergarte?ners?|kinders|pre-?schoolers?|pre-?primary|eyfs|vpk|[jstp]k|(?:[lu]|(?<!\d\s?))kg|k[123]|n[12]|fs[12]|new\sentrants?`,
     { levels: [KINDERGARTEN] },
   ),
   stage(

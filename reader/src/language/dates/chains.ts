@@ -8,14 +8,30 @@ const LIST_LINK = /^\s*(?:,|,?\s*(?:and|&|\+|or)(?:\s(?:again\s)?on)?|\/)\s*$/i;
 
 /** "Starts on 29 March and ends on 2 April", and a trip's "leave on the 22nd and return on the 26th". */
 const RUNS_ON =
-  /^,? and (?:will )?(?:(?:runs?|continues?|lasts?|goes) (?:through(?: to)?|until|till|to)|(?:ends?|finish(?:es)?)(?: on)?) $/i;
+  /^,? and (?:will )?(?:(?:\w+ ){1,3}(?:through(?: to)?|until|till)|(?:runs?|continues?|lasts?|goes) to|(?:ends?|finish(?:es)?)(?: on)?) $/i;
 const COMES_BACK =
-  /^,? (?:and (?:will )?(?:returns?|(?:comes?|gets?|arrives?) (?:back|home))|returning)(?: on)? $/i;
+  /^,? (?:and (?:will )?(?:returns?|(?:comes?|gets?|arrives?|are|be) (?:back|home))|returning)(?: on)? $/i;
 
-type Link = 'range' | 'list';
+/** A `lost` link is a range with nothing between its ends, as when OCR misses the dash. */
+type Link = 'range' | 'list' | 'lost';
 
 const isMonthAlone = (point: DatePoint): boolean =>
   point.day === undefined && point.month !== undefined && !point.relative;
+
+/** "12 16 October" and "October 12 16", but not "12 October 16 children" or "October 12 3:30". */
+function couldBeRange(a: PlacedPoint, b: PlacedPoint, text: string): boolean {
+  if (a.day === undefined || b.day === undefined || (a.reversible ?? b.reversible)) return false;
+  if (a.month === undefined)
+    return (
+      b.month !== undefined &&
+      a.day < b.day &&
+      !/^\p{L}+\.? \d/u.test(text.slice(b.start, b.end).replace(/^\w+day /, ''))
+    );
+  const endsInDay = /\d\w{0,2}$/.test(text.slice(a.start, a.end)) && a.year === undefined;
+  return b.month === undefined
+    ? endsInDay && a.day < b.day
+    : (b.month - a.month + 12) % 12 <= Number(b.day < a.day) && a.day !== b.day;
+}
 
 function linkBetween(a: PlacedPoint, b: PlacedPoint, text: string): Link | null {
   const gap = text.slice(a.end, b.start);
@@ -28,7 +44,9 @@ function linkBetween(a: PlacedPoint, b: PlacedPoint, text: string): Link | null 
   const goesBack = b.month === undefined && b.tentative && (b.day ?? 0) <= (a.day ?? 0);
   if (goesBack && /\s/.test(gap)) return null;
   if (RANGE_LINK.test(gap) || RUNS_ON.test(gap)) return 'range';
-  if (COMES_BACK.test(gap) && /\b(?:leav|depart|set off)/i.test(textBefore(text, a))) return 'range';
+  if (gap === ' ' && couldBeRange(a, b, text)) return 'lost';
+  if (COMES_BACK.test(gap) && /\b(?:leav|depart|sets? o|head|travel|go\b|are off)/i.test(textBefore(text, a)))
+    return 'range';
   if (!LIST_LINK.test(gap)) return null;
   return /\bbetween\s$/i.test(textBefore(text, a)) ? 'range' : 'list';
 }
@@ -78,11 +96,18 @@ export function chainPoints(found: PlacedPoint[], text: string, trustAll: boolea
         const point = filled[index] ?? {};
         const open = mentions.at(-1);
         const closesRange = open?.form === 'range' && open.points.length === 1;
-        const opensRange = !closesRange && links[index] === 'range';
+        const opensRange = !closesRange && (links[index] === 'range' || links[index] === 'lost');
         if (open && (closesRange || (open.form === 'days' && !opensRange))) {
           open.points.push(point);
           open.end = end;
-        } else mentions.push({ form: opensRange ? 'range' : 'days', points: [point], start, end });
+        } else
+          mentions.push({
+            form: opensRange ? 'range' : 'days',
+            points: [point],
+            start,
+            end,
+            ...(links[index] === 'lost' && { lacksDash: true }),
+          });
       });
       return mentions;
     });

@@ -7,7 +7,7 @@ const WEEKDAY_BEFORE = new RegExp(String.raw`${WEEKDAY}[\s,(]*$`, 'i');
 const WEEKDAY_AFTER = new RegExp(String.raw`^\s*\(\s*${WEEKDAY}`, 'i');
 /** The number counts nothing: "on the 24th." but not "the 100th day" or "October 5, 20 children". */
 const STANDS_ALONE =
-  /^(?!\s*-?[a-z])|^\s+(?:at|and|or|to|from|for|in|on|by|of\s(?:this|next|the)\smonth|until|till|through|is|are|will|we|you|there|the|with|so|when|as|if|please|only|inclusive|instead|this|next)\b/;
+  /^(?!\s*-?[a-z])|^\s+(?:at|and|or|to|from|for|in|on|by|of\s(?:this|next|the)\smonth|until|till|through|is|are|will|we|you|there|the|with|so|when|as|if|please|only|inclusive|instead|this|next|an?|our|their|your|they|it|all|each|every|but|because|after|before|during)\b/;
 
 /** "the 24th", "Friday 30th", "Fri 30", and any other number that a date beside it could adopt. */
 export const dayAlone: Recogniser<Candidate> = {

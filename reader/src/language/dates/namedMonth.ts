@@ -34,7 +34,7 @@ export const monthThenDay: Recogniser<Candidate> = {
 
 /** "October", "Oct 2026". */
 export const monthAlone: Recogniser<Candidate> = {
-  pattern: pattern`(?<month>${MONTH})${OPTIONAL_YEAR}`,
+  pattern: pattern`(?:\b(?:early|mid|late)[-\s])?(?<month>${MONTH})${OPTIONAL_YEAR}`,
   read: ({ month = '', year, shortYear }, { before, after }) => {
     const isWord = /^[a-z]/.test(month) || (/^may$/i.test(month) && /^\s+(I|we|you|be|not)\b/i.test(after));
     const isName = /\b(Mrs?|Ms|Miss|Dr)\.?\s$/.test(before);

@@ -2,7 +2,7 @@ import { findAll, type Span } from '../spans.ts';
 import { dayAlone } from './dayAlone.ts';
 import { dayThenMonth, monthAlone, monthThenDay } from './namedMonth.ts';
 import { dottedOrDashed, slashed, yearFirst, yearLast } from './numeric.ts';
-import { dayAfter, daysAhead, nearDay, placeInMonth, weekday, wholeWeek } from './relative.ts';
+import { dayAfter, daysAhead, nearDay, placeInMonth, sameDay, weekday, wholeWeek } from './relative.ts';
 import type { Candidate } from './types.ts';
 
 export type PlacedPoint = Candidate & Span;
@@ -13,7 +13,7 @@ export const findFullDates = (text: string): PlacedPoint[] =>
 
 /** These are found after times, so that the 6 of "Friday 6-8pm" is no day. */
 export const findDateParts = (text: string): PlacedPoint[] =>
-  findAll(text, [daysAhead, nearDay, dayAfter, weekday, wholeWeek, dayAlone, monthAlone]);
+  findAll(text, [daysAhead, nearDay, dayAfter, sameDay, weekday, wholeWeek, dayAlone, monthAlone]);
 
 const isName = (point: PlacedPoint): boolean =>
   point.day === undefined && (point.weekday !== undefined || point.relative !== undefined);
@@ -30,10 +30,12 @@ export function attachWeekdays(points: PlacedPoint[], text: string): PlacedPoint
       day !== undefined &&
       isName(name) &&
       (day.day !== undefined || (day.weekday !== undefined && name.weekday === undefined)) &&
-      /^(?:\s(?:morning|afternoon|evening|night|of\sth(?:at|e\ssame)\sweek))?[\s,(:]*$/i.test(
-        text.slice(name.end, day.start),
-      );
+      /^(?:\s(?:morning|afternoon|evening|night))?[\s,(:]*$/i.test(text.slice(name.end, day.start));
+    // In "5 – 7 Apr (Mon – Wed)", the weekdays are those of the whole range.
+    const startsRun =
+      next !== undefined && isName(next) && /^\s*[-–~&,/]\s*$/.test(text.slice(point.end, next.start));
     const trails =
+      !(startsRun && gap.includes('(')) &&
       previous?.day !== undefined &&
       isName(point) &&
       (/^\s*\(\s*$/.test(gap) || (/^[\s,]*$/.test(gap) && !leads(point, next)));

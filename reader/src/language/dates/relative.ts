@@ -8,6 +8,11 @@ const WEEKS: Partial<Record<string, Relative>> = {
   last: { unit: 'week', count: -1 },
   next: { unit: 'week', count: 1 },
   following: { unit: 'following' },
+  after: { unit: 'following' },
+  previous: { unit: 'preceding' },
+  before: { unit: 'preceding' },
+  that: { unit: 'same-week' },
+  same: { unit: 'same-week' },
 };
 
 /** "today", "tomorrow", "the day after tomorrow". */
@@ -30,10 +35,16 @@ export const daysAhead: Recogniser<Candidate> = {
   },
 };
 
-/** "the following day", "the next morning". */
+/** "the following day", "the next morning", "The day before,". */
 export const dayAfter: Recogniser<Candidate> = {
-  pattern: pattern`\bthe\s(?:(?:following|next)\s(?:day|morning)|day\safter(?=[,.]))\b`,
-  read: () => ({ relative: { unit: 'following' } }),
+  pattern: pattern`\bthe\s(?:(?:following|next)\s(?:day|morning)|day\s(?:after(?=[,.])|(?<back>before)(?=,)(?<=^the\sday\sbefore)))\b`,
+  read: ({ back }) => ({ relative: { unit: back ? 'preceding' : 'following' } }),
+};
+
+/** "the same evening". */
+export const sameDay: Recogniser<Candidate> = {
+  pattern: pattern`\b(?:th(?:e|at)\ssame|later\sthat)\s(?:day|afternoon|evening|night)\b`,
+  read: () => ({ relative: { unit: 'same-day' } }),
 };
 
 /** "the first Monday in March", "the last day of the month", "the end of October". */
@@ -51,13 +62,13 @@ export const placeInMonth: Recogniser<Candidate> = {
 /** "Friday", "next Friday", "Friday of next week", "next week on Friday". */
 export const weekday: Recogniser<Candidate> = {
   pattern: pattern`
-    (?:\b(?<weekBefore>this|next|last)\sweek,?\s(?:on\s)?|\b(?:the\s)?(?<which>this\scoming|coming|this\spast|this|next|last|following)\s)?
-    (?<name>${WEEKDAY})(?:,?\s(?:of\s)?(?:the\s)?(?<weekAfter>this|next|last|following)\sweek\b)?`,
-  read: ({ weekBefore, which = '', name = '', weekAfter }, { before, after }) => {
+    (?:\b(?<weekBefore>this|next|last)\sweek,?\s(?:on\s)?|\b(?:the\s)?(?<which>this\scoming|coming|this\spast|this|next|last|following|previous)\s)?
+    (?<name>${WEEKDAY})(?:,?\s(?:of\s)?(?:the\s)?(?<weekAfter>this|next|last|following|that|same)\sweek\b|\s(?<side>before|after)(?=[,.]|$))?`,
+  read: ({ weekBefore, which = '', name = '', side, weekAfter = side }, { before, after }) => {
     const isFeastDay = /\b(Good|Easter|Shrove|Ash|Maundy|Palm|Mothering|Holy|Black)\s$/i.test(before);
     if (isFeastDay || /^(sun|sat|wed|mon)\.?$/.test(name)) return null;
     const isThatWeek = /\b(?:that|the same) week,? (?:on )?(?:the )?$/i.test(before);
-    const word = isThatWeek ? 'following' : (weekBefore ?? weekAfter ?? which).toLowerCase();
+    const word = isThatWeek ? 'same' : (weekBefore ?? weekAfter ?? which).toLowerCase();
     const relative: Relative | undefined = /^next$/i.test(which)
       ? { unit: 'next' }
       : WEEKS[word.endsWith('past') ? 'last' : word.endsWith('coming') ? 'this' : word];

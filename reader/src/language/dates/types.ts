@@ -9,6 +9,10 @@ export type Relative =
   | { unit: 'next' }
   /** "The following Friday" and "the day after", counted from the date named before. */
   | { unit: 'following' }
+  /** "The Friday before" and "the Monday of that week", counted back from the date named before. */
+  | { unit: 'preceding' }
+  | { unit: 'same-week' }
+  | { unit: 'same-day' }
   /** "The second Monday of the month"; -1 is the last. */
   | { unit: 'place-in-month'; count: number };
 
@@ -32,6 +36,8 @@ export interface DateMention extends Span {
    */
   form: 'days' | 'range' | 'week' | 'weekly';
   points: DatePoint[];
+  /** Nothing could be read between the two ends of its range. */
+  lacksDash?: boolean;
   weekdays?: number[];
   /** Weeks from one repeat to the next. */
   interval?: number;

@@ -26,7 +26,16 @@ const repeat: Recogniser<Pick<DateMention, 'form' | 'points' | 'weekdays' | 'int
   }),
 };
 
-export const findRepeats = (text: string): DateMention[] => findAll(text, [repeat]);
+/** "Lessons start on 22 April and run for four weeks": those are four lessons, on the weekday of the first. */
+const course: typeof repeat = {
+  pattern: pattern`(?<=\b(?:lessons|sessions|classes|coaching|club)\b[^.]{0,120})\bfor\s(?=(?:\d\d?|${CARDINAL_WORD})\sweeks)`,
+  read: () => ({ form: 'weekly', points: [], weekdays: [] }),
+};
+
+export function findRepeats(text: string): DateMention[] {
+  const named = findAll(text, [repeat]);
+  return named.length > 0 || !text.includes(' weeks') ? named : findAll(text, [course]);
+}
 
 /** "w/c 12th October", "the week of March 5" and "next week" mean five days. */
 export function widenToWeek(mention: DateMention, text: string): DateMention {

@@ -1,6 +1,6 @@
-import { endOfNounPhrase, is, isFamily, isVerb, says, trim } from './phrases.ts';
+import { endOfNounPhrase, is, isFamily, isNoun, isVerb, phraseAt, says, takeUntil, trim } from './phrases.ts';
 import type { Token } from './tokens.ts';
-import { BE, MODALS, words } from './vocabulary.ts';
+import { BE, MODALS, TIME_NOUNS, words } from './vocabulary.ts';
 
 export interface Clause {
   tokens: Token[];
@@ -43,12 +43,12 @@ function startsWithVerb(tokens: readonly Token[], start: number): boolean {
 }
 
 function startsWithSubject(tokens: readonly Token[], start: number): boolean {
-  let index = says(tokens[start], SUBJECT_PRONOUN)
-    ? Math.max(start + 1, endOfNounPhrase(tokens, start))
-    : endOfNounPhrase(tokens, start);
+  const isOneWord =
+    says(tokens[start], SUBJECT_PRONOUN) || (is(tokens[start], 'DATE') && is(tokens[start + 1], 'AUX'));
+  let index = Math.max(start + Number(isOneWord), endOfNounPhrase(tokens, start));
   if (index === start) return false;
-  if (says(tokens[index], /^(?:and|of|for|from)$/))
-    index = Math.max(index, endOfNounPhrase(tokens, index + 1));
+  const further = phraseAt(tokens, index + 1).length;
+  if (says(tokens[index], /^(?:and|of|for|from)$/) && further > 0) index += further + 1;
   while (is(tokens[index], 'ADV')) index++;
   return isFinite(tokens, index) && (is(tokens[index], 'AUX') || index + 1 < tokens.length - 1);
 }
@@ -110,8 +110,15 @@ function subjectBefore(tokens: readonly Token[], verb: number): Token[] {
   const front = before.slice(label + 1);
   const pronoun = front.findLastIndex((token) => says(token, /^(?:we|i|you|they|it|there)$/));
   if (pronoun >= 0) return front.slice(pronoun, pronoun + 1);
-  if (is(front[0], 'WHO') && front[1]?.word === ',') return front.slice(0, 1);
-  if (front.length < 2 || !(is(front[0], 'ADP', 'DATE', 'SCONJ', 'PART') || front[1]?.word === ','))
+  // "Year 2, who ..., will", and "Friday 5th, once a holiday, will"
+  const isApposed = is(front[0], 'WHO') || (is(front[0], 'DATE') && tokens[verb - 1]?.word === ',');
+  if (isApposed && front[1]?.word === ',') return front.slice(0, 1);
+  const comma = front.findIndex(({ word }) => word === ',');
+  // "Looking ahead, our fair", but not "Hats, coats and ..."
+  const isFronted =
+    comma > 0 && (!isNoun(front[comma - 1]) || (isFamily(front[comma - 1]) && is(front[comma + 1], 'DET')));
+  const opensWithTime = TIME_NOUNS.has(front[1]?.word ?? '') && is(front[2], 'DET');
+  if (front.length < 2 || !(isFronted || opensWithTime || is(front[0], 'ADP', 'DATE', 'SCONJ', 'PART')))
     return front;
   const lastBreak = front.findLastIndex(
     (token, index) => index < front.length - 1 && (token.word === ',' || is(token, 'DATE', 'TIME')),
@@ -134,11 +141,15 @@ function clauseOf(all: Token[], link: string, previous?: Clause): Clause {
       verb + 1,
       Math.max(endOfNounPhrase(tokens, verb + 1), verb + 1 + Number(is(tokens[verb + 1], 'PRON'))),
     );
-    if (asked.length > 0 && verb === 0 && !previous) return { tokens, verb, subject: asked, link };
+    // "Should you have any queries" is a condition, where "Could you send" is a request.
+    if (asked.length > 0 && verb === 0 && !previous)
+      return { tokens, verb, subject: asked, link: says(tokens[0], /^should$/) ? 'if' : link };
   }
   if (link === 'which' && subject.length === 0 && previous) {
     // "... in reports, which go home on Friday": it is about the noun just before.
-    const start = previous.tokens.findLastIndex((token) => !is(token, 'NOUN', 'PROPN', 'ADJ'));
+    const start = previous.tokens.findLastIndex(
+      (token) => !is(token, 'NOUN', 'PROPN', 'ADJ') && token.word !== 'of',
+    );
     return { tokens, verb, subject: previous.tokens.slice(start + 1), link };
   }
   if (link === 'that' && previous && subject.length > 0)
@@ -195,8 +206,14 @@ export function clausesOf(tokens: readonly Token[]): Clause[] {
 }
 
 /** The clause tells of something that has already happened. */
-export function isPast({ tokens, verb, link }: Clause): boolean {
+export function isPast({ tokens, verb, link, continues }: Clause): boolean {
+  // "It should be finished and brought in"
+  if (link === 'and' && continues?.tokens.some(({ word }) => word === 'be')) return false;
   if (verb < 0) return /^wh/.test(link) && tokens.some((token) => isVerb(token) && says(token, /ed$/));
   const word = tokens[verb]?.word ?? '';
   return !MODALS.has(word) && (BE.has(word) ? /^w/.test(word) : /[^e]ed$/.test(word) || PAST_FORMS.has(word));
 }
+
+/** The last of the verbs that stand together: "held" in "will now be held". */
+export const mainVerbOf = ({ tokens, verb }: Clause): Token | undefined =>
+  takeUntil(tokens.slice(verb), (token) => !isVerb(token) && !is(token, 'ADV', 'PART')).findLast(isVerb);

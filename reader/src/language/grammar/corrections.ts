@@ -1,10 +1,11 @@
+import { is, isCapitalised } from './phrases.ts';
 import type { Tag, Token } from './tokens.ts';
 import { BE, FAMILY, MODALS, POSSESSIVES, words } from './vocabulary.ts';
 
 const OPEN_CLASS: Tag[] = ['NOUN', 'PROPN', 'VERB', 'ADJ', 'X', 'INTJ'];
 const SUBJECTS = words('we i they he she ye');
 const OBJECTS = words('us them it me him something');
-const COURTESIES = words('please kindly pls');
+const COURTESIES = words('please kindly');
 const COMMANDS = words('bring wear send remember submit byo');
 /** Nouns as often as verbs, so they are commands only where a clause begins. */
 const LIKELY_COMMANDS = words('pack return pay come join meet arrive');
@@ -12,6 +13,8 @@ const TRUE_ADVERBS =
   words(`also now then again still just back home here there too so as only always never often soon already together
   instead well very ahead away outside inside below above later earlier along afterwards first once twice even most more sharp overnight though yet
   however therefore when where how why otherwise beforehand around about out up down off over in on no not much rather quite`);
+/** People, but more often the first half of a compound such as "class photo". */
+const COLLECTIVES = words('class family team group baby choir');
 const PARTICLES = words('in up off out along back as');
 const SCHEDULING =
   /^(?:start|begin|end|finish|close|open|re-?open|resume|run|return|meet|leave|depart|continue|fall|kick|need|go)(?:e?s)?$/;
@@ -29,37 +32,41 @@ interface Place {
   hasVerb: boolean;
   /** The text ends as a sentence does, and so has a verb somewhere. */
   lacksVerb: boolean;
+  /** It is part of a subject that is all a name, as in "Meet the Teacher is on Monday". */
+  isInName: boolean;
+  /** It comes after a comma or "and", in a list whose last entry was a noun after a comma. */
+  isInList: boolean;
 }
 
-const hasTag = (token: Token | undefined, ...tags: Tag[]): boolean =>
-  token !== undefined && tags.includes(token.tag);
-export const isCapitalised = (token?: Token): boolean => /^\p{Lu}/u.test(token?.text ?? '');
 const isBare = (word: string): boolean => !/(?:\w{3}ing|[^e]ed|[^s]s)$/.test(word);
 const isPlural = (token?: Token): boolean =>
-  hasTag(token, 'WHO') || /[^s']s$|^(?:children|people|tamariki|staff)$/.test(token?.word ?? '');
-const isPeople = (token?: Token): boolean => hasTag(token, 'WHO') || FAMILY.has(token?.word ?? '');
+  is(token, 'WHO') || /[^s']s$|^(?:children|people|tamariki|staff)$/.test(token?.word ?? '');
+const isPeople = (token?: Token): boolean => is(token, 'WHO') || FAMILY.has(token?.word ?? '');
 const opensObject = (token?: Token): boolean =>
-  (hasTag(token, 'DET') && !/^(?:this|that|each|every|all|no)$/.test(token?.word ?? '')) ||
+  (is(token, 'DET') && !/^(?:this|that|each|every|all|no)$/.test(token?.word ?? '')) ||
   OBJECTS.has(token?.word ?? '');
 const startsClause = ({ previous, follows }: Place): boolean =>
   !previous || previous.tag === 'PUNCT' || /^(?:and|so|or|but|do|&|\+)$/.test(follows);
 const agrees = ({ word, previous }: Place): boolean =>
-  hasTag(previous, 'WHO') || isBare(word) === isPlural(previous);
-const followsNoun = ({ previous }: Place): boolean => hasTag(previous, 'NOUN', 'PROPN', 'WHO');
+  is(previous, 'WHO') || isBare(word) === isPlural(previous);
+const followsNoun = ({ previous }: Place): boolean => is(previous, 'NOUN', 'PROPN', 'WHO');
 
 /** What the neighbours of a word prove about it. The first rule that applies wins; if none does, the tagger was right. */
 const RULES: [Tag, (place: Place) => boolean][] = [
+  ['PROPN', ({ isInName }) => isInName],
   ['VERB', ({ word, next }) => COMMANDS.has(word) && next !== undefined],
+  ['VERB', ({ word, next }) => /^takes?$/.test(word) && /^(?:place|part)$/.test(next?.word ?? '')],
+  ['NOUN', ({ token }) => token.text === 'school'],
   // "Please pack", "we cook", "should dress"
   [
     'VERB',
     ({ follows, token, next }) =>
-      (COURTESIES.has(follows) || SUBJECTS.has(follows)) && (token.tag !== 'ADJ' || !hasTag(next, 'NOUN')),
+      (COURTESIES.has(follows) || SUBJECTS.has(follows)) && (token.tag !== 'ADJ' || !is(next, 'NOUN')),
   ],
   [
     'VERB',
     ({ word, follows, previous }) =>
-      isBare(word) && hasTag(previous, 'AUX', 'PART') && (MODALS.has(follows) || follows === "n't"),
+      isBare(word) && is(previous, 'AUX', 'PART') && (MODALS.has(follows) || follows === "n't"),
   ],
   // "Raid your cupboards", "Hand in your poster"
   [
@@ -74,7 +81,7 @@ const RULES: [Tag, (place: Place) => boolean][] = [
       startsClause(place) &&
       PARTICLES.has(place.next?.word ?? '') &&
       !isCapitalised(place.next) &&
-      hasTag(place.afterNext, 'DET', 'NOUN', 'ADJ', 'ADP', 'VERB') &&
+      is(place.afterNext, 'DET', 'NOUN', 'ADJ', 'ADP', 'VERB') &&
       !/^(?:at|from|is)$/.test(place.afterNext?.word ?? ''),
   ],
   [
@@ -92,7 +99,7 @@ const RULES: [Tag, (place: Place) => boolean][] = [
       (previous && previous.tag !== 'PUNCT'
         ? true
         : isCapitalised(next) &&
-          hasTag(next, ...OPEN_CLASS) &&
+          is(next, ...OPEN_CLASS) &&
           !/^(?:join|meet|visit|see|celebrate|support)$/.test(token.word)),
   ],
   ['VERB', ({ word, follows }) => BE.has(follows) && /ing$/.test(word) && !/(?:morn|even|th)ing$/.test(word)],
@@ -102,7 +109,13 @@ const RULES: [Tag, (place: Place) => boolean][] = [
     (place) =>
       place.token.tag === 'VERB' &&
       /[^s]s$/.test(place.word) &&
-      (!place.previous || (startsClause(place) && (!place.next || hasTag(place.next, 'PUNCT')))),
+      (!place.previous || (startsClause(place) && (!place.next || is(place.next, 'PUNCT')))),
+  ],
+  // "a costume, towel and swim cap"
+  [
+    'NOUN',
+    ({ token, isInList, next, afterNext }) =>
+      token.tag === 'VERB' && isInList && is(next, 'NOUN') && (!afterNext || is(afterNext, 'PUNCT', 'CCONJ')),
   ],
   // "Picture retakes are", "Water play starts"
   [
@@ -111,7 +124,7 @@ const RULES: [Tag, (place: Place) => boolean][] = [
       place.token.tag === 'VERB' &&
       !place.hasVerb &&
       !/ed$/.test(place.word) &&
-      /^(?:is|are|will|must|should|has|starts|begins)$/.test(place.next?.word ?? '') &&
+      /^(?:is|are|will|must|should|has|starts|begins|opens|closes|ends)$/.test(place.next?.word ?? '') &&
       place.follows !== 'you',
   ],
   // "Ticket orders close Friday", "Our seniors head to", "help your child dig up"
@@ -122,13 +135,13 @@ const RULES: [Tag, (place: Place) => boolean][] = [
       agrees(place) &&
       !place.hasVerb &&
       SCHEDULING.test(place.word) &&
-      hasTag(place.next, 'DATE', 'TIME', 'ADP', 'DET', 'ADV'),
+      is(place.next, 'DATE', 'TIME', 'ADP', 'DET', 'ADV'),
   ],
   [
     'VERB',
     (place) =>
       isPeople(place.previous) &&
-      !hasTag(place.previous, 'WHO') &&
+      !is(place.previous, 'WHO') &&
       (opensObject(place.next) ||
         (PARTICLES.has(place.next?.word ?? '') && place.next?.word !== 'in' && opensObject(place.afterNext))),
   ],
@@ -139,7 +152,7 @@ const RULES: [Tag, (place: Place) => boolean][] = [
       agrees(place) &&
       place.lacksVerb &&
       !place.hasVerb &&
-      hasTag(place.next, 'ADP', 'DET', 'PART'),
+      is(place.next, 'ADP', 'DET', 'PART'),
   ],
   // "a wrap", "the permission slip", "send wrap towels"
   [
@@ -147,7 +160,7 @@ const RULES: [Tag, (place: Place) => boolean][] = [
     ({ token, previous, follows, word, next }) =>
       token.tag === 'VERB' &&
       !(/ed$/.test(word) && next?.tag === 'NOUN') &&
-      hasTag(previous, 'DET', 'NUM', 'ADJ') &&
+      is(previous, 'DET', 'NUM', 'ADJ') &&
       !/^(?:this|that|each|all|both|one|sure)$/.test(follows),
   ],
   [
@@ -155,13 +168,18 @@ const RULES: [Tag, (place: Place) => boolean][] = [
     (place) =>
       place.token.tag === 'VERB' &&
       followsNoun(place) &&
-      !isPeople(place.previous) &&
+      (!isPeople(place.previous) || (place.hasVerb && COLLECTIVES.has(place.follows))) &&
       !/ing$|ed$|en$/.test(place.word) &&
       !opensObject(place.next) &&
       (place.hasVerb ||
         (!agrees(place) &&
           !SCHEDULING.test(place.word) &&
           !/^(?:went|came|took|sent|held|made|won|began)$/.test(place.word))),
+  ],
+  // "how to weave crosses"
+  [
+    'NOUN',
+    ({ token, previous, word }) => token.tag === 'VERB' && is(previous, 'VERB') && /[^s]s$/.test(word),
   ],
   ['NOUN', ({ token }) => token.tag === 'X' || token.tag === 'INTJ'],
 ];
@@ -172,16 +190,18 @@ function tagOfSmallWord(
   next: Token | undefined,
 ): Tag {
   // "the August survey", "March Break"
+  if (tag === 'DATE' && /^(?:their|your)$/.test(previous?.word ?? '') && !/\d/.test(text)) return 'PROPN';
   if (tag === 'DATE')
     return /^\p{L}+$/u.test(text) &&
       !/^to[dmn]/.test(word) &&
-      hasTag(next, 'NOUN', 'PROPN') &&
+      is(next, 'NOUN', 'PROPN') &&
       !/^(?:morning|afternoon|evening|night|children|students|pupils)$/.test(next?.word ?? '') &&
-      !hasTag(previous, 'ADP')
+      !is(previous, 'ADP')
       ? 'PROPN'
       : tag;
   if (tag === 'TIME' || tag === 'WHO' || tag === 'MONEY') return tag;
-  if (COURTESIES.has(word) || word === 'online') return 'ADV';
+  if (COURTESIES.has(word) || (/^(?:online|daily)$/.test(word) && !is(next, 'NOUN'))) return 'ADV';
+  if (word === 'online') return 'ADJ';
   if (
     POSSESSIVES.has(word) ||
     /^(?:an?|the|some|any|every)$/.test(word) ||
@@ -195,25 +215,39 @@ function tagOfSmallWord(
   )
     return 'NOUN';
   if (/\w's$|s'$/.test(word)) return 'NOUN';
-  if (word === 'due' || (!previous && /\w{3}ed$/.test(word) && hasTag(next, 'NOUN'))) return 'ADJ';
-  if (
-    tag === 'ADV' &&
-    hasTag(previous, 'DET') &&
-    hasTag(next, 'NOUN', 'VERB') &&
-    !/ed$/.test(next?.word ?? '')
-  )
+  if (word === 'due' && next?.word === 'to' && !previous) return 'ADP';
+  if (word === 'due' || (!previous && /\w{3}ed$/.test(word) && is(next, 'NOUN'))) return 'ADJ';
+  if (tag === 'ADV' && is(previous, 'DET') && is(next, 'NOUN', 'VERB') && !/ed$/.test(next?.word ?? ''))
     return 'NOUN';
+  // "a plain white top"
+  if (tag === 'ADV' && is(previous, 'DET') && is(next, 'ADJ', 'PROPN') && !/ly$|^(?:very|most)$/.test(word))
+    return 'ADJ';
   if (/^\p{L}-\p{L}/u.test(word)) return 'NOUN';
   // "the book fair opens"
-  if (tag === 'ADV' && hasTag(previous, 'NOUN') && !/ly$/.test(word) && !TRUE_ADVERBS.has(word))
-    return 'NOUN';
+  if (tag === 'ADV' && is(previous, 'NOUN') && !/ly$/.test(word) && !TRUE_ADVERBS.has(word)) return 'NOUN';
   return tag === 'SYM' ? 'PUNCT' : tag;
+}
+
+function continuesList(tokens: readonly Token[], index: number): boolean {
+  const joint = index - (tokens[index - 2]?.word === ',' ? 2 : 1);
+  const before = tokens.slice(Math.max(0, joint - 4), Math.max(0, joint));
+  const opener = before.findLast((token) => !is(token, 'NOUN', 'ADJ', 'DET'));
+  return (
+    /^(?:and|,)$/.test(tokens[index - 1]?.word ?? '') && is(before.at(-1), 'NOUN') && opener?.word === ','
+  );
+}
+
+function lengthOfOpeningName(tokens: readonly Token[]): number {
+  const end = tokens.findIndex((token) => !isCapitalised(token) && !is(token, 'DET', 'ADP', 'PART', 'CCONJ'));
+  const isSubject = /^(?:is|will)$/.test(tokens[end]?.word ?? '') && is(tokens[end - 1], ...OPEN_CLASS);
+  return end > 1 && isSubject && !/^(?:remember|note)$/.test(tokens[0]?.word ?? '') ? end : 0;
 }
 
 /** Notices are full of commands and compound nouns, which a tagger trained on ordinary prose often mistakes. */
 export function correctTags(tokens: Token[]): Token[] {
   tokens.forEach((token, index) => (token.tag = tagOfSmallWord(token, tokens[index - 1], tokens[index + 1])));
   const lacksVerb = /\.$/.test(tokens.at(-1)?.text ?? '') && !tokens.some(({ tag }) => tag === 'AUX');
+  const nameLength = lengthOfOpeningName(tokens);
   let previous: Token | undefined;
   let hasVerb = false;
   tokens.forEach((token, index) => {
@@ -227,15 +261,18 @@ export function correctTags(tokens: Token[]): Token[] {
       afterNext: tokens[index + 2],
       hasVerb,
       lacksVerb,
+      isInName: index < nameLength,
+      isInList: continuesList(tokens, index),
     };
-    if (OPEN_CLASS.includes(token.tag) && word !== 'due')
+    if (
+      (OPEN_CLASS.includes(token.tag) && word !== 'due') ||
+      (place.isInName && index === 0 && /^(?:back|out|up)$/.test(word))
+    )
       token.tag = RULES.find(([, applies]) => applies(place))?.[0] ?? token.tag;
     if (token.tag !== 'ADV' || COURTESIES.has(word)) previous = token;
     hasVerb =
-      hasTag(token, 'VERB', 'AUX') ||
-      (hasVerb &&
-        !hasTag(token, 'PUNCT', 'CCONJ', 'SCONJ') &&
-        !/^(?:so|that|when|as|sure|ensure)$/.test(word));
+      is(token, 'VERB', 'AUX') ||
+      (hasVerb && !is(token, 'PUNCT', 'CCONJ', 'SCONJ') && !/^(?:so|that|when|as|sure|ensure)$/.test(word));
   });
   return tokens;
 }

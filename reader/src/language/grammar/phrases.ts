@@ -2,13 +2,23 @@ import type { Tag, Token } from './tokens.ts';
 import { FAMILY, PEOPLE, SCHOOL } from './vocabulary.ts';
 
 const IN_NOUN_PHRASE: Tag[] = ['NOUN', 'PROPN', 'ADJ', 'NUM', 'WHO', 'MONEY'];
-const HONORIFIC = /^(?:mrs?|ms|miss|dr|mx|mme|coach|principal|whaea|matua)\.?$/;
+const HONORIFIC =
+  /^(?:mrs?|ms|miss|dr|mx|mme|mdm|fr|sr|rev|coach|principal|nurse|officer|constable|pc|whaea|matua)\.?$/;
 
 export const is = (token: Token | undefined, ...tags: Tag[]): boolean =>
   token !== undefined && tags.includes(token.tag);
+export const isCapitalised = (token?: Token): boolean => /^\p{Lu}/u.test(token?.text ?? '');
+export const isNoun = (token?: Token): boolean => is(token, 'NOUN', 'PROPN');
 export const isVerb = (token?: Token): boolean => is(token, 'VERB', 'AUX');
 export const says = (token: Token | undefined, choices: RegExp): boolean => choices.test(token?.word ?? '');
 export const wordsOf = (tokens: readonly Token[]): string => tokens.map(({ word }) => word).join(' ');
+
+/** The tokens that follow the first words to match; none if no words do. */
+export function tokensAfter(tokens: readonly Token[], lead: RegExp): Token[] {
+  const match = lead.exec(wordsOf(tokens));
+  let left = match ? match.index + match[0].length : Infinity;
+  return tokens.filter(({ word }) => (left -= word.length + 1) < -word.length);
+}
 
 /** The tokens as they were printed, closed up where some have been left out. */
 export const print = (tokens: readonly Token[]): string =>
@@ -43,11 +53,14 @@ export function endOfNounPhrase(tokens: readonly Token[], start: number): number
       is(tokens[end + 2], 'NOUN', 'ADJ');
     const isQuote = says(token, /^["']$/) && (is(next, 'PROPN', 'NOUN', 'ADJ') || end > first);
     if (says(token, /^(?:due|next|last)$/) && end > first) break;
-    if (isNamedPerson(tokens.slice(end)) && end > first) break;
+    if (says(token, HONORIFIC) && is(next, 'PROPN') && end > first) break;
     if (!(is(token, ...IN_NOUN_PHRASE) || isModifier || isDegree || joinsAdjectives || isQuote)) break;
   }
   return end === first ? start : end;
 }
+
+export const phraseAt = (tokens: readonly Token[], start: number): Token[] =>
+  tokens.slice(start, endOfNounPhrase(tokens, start));
 
 /** The word that a noun phrase is about: "trip" in "our trip to the farm". */
 export function headOf(tokens: readonly Token[]): Token | undefined {
@@ -58,7 +71,8 @@ export function headOf(tokens: readonly Token[]): Token | undefined {
 export const isFamily = (token?: Token): boolean => is(token, 'WHO') || FAMILY.has(token?.word ?? '');
 export const isPerson = (token?: Token): boolean => is(token, 'WHO') || PEOPLE.has(token?.word ?? '');
 export const isSchool = (token?: Token): boolean => SCHOOL.has(token?.word ?? '');
-export const isNamedPerson = (tokens: readonly Token[]): boolean => says(tokens[0], HONORIFIC);
+export const isNamedPerson = (tokens: readonly Token[]): boolean =>
+  says(tokens[0], HONORIFIC) && isCapitalised(tokens[1]);
 
 export function trim(
   tokens: readonly Token[],

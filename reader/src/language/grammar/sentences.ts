@@ -14,7 +14,7 @@ const LONGEST = 600;
 const BREAK =
   /(?<![&,]|\b(?:and|or|an?|the|of|for))\n|(?<=!) (?=[a-z])|(?<=[.!?…]["')]?) +(?=["'(*※]?[\p{Lu}\d$£€])|(?<=[a-z]{3}[.!?])(?=[A-Z][a-z]+ )| (?=※|\*{2,})/gu;
 const ABBREVIATION =
-  /\b(?:Mrs?|Ms|Mx|Dr|St|Mt|Jr|Sr|Rev|Prof|No|Vol|Gr|Yr|Rm|Tel|Ext|Co|Ave|Rd|approx|incl|vs?|pp|e\.g|i\.e|(?<![a-zA-Z]')[A-Z])\.$/;
+  /\b(?:Mrs?|Ms|Mx|Dr|St|Mt|[FJS]r|Rev|Prof|No|Vol|Gr|Yr|Rm|Tel|Ext|Co|Ave|Rd|approx|incl|vs?|pp|e\.g|i\.e|(?<![a-zA-Z]')[A-Z])\.$/;
 const SHORT_NAME = new RegExp(String.raw`(?:${MONTH}|${WEEKDAY})(?<=\.)$|\b[ap]\.m\.$|\d\.$`, 'i');
 const DATE_GOES_ON = new RegExp(String.raw`^(?:\(?(?:\d|${MONTH}|${WEEKDAY}))`, 'i');
 

@@ -1,8 +1,7 @@
-import model from 'wink-eng-lite-web-model';
-import winkNLP, { type PartOfSpeech } from 'wink-nlp';
 import type { Recognised } from '../recognise.ts';
 import { byPosition, type Span } from '../spans.ts';
 import { correctTags } from './corrections.ts';
+import { tagWords, type PartOfSpeech } from './tagger.ts';
 
 /** A date, a time, an audience and a sum of money are one token each. */
 export type Tag = PartOfSpeech | 'DATE' | 'TIME' | 'WHO' | 'MONEY';
@@ -14,11 +13,9 @@ export interface Token extends Span {
   tag: Tag;
 }
 
-const nlp = winkNLP(model, ['pos']);
-
-export const MONEY = String.raw`(?:[A-Z]{0,2}[$£€¥₩₹]\s?\d+(?:[.,]\d+)*|\d+(?:[.,]\d+)*(?:p|c|\s(?:won|yen|dollars?|euros?|pounds|cents|pence|yuan|baht|RMB|KRW))(?![\p{L}-]))`;
+export const MONEY = String.raw`(?:(?:[A-Z]{0,2}[$£€¥₩₹]|\b(?:AED|[AHNSU][A-Z]D|EUR|GBP|RMB?|Rs\.?))\s?\d+(?:[.,]\d+)*|\d+(?:[.,]\d+)*(?:p|c|\s(?:won|yen|dollars?|euros?|pounds|cents|pence|yuan|baht|RMB|KRW))(?![\p{L}-]))`;
 const CONTRACTION = String.raw`n't\b|'(?:ll|re|ve|d|m)\b|(?<=\b(?:[Ii]t|[Tt]hat|[Tt]here|[Hh]ere|[Ww]hat|[Ll]et|[Ss]?[Hh]e))'s\b`;
-const WORD = String.raw`(?:Mrs?|Ms|Dr|St|Jr)\.|(?:\p{L}\.){2,}|(?:(?!${CONTRACTION})(?:[\p{L}\p{M}\d]|(?<=[\p{L}\d])[-'/](?=[\p{L}\d])|(?<=\d)[.,](?=\d)|(?<=s)'))+`;
+const WORD = String.raw`(?:Mrs?|Ms|Dr|St|[FJS]r)\.|(?:\p{L}\.){2,}|(?:(?!${CONTRACTION})(?:[\p{L}\p{M}\d]|(?<=[\p{L}\d])[-'/](?=[\p{L}\d])|(?<=\d)[.,](?=\d)|(?<=s)'))+`;
 const TOKEN = new RegExp(`(${MONEY})|${CONTRACTION}|${WORD}|\\S`, 'gu');
 const STAND_INS: Partial<Record<Tag, string>> = {
   DATE: 'Monday',
@@ -76,16 +73,8 @@ function plainWord({ word, tag }: Token): string {
 /** The words of a sentence, each with its part of speech. */
 export function tokensOf(sentence: Recognised): Token[] {
   const tokens = split(sentence);
-  const plain = tokens.map(plainWord);
-  const tagged = nlp.readDoc(plain.join(' ')).tokens();
-  const [pieces, tags] = [tagged.out(), tagged.out(nlp.its.pos) as PartOfSpeech[]];
-  let piece = 0;
-  tokens.forEach((token, index) => {
-    if (token.tag === 'X') token.tag = tags[piece] ?? 'NOUN';
-    // The tagger cuts a few words in two, such as "gonna".
-    for (let length = 0; length < (plain[index]?.length ?? 0) && piece < pieces.length; piece++) {
-      length += pieces[piece]?.length ?? 0;
-    }
-  });
-  return correctTags(tokens);
+  const tags = tagWords(tokens.map(plainWord));
+  return correctTags(
+    tokens.map((token, index) => (token.tag === 'X' ? { ...token, tag: tags[index] ?? 'NOUN' } : token)),
+  );
 }

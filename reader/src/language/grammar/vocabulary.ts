@@ -29,7 +29,8 @@ export const POSSESSIVES = words('my your his her its our their');
 export const PEOPLE =
   nouns(`you ye they them he she child children kid kiddo student pupil learner son daughter baby toddler youngster
   tamariki boy girl grader class everyone everybody anyone each all one those family parent carer caregiver guardian whānau whanau grown-up
-  adult guest friend grandparent mum mom dad sibling volunteer helper chaperone visitor people member group team choir`);
+  adult guest friend grandparent mum mom dad sibling volunteer helper chaperone visitor people member group team choir
+  driver partner brother sister leaver yourself yourselves`);
 /** Those, and children by what they are doing. As an object, "runners" or "reader" would be a thing. */
 export const FAMILY: Vocabulary = new Set([
   ...PEOPLE,

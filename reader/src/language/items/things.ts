@@ -1,7 +1,8 @@
-import { isCapitalised } from '../grammar/corrections.ts';
 import {
   endOfNounPhrase,
   is,
+  isCapitalised,
+  isNoun,
   isPerson,
   isVerb,
   print,
@@ -20,7 +21,8 @@ const INTANGIBLE =
   effort smile enthusiasm energy spirit appetite imagination voice patience cooperation co-operation understanding reminder
   rest go try say word chat problem concern difficulty allergy access experience school home work lot plenty everything anything
   nothing name number space response answer apology thank transport lift sleep arrangement teacher staff self yourself other more
-  below above table page love wish best email e-mail message text hair noise use sure eye mind`);
+  below above table page love wish best email e-mail message text hair noise use sure eye mind attendance participation
+    query priority supervision office slot appointment`);
 const PARTICLE =
   /^(?:in|back|down|along|off|up|out|over|on|with|only|also|just|either|both|about|around|at|least)$/;
 const SEPARATOR = /^(?:[,;&+/•·]|and|plus)$/;
@@ -33,6 +35,7 @@ const isNothing = (head: Token | undefined): boolean =>
   INTANGIBLE.has(head.word) ||
   TIME_NOUNS.has(head.word) ||
   is(head, 'NUM') ||
+  (!isNoun(head) && says(head, /(?:ed|ly)$|^due$/)) ||
   says(head, /'s$/);
 
 /** A checklist label: no article, and no capital that is only there because a line began. */
@@ -45,7 +48,7 @@ export function labelOf(tokens: readonly Token[]): string {
   const kept = trim(
     tokens.slice(Math.max(0, first), first + MOST_WORDS + 1),
     () => false,
-    (token) => is(token, 'DET', 'ADP', 'CCONJ', 'PART') || says(token, /^[,.;:!]$/),
+    (token) => is(token, 'DET', 'ADP', 'CCONJ', 'PART') || says(token, /^(?:[,.;:!]|deadline)$/),
   );
   const label = print(kept)
     .replace(/^(?:few|couple of|handful of|pair of) /, '')
@@ -97,11 +100,15 @@ function endOfThing(tokens: readonly Token[], start: number): number {
 function isPairedBy(tokens: readonly Token[], index: number): number {
   const ahead = wordsOf(tokens.slice(index, index + 4));
   const [joint] =
-    /^(?:as well as|(?:along|together) with|with(?= (?:the |your |full )?(?:payment|money|\w+ (?:slip|form)|[$£€])))/.exec(
+    /^(?:as well as|(?:along|together) with|with(?= (?:(?:the|an?|your|full|final) ){0,2}(?:payment|money|check|cheque|\w+ (?:slip|form)|[$£€])))/.exec(
       ahead,
     ) ?? [];
   return joint?.split(' ').length ?? 0;
 }
+
+/** "A dish to share and chairs": after so short a purpose, the list goes on. */
+const isPurposeOnly = (skipped: readonly Token[]): boolean =>
+  skipped.length === 2 && says(skipped[0], /^to$/) && isVerb(skipped[1]);
 
 /** Reads "a hat, two pens for the quiz and some string" from its first word. */
 export function thingsFrom(tokens: readonly Token[], allowsPeople = false): string[] {
@@ -110,8 +117,14 @@ export function thingsFrom(tokens: readonly Token[], allowsPeople = false): stri
   let needsDeterminer = false;
   while (index < tokens.length) {
     while (says(tokens[index], PARTICLE) && index < 2) index++;
+    if (says(tokens[index], /^to$/) && is(tokens[index + 1], 'MONEY')) index++;
     if (index > 0 && says(tokens[index], /^(?:each|they|we|it)$/)) break;
-    while (is(tokens[index], 'ADV') || says(tokens[index], /^(?::|of|course|them|us)$/)) index++;
+    while (
+      is(tokens[index], 'ADV') ||
+      says(tokens[index], /^(?::|of|them|us)$/) ||
+      wordsOf(tokens.slice(Math.max(0, index - 1), index + 1)) === 'of course'
+    )
+      index++;
     if (says(tokens[index], /^(?:no|not|but|e\.g\.|such|including|if)$/)) break;
     const end =
       needsDeterminer && !says(tokens[index], NEW_THING) && !is(tokens[index], 'MONEY')
@@ -138,6 +151,7 @@ export function thingsFrom(tokens: readonly Token[], allowsPeople = false): stri
     index = end + skipped.length;
     needsDeterminer =
       (skipped.length > 0 || phrase.length === 0) &&
+      !isPurposeOnly(skipped) &&
       (!says(tokens[index], /^[,;]$/) || skipped.some(isVerb) || phrase.length === 0) &&
       isPairedBy(tokens, index) === 0 &&
       ![tokens[index], tokens[index + 1]].some((token) => says(token, /^plus$/));
@@ -145,4 +159,21 @@ export function thingsFrom(tokens: readonly Token[], allowsPeople = false): stri
       index += isPairedBy(tokens, index) || 1;
   }
   return things.filter((thing) => thing.length > 1);
+}
+
+/** What a clause hands over on the side: "Send it back with the money", "..., together with the slip". */
+export function thingsAlongside(tokens: readonly Token[]): string[] {
+  const index = tokens.findIndex((_, at) => isPairedBy(tokens, at) > 0);
+  return index < 0 ? [] : thingsFrom(tokens.slice(index + isPairedBy(tokens, index)));
+}
+
+/** "In a swimsuit with a towel and dry clothes": what is worn, and then what is carried. */
+export function thingsWornAndCarried(tokens: readonly Token[]): string[] {
+  const link = tokens.findIndex(({ word }, index) => word === 'with' && says(tokens[index + 1], NEW_THING));
+  const carried = link < 0 ? [] : thingsFrom(tokens.slice(link + 1));
+  // "Shoes with a good grip", "a shirt with a number on it"
+  const onlyDescribes =
+    carried.length === 1 &&
+    (says(tokens[link - 1], /s$/) || tokens.slice(link).some((token) => says(token, /^(?:on|in)$/)));
+  return [...thingsFrom(tokens), ...(onlyDescribes ? [] : carried)];
 }

@@ -9,23 +9,24 @@ const WORDINGS: [RegExp, string][] = [
     /\bno (?:school|class(?:es)?)\b(?! (?:bus|lunch|dinner|meal|uniform|bag))|\bnot (?:be )?in session\b|\b(?:do|will) not (?:attend|come to|have) school/i,
     'No school',
   ],
-  [/\b(?:is|are|be|remains?|stays?) (?:\w+ )?(?:closed|shut)\b|\bnot be open\b/i, '_ closed'],
+  [/\b(?:is|are|be|remains?|stays?) (?:\w+ )?(?:closed|shut)\b|\bnot be open\b|\bshuts? down\b/i, '_ closed'],
   [/\b(?:clos|finish|end)(?:e|es|s|ing)? early\b/i, '_ closes early'],
   [/\b(?:be dismissed|dismiss(?:es)?|be released) (?:early|at)\b/i, 'Early dismissal'],
   [
-    /\b(?:we|school|nursery|cent(?:re|er)|pre-?school|kindergarten) (?:will |will be )?(?:clos(?:e|es|ing)|finish(?:es)?(?= (?:at|on|for))|breaks? up)\b/i,
+    /\b(?:we|school|nursery|cent(?:re|er)|pre-?school|kindergarten) (?:will |will be )?(?:clos(?:e|es|ing)|finish(?:es)?(?= (?:at|on|for|up))|breaks? up)\b/i,
     '_ closes',
   ],
   [
-    /^re-?opens?\b|\b(?:we|school|nursery|cent(?:re|er)|pre-?school|kindergarten|and) (?:will )?re-?opens?\b/i,
+    /^re-?opens?\b|\b(?:we|school|nursery|cent(?:re|er)|pre-?school|kindergarten|and) (?:will )?(?:re-?opens?|opens? again)\b/i,
     '_ reopens',
   ],
   [
-    /\b(?:return|returns|(?:come|be|are) back) to (?:school|class|nursery) (?:on|from)\b|\b(?:see (?:you|everyone)|welcom\w+ (?:you|everyone|the children))(?: all)? (?:back|again)\b|\b(?:children|students|pupils|we) (?:will )?(?:return|(?:come|be|are) back) on\b/i,
+    /\b(?:return|returns|(?:come|be|are) back) to (?:school|class|nursery) (?:on|from)\b|\b(?:see|welcom)\w* (?:you|everyone|(?:the |our )?(?:children|students|pupils))(?: all)? (?:back|again)\b|\bback in session\b|^(?:the |all )?(?:children|students|pupils|we)(?: will|'ll)?(?: return|(?: come| be| are|'re) back) on\b/i,
     'Back to school',
   ],
 ];
-const GIVES_CAUSE = /(?:\bfor|\(|observance of|honou?r of|due to|because of|owing to|to mark|to celebrate)$/;
+const GIVES_CAUSE =
+  /(?:\bfor|\(|observance of|honou?r of|due to|because of|account of|owing to|to mark|to celebrate)$/;
 
 function causeIn({ tokens }: Sentence, from: number): Title | null {
   const start = tokens.findIndex((token, index) => {

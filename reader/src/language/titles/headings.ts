@@ -8,9 +8,9 @@ import { isName, titleOfLine } from './lines.ts';
 import { capitalise, titleFrom, type Title } from './title.ts';
 
 const LEAD_IN =
-  /^(?:(?:re|subject|important|reminder|notice|save the date)\s*[:!–-]\s*|(?:a )?(?:guide|notice|information|invitation|letter|announcement) (?:to|of|on|for|about|regarding) (?:the )?)/i;
+  /^(?:(?:re|subject|important|reminder|notice|correction|update|save the date)\s*[:!–-]\s*|(?:a )?(?:guide|notice|information|invitation|letter|announcement) (?:to|of|on|for|about|regarding) (?:the )?)/i;
 const KIND_OF_PAGE =
-  /(?<=\w{3})(?:\s*[:–-]\s*(?:\w+ )?| )(?:schedule|rota|roster|timetable|information|letter|notice|reminder|dates|details|list|faqs?|arrangements)$/i;
+  /(?<=\w{3})(?:\s*[:–-]\s*(?:\w+ )?| )(?:schedule|rota|roster|timetable|information|letter|notice|reminder|dates?|details|list|faqs?|arrangements|(?:change of|new) date|date change)$/i;
 const LONGEST_CELL_NAME = 14;
 
 /** The event that a heading names, if any: "Guide to Sports Day" is about Sports Day. */
@@ -18,7 +18,9 @@ export function titleOfHeading(heading: string, letterhead: string): Title | nul
   const read = parse(withoutMarker(mend(heading)).replace(LEAD_IN, '').replace(KIND_OF_PAGE, ''));
   const isLetterhead =
     /[|·•♥★]/.test(read.text) || letterhead.includes(read.text.toLowerCase()) || isContactLine(heading);
-  const namesClass = read.audiences.length > 0 && /^\W*(?:\w+ )?(?:room|class)\W*$/i.test(read.rest);
+  const namesClass =
+    read.audiences.length > 0 &&
+    (/^\W*(?:\w+ )?(?:room|class)\W*$/i.test(read.rest) || /^\w+s \(.*(?:years|months)\)$/.test(read.text));
   if (isGenericHeading(read.rest) || isLetterhead || namesClass) return null;
   const title = titleOfSentence(read);
   const isCommand = read.clauses.some(
@@ -46,7 +48,7 @@ export function titleOfCell(read: Sentence): Title | null {
   const title = isSentence ? titleOfSentence(read) : titleOfLine(read);
   // "Fourth of July" names a day and nothing else.
   const feast = /^\p{L}+ of \p{L}+$/u.test(text) ? text : undefined;
-  return (title ?? feast) ? { text: title?.text ?? text, kind: 'name' } : null;
+  return (title ?? feast) ? { text, ...title, kind: 'name' } : null;
 }
 
 /** "Swimming dates" and "Costume due" head a column of dates, and say what falls on them. */

@@ -1,11 +1,11 @@
-import { endOfNounPhrase, is, isFamily, says, takeUntil } from '../grammar/phrases.ts';
+import { endOfNounPhrase, is, isFamily, isNoun, says, takeUntil, trim } from '../grammar/phrases.ts';
 import type { Sentence } from '../grammar/sentences.ts';
 import type { Token } from '../grammar/tokens.ts';
 import { titleFrom, type Title } from './title.ts';
 
 const INTRODUCES = /^(?:on|at|from|by|between|until|starting|beginning|@|for|of|,|[-–—])$/;
 const OPENS_REMARK =
-  /^(?:please|bring|wear|send|remember|see|come|dress|don't|do|byo|weather|date|if|details|more|all|parents|families|leaving|departing|starting|setting|arriving)$/;
+  /^(?:please|bring|wear|send|remember|see|come|dress|don't|do|byo|weather|date|if|details|more|all|parents|families|leaving|departing|starting|setting|arriving|coach|bus)$/;
 
 /** The tokens without the dates and times, and the small words that bring those in. */
 export function withoutWhen(tokens: readonly Token[]): Token[] {
@@ -29,14 +29,22 @@ export function titleOfLine({ tokens }: Sentence): Title | null {
       (token, index) => index > 1 && says(token, /^[*★※†]$/) && is(tokens[index - 1], 'PROPN', 'NOUN'),
     ).filter((token) => !says(token, /^(?:[*★※†]|tb[acd])$/)),
   );
-  const words = all.slice(all.findIndex((token) => !is(token, 'PUNCT') || token.text === '"'));
+  // "Next up, a leaf walk"
+  const aside = all.findIndex(
+    ({ word }, index) => word === ',' && is(all[index + 1], 'DET') && !all.slice(0, index).some(isNoun),
+  );
+  const words = trim(
+    all.slice(aside + 1),
+    (token) => is(token, 'PUNCT') && token.text !== '"',
+    () => false,
+  );
   const name = takeUntil(words, (token, index) => {
     const next = words[index + 1];
-    const aside = token.text === '(' ? takeUntil(words.slice(index + 1), ({ text }) => text === ')') : [];
+    const bracketed = token.text === '(' ? takeUntil(words.slice(index + 1), ({ text }) => text === ')') : [];
     const isRemark =
-      aside.length > 3 ||
-      aside.some(
-        (word) => is(word, 'WHO', 'VERB', 'MONEY') || (/^[a-z]/.test(word.text) && aside.length > 2),
+      bracketed.length > 3 ||
+      bracketed.some(
+        (word) => is(word, 'WHO', 'VERB', 'MONEY') || (/^[a-z]/.test(word.text) && bracketed.length > 2),
       );
     const asks = /^(?:please|bring|wear)$/.test(token.text) && !is(words[index - 1], 'PART', 'CCONJ');
     return (

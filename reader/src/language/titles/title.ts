@@ -1,4 +1,4 @@
-import { is, isPerson, print, says, trim } from '../grammar/phrases.ts';
+import { is, isCapitalised, isPerson, print, says, trim } from '../grammar/phrases.ts';
 import type { Token } from '../grammar/tokens.ts';
 import { nouns } from '../grammar/vocabulary.ts';
 
@@ -6,25 +6,40 @@ export interface Title {
   text: string;
   /** A `name` stands by itself, an `activity` gains from its heading, and a `vague` title is a last resort. */
   kind: 'name' | 'activity' | 'vague';
+  /** Its first word has a capital of its own, wherever it stands. */
+  isProper?: boolean;
 }
 
 const MOST_WORDS = 9;
-/** Words that refer to an event without saying which. */
+/** Words for an event that do not say which. */
 const STANDS_FOR_EVENT =
-  nouns(`event day date time session activity occasion celebration ceremony programme program fun week evening
-  night morning afternoon one lesson class visit trip outing excursion meeting show performance workshop deadline door gate coach bus
-  next final new big special main actual whole exact second third following detail thing bus buses reminder arrangement start showtime curtain pick-up pickup drop-off cut-off kick-off
-  departure arrival gathering call period`);
+  nouns(`event day week morning afternoon evening night session activity occasion celebration
+  ceremony lesson visit trip outing excursion meeting show performance workshop gathering`);
+/** These say no more, and do not even make a name with a word in front. */
+const SAYS_NOTHING =
+  nouns(`date time timing programme program fun one class deadline door gate coach bus link next final
+  first last new big special main actual whole exact second third following detail thing reminder arrangement start
+  showtime curtain pick-up pickup drop-off cut-off kick-off departure arrival return call period`);
 
 const isLeadingFiller = (token: Token): boolean =>
   (is(token, 'PUNCT', 'CCONJ') && token.text !== '"') ||
-  says(token, /^(?:the|an?|our|their|your|its|this|year's|term's|on|at|from|for|is|by)$/);
+  says(token, /^(?:the|an?|our|their|your|its|this|year's|term's|on|at|from|for|is|by|also|lastly|finally)$/);
 const isTrailingFiller = (token: Token): boolean =>
   (is(token, 'PUNCT', 'CCONJ', 'DET', 'AUX') && !says(token, /^[")']$/)) ||
   says(
     token,
-    /^(?:on|at|from|for|by|to|of|until|with|between|during|@|starting|beginning|this|next|every|promptly|in(?<!\b(?:hand|drop) in))$/,
+    /^(?:on|at|from|for|by|to|of|until|till|through|since|before|with|between|during|@|starting|beginning|this|next|every|promptly|in(?<!\b(?:hand|drop) in))$/,
   );
+
+/** "Ski Day" and "science workshop" are whole names, where "Testing" could head anything. */
+export function isWholeName({ text, kind }: Title): boolean {
+  const [head = '', ...before] = text
+    .toLowerCase()
+    .replace(/ \d{4}$/, '')
+    .split(' ')
+    .reverse();
+  return kind === 'name' && before.length > 0 && STANDS_FOR_EVENT.has(head);
+}
 
 /** Capitals throughout are for posters; a calendar reads better without them. Short words may be initials. */
 function calm(text: string): string {
@@ -32,9 +47,11 @@ function calm(text: string): string {
   return text.replace(shouts, (run) =>
     /[A-Z]{5}|\b(?:NO|DAY)\b/.test(run)
       ? run.replace(/[A-Z']+/g, (word) =>
-          /[AEIOUY]/.test(word) && !/^P[TE][AO]?$/.test(word)
-            ? word.charAt(0) + word.slice(1).toLowerCase()
-            : word,
+          /^(?:OR|OF|AND|THE|TO|IN|FOR)$/.test(word)
+            ? word.toLowerCase()
+            : /[AEIOUY]/.test(word) && !/^(?:P[TE][AO]?|[IVX]+)$/.test(word)
+              ? word.charAt(0) + word.slice(1).toLowerCase()
+              : word,
         )
       : run,
   );
@@ -71,21 +88,38 @@ export function titleFrom(tokens: readonly Token[], kind: Title['kind'], lead = 
   const text = print(kept)
     .replace(/\s*\(\s*\)|\s*\([^)]*$/g, '')
     .replace(/^([^"]*)"([^"]*)$/, '$1$2');
-  if (!/\p{L}{2}/u.test(text)) return null;
-  const isVague = kept.every(
-    (token) =>
-      STANDS_FOR_EVENT.has(token.word) ||
-      is(token, 'DET', 'PRON', 'ADP', 'NUM', 'PUNCT', 'WHO') ||
-      isPerson(token),
-  );
-  return { text: capitalise(calm(`${lead} ${text}`.trim())), kind: isVague ? 'vague' : kind };
+  const isLoneVerb =
+    kind === 'activity' && !kept.some((token) => is(token, 'NOUN', 'PROPN', 'ADJ') || says(token, /ing$/));
+  if (!/\p{L}{2}/u.test(text) || isLoneVerb) return null;
+  const isGeneric = (token: Token): boolean =>
+    STANDS_FOR_EVENT.has(token.word) ||
+    SAYS_NOTHING.has(token.word) ||
+    is(token, 'DET', 'PRON', 'ADP', 'NUM', 'PUNCT', 'WHO') ||
+    isPerson(token);
+  const isOwnName =
+    (kept.length > 2 || STANDS_FOR_EVENT.has(kept[1]?.word ?? '')) && kept.filter(isCapitalised).length > 1;
+  const isVague = kept.every(isGeneric) && !isOwnName && !/^(?:first|last) day\b/i.test(text);
+  return {
+    text: capitalise(calm(`${lead} ${text}`.trim())),
+    kind: isVague ? 'vague' : kind,
+    isProper: !lead && is(kept[0], 'PROPN', 'WHO'),
+  };
 }
 
 /** "Sound lab: building guitars", if that is short enough. */
 export function joinTitles(first: Title, second: Title, joint = ':'): Title | null {
-  const rest = second.text.replace(/^[A-Z](?=[a-z-]+(?: [a-z]|$))/, (letter) => letter.toLowerCase());
+  const rest = second.isProper
+    ? second.text
+    : second.text.replace(/^[A-Z](?=[a-z-]+(?: |$))/, (letter) => letter.toLowerCase());
   const text = `${first.text}${joint} ${rest}`;
-  return text.split(' ').length <= MOST_WORDS && text.split(':').length < 3
-    ? { text, kind: joint === ':' ? 'name' : first.kind }
+  const short = text.split(' ').length > MOST_WORDS ? text.replace(/ (?:the|an?|our|their)(?= )/g, '') : text;
+  return short.split(' ').length <= MOST_WORDS && short.split(':').length < 3
+    ? { ...first, text: short, kind: joint === ':' ? 'name' : first.kind }
     : null;
 }
+
+/** "Orders for the spring session" is "Orders". */
+export const firstPhraseOf = (title: Title): Title => ({
+  ...title,
+  text: title.text.replace(/ (?:at|in|on|to|for|from|with|and|about|by|into|through) .*/, ''),
+});

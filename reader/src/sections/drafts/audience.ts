@@ -2,21 +2,24 @@ import type { Band } from '@newsletter/shared';
 import { classesIn, limitsAudience, recognise, recogniseWho, type Recognised } from '../../language/index.ts';
 import { unique } from '../../layout/collections.ts';
 import { textOf } from '../../layout/passage.ts';
-import type { Notice } from '../notice.ts';
+import type { Notice } from '../notice/index.ts';
 import type { Statement } from '../statement.ts';
-import type { Said } from './draft.ts';
+import { saidIn, type Said } from './said.ts';
 
 /** Empty for the whole school, and null where the text names no one. */
 function bandsIn(read: Recognised, notice: Notice): Band[] | null {
   if (read.audiences.some(({ bands, loose }) => bands.length === 0 && !loose)) return [];
-  const classes = classesIn(read, notice.letterhead);
+  // In a letter to one class, "the infants" and "April babies" are no other class.
+  const classes = classesIn(read, notice.letterhead).filter(
+    ({ loose }) => !loose || notice.audience.length === 0,
+  );
   return classes.length > 0 ? unique(classes.flatMap(({ bands }) => bands)) : null;
 }
 
 /** In a heading, even "Everyone" is meant to the letter. */
 function bandsInHeading(text: string, notice: Notice): Band[] | null {
   const read = recognise(text);
-  return read.audiences.some(({ bands }) => bands.length === 0) ? [] : bandsIn(read, notice);
+  return bandsIn(read, notice) ?? (read.audiences.some(({ bands }) => bands.length === 0) ? [] : null);
 }
 
 /** "(Pre-K only)", "Open to Year 5", or a cell that holds nothing but a class. */
@@ -39,8 +42,13 @@ export function targetsOf(said: Said[], { inherited, prose }: Statement, notice:
     ...(prose ? said.slice(0, Math.max(0, main)).reverse() : []),
   ];
   const own = nearestFirst.map(({ read }) => bandsIn(read, notice)).find(Boolean);
-  const headings = [prose?.sequelTo ?? '', prose?.topic ?? '', ...inherited.map(textOf)];
+  const headings = [prose?.topic ?? '', ...inherited.map(textOf)];
+  const carried = prose?.follows && targetsOf(saidIn(prose.follows), prose.follows, notice);
   return (
-    own ?? stated.find(Boolean) ?? headings.map((text) => bandsInHeading(text, notice)).find(Boolean) ?? null
+    own ??
+    stated.find(Boolean) ??
+    carried ??
+    headings.map((text) => bandsInHeading(text, notice)).find(Boolean) ??
+    null
   );
 }

@@ -11,13 +11,13 @@ import {
   type DatePoint,
 } from '../../language/index.ts';
 import { textOf } from '../../layout/passage.ts';
-import { doubtBetween, doubtsAboutPrint, printScore } from '../doubts.ts';
+import { doubtAboutPrint, doubtBetween } from '../doubts.ts';
 import type { Part, Statement } from '../statement.ts';
 import type { Day } from '../when/days.ts';
 import { occurrencesOf, type Occurrence } from '../when/occurrences.ts';
 import type { Setting } from '../when/resolve.ts';
 import { settingUnder, weekOf } from '../when/setting.ts';
-import type { Said } from './draft.ts';
+import type { Said } from './said.ts';
 
 interface Printed {
   mention: DateMention;
@@ -28,7 +28,7 @@ interface Printed {
 
 export interface Dating {
   /** Empty where the statement says nothing of when. */
-  occurrences: (Occurrence & { evidence: number })[];
+  occurrences: Occurrence[];
   movedFrom: Day | null;
 }
 
@@ -84,6 +84,7 @@ export function datingOf(said: Said[], statement: Statement, outer: Setting): Da
   const headed = settingUnder(
     [
       ...printed.filter((each) => !isExact(each.mention)).map(({ text }) => text),
+      statement.prose?.week ?? '',
       ...statement.inherited.map(textOf),
     ],
     outer,
@@ -108,18 +109,21 @@ export function datingOf(said: Said[], statement: Statement, outer: Setting): Da
       : points;
   };
   const occurrences = chosen.flatMap(({ mention, text, part, isBroken }) => {
-    const score = printScore(text, part.passage);
     return occurrencesOf({ ...mention, points: withWeekday(mention.points) }, setting).map((found) => ({
       ...found,
       doubts: [
         ...found.doubts,
         ...(isBroken ? [doubtBetween('unclear-print', REASONS.brokenDate)] : []),
-        ...(found.isConfirmed ? [] : doubtsAboutPrint(text, score)),
+        ...(found.isConfirmed ? [] : [doubtAboutPrint(text, part.passage)]),
         ...(part.guessed && !found.isConfirmed ? [doubtBetween('unclear-meaning', REASONS.guessed)] : []),
       ],
-      evidence: found.isConfirmed ? 1 : score * (mention.points[0]?.month ? 0.85 : 0.6),
     }));
   });
-  const former = said.map(({ read }) => standingOf(read).former).find(Boolean);
+  const former = said
+    .map(({ part, read }) => {
+      const { former, isCancelled, dates } = standingOf(read);
+      return former ?? (isCancelled && part.role === 'note' && statement.prose ? dates[0] : undefined);
+    })
+    .find(Boolean);
   return { occurrences, movedFrom: (former && occurrencesOf(former, setting)[0]?.day) ?? null };
 }

@@ -1,5 +1,5 @@
 import { labelsRemark, qualifiesThings, spansTime, textAt } from '../../language/index.ts';
-import type { Said } from './draft.ts';
+import type { Said } from './said.ts';
 
 const wordsIn = (text: string): string[] => text.toLowerCase().match(/[\p{L}\d]{3,}/gu) ?? [];
 

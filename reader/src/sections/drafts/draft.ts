@@ -1,15 +1,8 @@
-import type { Band, ReadingDoubt } from '@newsletter/shared';
-import type { Sentence, Title } from '../../language/index.ts';
-import type { Part, Statement } from '../statement.ts';
+import type { Band } from '@newsletter/shared';
+import type { Title } from '../../language/index.ts';
+import type { Doubt } from '../doubts.ts';
+import type { Statement } from '../statement.ts';
 import type { Day } from '../when/days.ts';
-
-/** One sentence of a statement, parsed. */
-export interface Said {
-  part: Part;
-  read: Sentence;
-  /** It opens its part. */
-  isFirst: boolean;
-}
 
 /** An entry before it has been merged with the other mentions of its event. */
 export interface Draft {
@@ -23,9 +16,9 @@ export interface Draft {
   items: string[];
   /** Null where nothing near it says who it is for. */
   targets: Band[] | null;
-  doubts: ReadingDoubt[];
-  /** How well the print and the wording bear it out, from 0 to 1. */
-  evidence: number;
+  /** About its date and its meaning. */
+  doubts: Doubt[];
+  timeDoubts: Doubt[];
   daily: boolean;
   movedFrom: Day | null;
   cancelled: boolean;
@@ -33,3 +26,5 @@ export interface Draft {
   isHistory: boolean;
   statements: [Statement, ...Statement[]];
 }
+
+export const isProse = ({ statements }: Draft): boolean => statements.every(({ prose }) => prose);

@@ -1,13 +1,14 @@
 import type { Band } from '@newsletter/shared';
 import { classesIn, itemsAskedIn, startTimesIn } from '../../language/index.ts';
-import type { Notice } from '../notice.ts';
-import type { Said } from './draft.ts';
+import type { Notice } from '../notice/index.ts';
+import type { Said } from './said.ts';
+import { timingOf, type Timing } from './time.ts';
 
 /** A class that has a time or things of its own at a shared event. */
-export interface Group {
+interface Group extends Timing {
   from: Said;
   targets: Band[];
-  time?: string;
+
   items: string[];
 }
 
@@ -18,14 +19,14 @@ function groupsOf(from: Said, notice: Notice): Group[] {
     return classes.map(({ bands }) => ({
       from,
       targets: bands,
-      time: startTimesIn(read)[0]?.time,
+      ...timingOf(startTimesIn(read)[0], from),
       items: itemsAskedIn(read),
     }));
   }
   return classes.map(({ bands, start }, index) => ({
     from,
     targets: bands,
-    time: classes.length === read.times.length ? read.times[index]?.time : undefined,
+    ...timingOf(classes.length === read.times.length ? read.times[index] : undefined, from),
     items: itemsAskedIn({
       ...read,
       clauses: read.clauses.filter(({ subject }) => subject.some((token) => token.start === start)),

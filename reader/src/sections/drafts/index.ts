@@ -1,22 +1,20 @@
 import {
-  asTime,
   isDaily,
   labelsTime,
   namesDeadline,
-  parse,
   REASONS,
   speaksOfDate,
-  splitSentences,
   standingOf,
 } from '../../language/index.ts';
-import { doubtBetween } from '../doubts.ts';
-import type { Notice } from '../notice.ts';
-import type { Part, Statement } from '../statement.ts';
+import { doubtBetween, slight } from '../doubts.ts';
+import type { Notice } from '../notice/index.ts';
+import type { Statement } from '../statement.ts';
 import type { Day } from '../when/days.ts';
 import { targetsOf } from './audience.ts';
 import { datingOf } from './dates.ts';
 import { detailsOf } from './details.ts';
-import type { Draft, Said } from './draft.ts';
+import type { Draft } from './draft.ts';
+import { saidIn, type Said } from './said.ts';
 import { groupsIn } from './groups.ts';
 import { itemsOfDeadline, itemsOfEvent } from './items.ts';
 import { timeOf } from './time.ts';
@@ -29,13 +27,7 @@ interface Status {
   isCancelled: boolean;
 }
 
-const UNDATED = { day: null, lastDay: null, evidence: 0, doubts: [doubtBetween('no-date', REASONS.noDate)] };
-
-function sentencesOf(part: Part): Said[] {
-  const texts =
-    part.role === 'when' || part.role === 'who' ? [asTime(part.text, part.label)] : splitSentences(part.text);
-  return texts.map((text, index) => ({ part, read: parse(text), isFirst: index === 0 }));
-}
+const UNDATED = { day: null, lastDay: null, doubts: [doubtBetween('no-date', REASONS.noDate)] };
 
 /** In prose only the dated sentence speaks for the event; in a row, every cell does. */
 function statusOf(said: Said[], isProse: boolean): Status {
@@ -63,7 +55,7 @@ const isScheduledRow = ({ parts, prose }: Statement): boolean =>
 
 /** The entries that one statement makes: one for each of its days, and for each class that it treats differently. */
 export function draftsOf(statement: Statement, notice: Notice, previous: Day | undefined): Draft[] {
-  const said = statement.parts.flatMap(sentencesOf);
+  const said = saidIn(statement);
   const isProse = statement.prose !== undefined;
   const { isHistory, isDeadline, isUnconfirmed, isCancelled } = statusOf(said, isProse);
   const { occurrences, movedFrom } = datingOf(said, statement, {
@@ -76,19 +68,16 @@ export function draftsOf(statement: Statement, notice: Notice, previous: Day | u
 
   const groups = groupsIn(said, notice);
   const common = said.filter((each) => !groups.some(({ from }) => from === each));
-  const items = (isDeadline ? itemsOfDeadline : itemsOfEvent)(common, isProse, notice);
-  const time = timeOf(groups.some((group) => group.time) ? common : said, isDeadline);
+  const items = (isDeadline ? itemsOfDeadline : itemsOfEvent)(common, statement, notice);
   const title = titleFor(said, statement, isDeadline ? items : [], notice);
+  const timing = timeOf(groups.some((group) => group.time) ? common : said, isDeadline, title.text);
   const audiences =
-    groups.length > 0
-      ? groups
-      : [{ targets: targetsOf(said, statement, notice), time: undefined, items: [] }];
-  const isSplitOff = statement.parts.some(({ role, guessed }) => role === 'what' && guessed);
+    groups.length > 0 ? groups : [{ targets: targetsOf(said, statement, notice), ...timing, items: [] }];
+  const unnamed = doubtBetween('unclear-meaning', REASONS.noTitle);
   const doubts = [
     ...(isUnconfirmed ? [doubtBetween('unconfirmed', REASONS.unconfirmed)] : []),
-    ...time.doubts,
-    ...(isSplitOff ? [doubtBetween('unclear-meaning', REASONS.split)] : []),
-    ...(title.kind === 'vague' ? [doubtBetween('unclear-meaning', REASONS.noTitle)] : []),
+    ...(statement.doubts ?? []).map((reason) => doubtBetween('unclear-meaning', reason)),
+    ...{ name: [], activity: [slight('noName', unnamed)], vague: [unnamed] }[title.kind],
   ];
   const details = detailsOf(said, title.text);
   const isWantedDaily = said.some(({ part, read }) => isDaily(`${part.label ?? ''} ${read.text}`));
@@ -98,13 +87,14 @@ export function draftsOf(statement: Statement, notice: Notice, previous: Day | u
       kind: isAddition ? 'addition' : isDeadline ? 'deadline' : 'event',
       day: occurrence.day,
       lastDay: occurrence.lastDay,
-      time: group.time ?? time.time,
+      time: group.time ?? timing.time,
+      timeDoubts: (group.time ? group : timing).timeDoubts,
       title,
       details,
       items: [...group.items, ...items],
       targets: group.targets,
       doubts: [...occurrence.doubts, ...doubts],
-      evidence: occurrence.evidence * (title.kind === 'name' ? 1 : 0.8),
+
       daily: isWantedDaily,
       movedFrom,
       cancelled: isCancelled,

@@ -2,6 +2,7 @@ import {
   columnNamesEvent,
   eventInLabel,
   isName,
+  isWholeName,
   joinTitles,
   keywordsOf,
   labelOf,
@@ -10,7 +11,7 @@ import {
   titleOfDeadline,
   type Title,
 } from '../../language/index.ts';
-import type { Said } from './draft.ts';
+import type { Said } from './said.ts';
 
 const SHORT_CELL_WORDS = 3;
 
@@ -43,8 +44,10 @@ export function titleOfRow(said: Said[], above: Title | undefined, owed: string[
     if (!isShort(own) || !label || columnNamesEvent(label)) return own;
     return under(caption, own);
   }
+  if (owed.length > 0 && unknown.every(({ part }) => !columnNamesEvent(part.label ?? '')) && !labelled)
+    return under(above && isWholeName(above) ? above : undefined, titleOfDeadline(owed));
   const [cell] = [...unknown, ...notes].flatMap(({ read }) => titleOfCell(read) ?? []);
   if (cell)
     return unknown.length > 0 || !caption ? under(caption, cell) : (joinTitles(caption, cell) ?? caption);
-  return caption ?? (owed.length > 0 ? titleOfDeadline(owed) : undefined);
+  return caption;
 }

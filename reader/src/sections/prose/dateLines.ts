@@ -26,7 +26,7 @@ const namesEvent = (line: Line | undefined): line is Line =>
   !isContactLine(line.text);
 
 /** On a poster every line stands out, but only the largest is a heading: the rest tell of its one event. */
-function flattenPoster(lines: Line[]): Line[] {
+function asPoster(lines: Line[]): Line[] | undefined {
   const dates = lines.filter(({ kind }) => kind === 'date');
   const title = best(lines.filter(namesEvent), ({ level }) => -level);
   const isBrief = lines.every(({ read }) => read.rest.split(' ').length <= POSTER_LINE_WORDS);
@@ -34,7 +34,8 @@ function flattenPoster(lines: Line[]): Line[] {
     (line) => line.kind === 'text' && isDated(line) && !standingOf(line.read).isDeadline,
   );
   const isHeadedDate = (date: Line): boolean => isDated(date) && date.level > (title?.level ?? PLAIN_LEVEL);
-  if (!title || !isBrief || hasOtherEvents || dates.length !== 1 || !dates.every(isHeadedDate)) return lines;
+  if (!title || !isBrief || hasOtherEvents || dates.length !== 1 || !dates.every(isHeadedDate))
+    return undefined;
   const asText = (line: Line): Line => ({
     ...line,
     kind: 'text',
@@ -42,6 +43,19 @@ function flattenPoster(lines: Line[]): Line[] {
     ...(line.kind === 'date' && AS_DATE),
   });
   return [{ ...title, kind: 'heading' }, ...lines.filter((line) => line !== title).map(asText)];
+}
+
+/** "Fees" over a paragraph with dates of its own is a heading, and not a label of the event before. */
+function asHeadingOfNews(line: Line, next: Line | undefined): Line {
+  const { label, ...unlabelled } = line;
+  const headsNews =
+    label?.introduces === 'note' &&
+    line.isProminent &&
+    line.text === '' &&
+    next &&
+    !next.label &&
+    isDated(next);
+  return headsNews ? { ...unlabelled, kind: 'heading', text: label.text, read: parse(label.text) } : line;
 }
 
 /** Under a month's name, "19th - Skate Night" is dated. */
@@ -90,13 +104,15 @@ function dateLinesBelow([first, ...rest]: Line[], day: Part): void {
   for (const line of rest) {
     if (line.kind !== 'text' || isDated(line)) return;
     const standsAlone = line.isListItem || line.read.times.length > 0;
-    if (standsAlone && line.level >= first.level && namesEvent(line)) line.day = day;
+    if (standsAlone && line.level === first.level && namesEvent(line)) line.day = day;
   }
 }
 
 /** Gives each date on a line of its own to the name above it or the lines below, and makes that name a heading. */
 export function withDatesPlaced(printed: Line[]): Line[] {
-  const lines = placeBareDays(flattenPoster(printed));
+  const poster = asPoster(printed);
+  if (poster) return poster;
+  const lines = placeBareDays(printed.map((line, index) => asHeadingOfNews(line, printed[index + 1])));
   lines.forEach((line, index) => {
     if (line.kind !== 'date') return;
     if (!datesWhatFollows(lines, index)) return void Object.assign(line, AS_DATE);

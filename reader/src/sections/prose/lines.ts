@@ -44,6 +44,7 @@ function kindOf(read: Sentence, isProminent: boolean): Line['kind'] {
   const { text, dates, times, audiences, rest } = read;
   if ((isSignOff(text) || isSalutation(text)) && dates.length === 0) return 'break';
   if (isDateToCome(text)) return 'date';
+  if (isProminent && rest === '' && dates[0]?.form === 'week' && !isExact(dates[0])) return 'heading';
   if (rest === '' && dates.length > 0)
     return dates.every(({ points }) => points.every(isMonthAlone)) ? 'month' : 'date';
   if (rest === '' && audiences.length > 0 && times.length === 0) return 'heading';

@@ -1,6 +1,7 @@
 import {
   eventDatesIn,
   isExact,
+  isForeignSentence,
   isGenericHeading,
   isName,
   itemsAskedIn,
@@ -9,6 +10,7 @@ import {
   listIntroducedBy,
   namesDeadline,
   parse,
+  splitAtDash,
   splitByDate,
   splitLabel,
   splitSentences,
@@ -31,8 +33,12 @@ export interface Remark {
   isDeadline: boolean;
   /** It tells of something that is over, which nothing else can be about. */
   isHistory?: boolean;
-  /** A name from the start of its paragraph or sentence. */
+  /** The later remark that gives its event a new date. */
+  isAbout?: Remark;
+  /** A name from the start of its paragraph. */
   topic?: string;
+  /** The whole sentence, where that dates other things too. */
+  sentence?: string;
 }
 
 const MOST_RUN_IN_WORDS = 5;
@@ -60,13 +66,18 @@ function passageAround(piece: string, { text, passage }: Line): Passage {
 
 /** "Paperwork: The form is due ..." opens with a heading of its own, where "Book fair: 5 May" is one remark. */
 function splitAtColon(text: string): { topic: string; sentences: string[] } | undefined {
-  const { label = '', value = '' } = splitLabel(text) ?? {};
+  const atColon = splitLabel(text);
+  const { label = '', value = '' } = atColon ?? splitAtDash(text) ?? {};
   const [name, sentences] = [parse(label), splitSentences(value)];
   if (!sentences[0] || name.rest === '' || name.dates.length > 0 || labelsDate(label)) return undefined;
   const first = parse(sentences[0]);
   const headsSentence =
-    isName(name) && name.audiences.length === 0 && !isName(first) && parse(value).rest.split(' ').length > 3;
-  return headsSentence || isGenericHeading(label) ? { topic: label, sentences } : undefined;
+    isName(name) &&
+    name.audiences.length === 0 &&
+    first.rest !== '' &&
+    !isName(first) &&
+    parse(value).rest.split(' ').length > 3;
+  return headsSentence || (atColon && isGenericHeading(label)) ? { topic: label, sentences } : undefined;
 }
 
 /** So does "Camp. We need the form back ...". */
@@ -84,8 +95,8 @@ function splitRunIn(line: Line): { topic?: string; sentences: string[] } {
 function sentencesOf(line: Line): Remark[] {
   const { topic, sentences } = splitRunIn(line);
   return sentences.flatMap((sentence, position) => {
-    const pieces = splitByDate(parse(sentence));
-    return pieces.map((text, index): Remark => {
+    const pieces = isForeignSentence(sentence) && !line.day ? [] : splitByDate(parse(sentence));
+    return pieces.map(({ text, printed }): Remark => {
       const read = parse(text);
       const { isDeadline, isUnconfirmed, former } = standingOf(read);
       const opens =
@@ -96,10 +107,10 @@ function sentencesOf(line: Line): Remark[] {
       const part: Part = {
         role: opens ? 'what' : 'note',
         text,
-        passage: passageAround(text, line),
+        passage: passageAround(printed, line),
         label: line.label?.text,
       };
-      return { part, read, line, opens, isDeadline, topic: index > 0 ? pieces[0] : topic };
+      return { part, read, line, opens, isDeadline, topic, sentence };
     });
   });
 }

@@ -27,6 +27,7 @@ export function dayIfReal(year: number, month: number, day: number): Day[] {
 
 export const fromIso = (iso: string): Day => Date.parse(iso) / DAY_MS;
 export const toIso = (day: Day): string => new Date(day * DAY_MS).toISOString().slice(0, 10);
+export const toIsoOrNull = (day: Day | null): string | null => (day === null ? null : toIso(day));
 export const weekdayOf = (day: Day): number => partsOf(day).weekday;
 export const mondayOf = (day: Day): Day => day - ((weekdayOf(day) + 6) % 7);
 export const onOrAfter = (day: Day, weekday: number): Day => day + ((weekday - weekdayOf(day) + 7) % 7);

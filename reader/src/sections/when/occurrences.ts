@@ -1,7 +1,7 @@
 import { REASONS, type DateMention } from '../../language/index.ts';
 import { range } from '../../layout/collections.ts';
-import { doubtBetween } from '../doubts.ts';
-import { mondayOf, onOrAfter, partsOf, weekdayOf, type Day } from './days.ts';
+import { doubtBetween, type Doubt } from '../doubts.ts';
+import { mondayOf, onOrAfter, partsOf, toIso, weekdayOf, type Day } from './days.ts';
 import { resolvePoint, type Resolved, type Setting } from './resolve.ts';
 
 /** One calendar entry's worth of days. */
@@ -12,7 +12,17 @@ export interface Occurrence extends Resolved {
 const LONGEST_RANGE = 300;
 const FRIDAY = 5;
 
-function rangeOf({ points: [from = {}, to = {}] }: DateMention, setting: Setting): Occurrence {
+function doubtAboutDash(first: Day, last: Day): Doubt {
+  const { fixes, ...doubt } = doubtBetween('unclear-print', REASONS.lostDash, [first, last]);
+  const whole = {
+    label: fixes.map(({ label }) => label).join(' – '),
+    date: toIso(first),
+    endDate: toIso(last),
+  };
+  return { ...doubt, fixes: [whole, ...fixes.map((fix) => ({ ...fix, endDate: null }))] };
+}
+
+function rangeOf({ points: [from = {}, to = {}], lacksDash }: DateMention, setting: Setting): Occurrence {
   const crossesYear = (from.month ?? 0) > (to.month ?? 12) && !from.reversible;
   const start = resolvePoint(
     { ...from, year: from.year ?? (to.year && to.year - Number(crossesYear)) },
@@ -39,7 +49,12 @@ function rangeOf({ points: [from = {}, to = {}] }: DateMention, setting: Setting
   const aboutEnd = end.doubts
     .filter(({ kind }) => kind === 'weekday-mismatch')
     .map((doubt) => ({ ...doubt, fixes: doubt.fixes.map(({ label, date }) => ({ label, endDate: date })) }));
-  return { ...start, lastDay: length > 0 ? end.day : null, doubts: [...start.doubts, ...aboutEnd] };
+  const aboutDash = lacksDash && end.day !== null ? [doubtAboutDash(start.day, end.day)] : [];
+  return {
+    ...start,
+    lastDay: length > 0 ? end.day : null,
+    doubts: [...start.doubts, ...aboutEnd, ...aboutDash],
+  };
 }
 
 function repeatsOf(mention: DateMention, setting: Setting): Occurrence[] {

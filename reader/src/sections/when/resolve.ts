@@ -1,7 +1,6 @@
-import type { ReadingDoubt } from '@newsletter/shared';
 import { REASONS, type DatePoint } from '../../language/index.ts';
 import { best } from '../../layout/collections.ts';
-import { doubtBetween } from '../doubts.ts';
+import { doubtBetween, slight, type Doubt } from '../doubts.ts';
 import { dayIfReal, mondayOf, onOrAfter, partsOf, rolledDay, weekdayOf, type Day } from './days.ts';
 
 /** Everything outside a printed date that helps to place it. */
@@ -24,7 +23,7 @@ export interface Setting {
 
 export interface Resolved {
   day: Day | null;
-  doubts: ReadingDoubt[];
+  doubts: Doubt[];
   /** A printed weekday bears the date out. */
   isConfirmed?: boolean;
 }
@@ -74,9 +73,13 @@ export function inLikelyYear(
 export const isWithinReach = (day: Day | undefined, now: Day): boolean =>
   day !== undefined && day >= now - 20 && day <= now + USUAL_REACH;
 
-function checked(day: Day, weekday: number | undefined, doubts: ReadingDoubt[] = []): Resolved {
-  if (weekday === undefined || weekday === weekdayOf(day))
-    return { day, doubts, isConfirmed: weekday !== undefined };
+function checked(day: Day, weekday: number | undefined, doubts: Doubt[] = []): Resolved {
+  if (weekday === weekdayOf(day)) return { day, doubts: [], isConfirmed: true };
+  if (weekday === undefined)
+    return {
+      day,
+      doubts: [...doubts, slight('noWeekday', doubtBetween('ambiguous-date', REASONS.noWeekday))],
+    };
   const nearest = onOrAfter(day - 3, weekday);
   return {
     day,
@@ -89,7 +92,7 @@ function doubtsAboutDistance(
   day: Day,
   { year, weekday }: DatePoint,
   { now, previous = now, span, month }: Setting,
-): ReadingDoubt[] {
+): Doubt[] {
   const isVouchedFor =
     (year ?? weekday ?? span ?? month?.year) !== undefined || Math.abs(day - previous) < CALENDAR_STEP;
   return day - now > FURTHEST_UNVOUCHED && !isVouchedFor
@@ -114,11 +117,11 @@ function withMonth(point: DatePoint, setting: Setting): Resolved {
   const otherIsNear = isWithinReach(other, setting.now);
   if (weekdayOf(other) === point.weekday && (otherIsNear || !isWithinReach(usual, setting.now)))
     return checked(other, point.weekday);
-  const isOpen = !setting.order.isProven && otherIsNear;
+  const either = doubtBetween('ambiguous-date', REASONS.dayOrMonthFirst, days);
   return checked(
     usual,
     point.weekday,
-    isOpen ? [doubtBetween('ambiguous-date', REASONS.dayOrMonthFirst, days)] : [],
+    setting.order.isProven ? [] : [otherIsNear ? either : slight('localeOrder', either)],
   );
 }
 
@@ -143,10 +146,8 @@ function withoutMonth(point: DatePoint & { day: number }, setting: Setting): Res
   const [first = now] = choices;
   if (agreeing !== undefined || point.weekday !== undefined) return checked(agreeing ?? first, point.weekday);
   const isOpen = first !== coming[0] || (beside.length === 0 && !setting.hasOwnDate);
-  return {
-    day: first,
-    doubts: isOpen ? [doubtBetween('ambiguous-date', REASONS.noMonth, choices.slice(0, 2))] : [],
-  };
+  const either = doubtBetween('ambiguous-date', REASONS.noMonth, choices.slice(0, 2));
+  return { day: first, doubts: [isOpen ? either : slight('borrowedMonth', either)] };
 }
 
 function placedInMonth({ weekday, month }: DatePoint, place: number, setting: Setting): Day {
@@ -161,36 +162,47 @@ function placedInMonth({ weekday, month }: DatePoint, place: number, setting: Se
   return weekday === undefined ? start : onOrAfter(start, weekday);
 }
 
+/** "The following Friday", "the Friday before" and "the Monday of that week". */
+function countedFromPrevious({ relative, weekday }: DatePoint, previous: Day): Day | undefined {
+  if (relative?.unit === 'same-day') return previous;
+  if (relative?.unit === 'following')
+    return weekday === undefined ? previous + 1 : onOrAfter(previous + 1, weekday);
+  if (relative?.unit === 'preceding')
+    return weekday === undefined ? previous - 1 : onOrAfter(previous - 7, weekday);
+  return relative?.unit === 'same-week' ? onOrAfter(mondayOf(previous), weekday ?? 1) : undefined;
+}
+
 /** "Tomorrow", "next Friday", or a weekday alone. */
 function counted(point: DatePoint, setting: Setting): Resolved {
-  const { now, week, previous = now } = setting;
+  const { now, week, previous = now, hasOwnDate } = setting;
   const { relative, weekday = 1 } = point;
-  const fromNow = (day: Day, alternative: Day): Resolved => ({
-    day,
-    doubts: setting.hasOwnDate
-      ? []
-      : [doubtBetween('ambiguous-date', REASONS.countedFromScan, [day, alternative])],
-  });
-  const either = (day: Day, alternative: Day): Resolved => ({
-    day,
-    doubts: [doubtBetween('ambiguous-date', REASONS.whichWeek(weekday), [day, alternative])],
-  });
+  const choice = (reason: string, isLikely: boolean, day: Day, alternative: Day): Resolved => {
+    const doubt = doubtBetween('ambiguous-date', reason, [day, alternative]);
+    return { day, doubts: [isLikely ? slight('countedDay', doubt) : doubt] };
+  };
+  const whichWeek = REASONS.whichWeek(weekday);
+  const fromNow = (day: Day, alternative: Day): Resolved =>
+    choice(hasOwnDate ? REASONS.counted : REASONS.countedFromScan, hasOwnDate, day, alternative);
   const coming = onOrAfter(now + 1, weekday);
+  const beside = countedFromPrevious(point, previous);
+  if (beside !== undefined) return choice(REASONS.counted, true, beside, beside + 7);
   if (relative?.unit === 'day') return fromNow(now + relative.count, now + relative.count - 1);
   if (relative?.unit === 'place-in-month')
     return { day: placedInMonth(point, relative.count, setting), doubts: [] };
-  if (relative?.unit === 'following')
-    return { day: point.weekday === undefined ? previous + 1 : onOrAfter(previous + 1, weekday), doubts: [] };
   if (relative?.unit === 'next')
-    return mondayOf(coming) > now ? fromNow(coming, coming + 7) : either(coming + 7, coming);
-  if (relative && relative.count !== 0) {
+    return mondayOf(coming) > now
+      ? fromNow(coming, coming + 7)
+      : choice(whichWeek, false, coming + 7, coming);
+  if (relative?.unit === 'week' && relative.count !== 0) {
     const day = onOrAfter(mondayOf(now) + 7 * relative.count, weekday);
     return fromNow(day, day - 7);
   }
+  // "This week", said from Friday on, is the one about to begin.
+  if (point.weekday === undefined) return fromNow(mondayOf(now + 3), mondayOf(now + 3) + 7);
   if (setting.looksBack) return { day: coming - 7, doubts: [] };
   if (week !== undefined && week + 6 >= now) return { day: onOrAfter(week, weekday), doubts: [] };
   if (relative) return fromNow(onOrAfter(now, weekday), onOrAfter(now, weekday) + 7);
-  return setting.hasOwnDate ? { day: coming, doubts: [] } : either(coming, coming + 7);
+  return choice(whichWeek, hasOwnDate, coming, coming + 7);
 }
 
 /** The calendar day that a printed date means, and any doubt about it. */

@@ -62,6 +62,9 @@ export function weekOf(mention: DateMention, setting: Setting): Day | undefined 
   return found?.day && found.lastDay && found.lastDay - found.day < 7 ? found.day : undefined;
 }
 
+export const isThisWeek = ({ form, points: [point] }: DateMention): boolean =>
+  form === 'week' && point?.relative?.unit === 'week' && point.relative.count === 0;
+
 /** The setting under some headings, nearest first. */
 export function settingUnder(headings: readonly string[], setting: Setting): Setting {
   const mentions = headings.flatMap((heading) => recognise(heading).dates);
@@ -72,6 +75,10 @@ export function settingUnder(headings: readonly string[], setting: Setting): Set
   return {
     ...setting,
     month: named?.month ? { month: named.month, year: named.year } : undefined,
-    week: mentions.map((mention) => weekOf(mention, setting)).find(Boolean) ?? setting.week,
+    // "This week" is whichever week the notice has named.
+    week:
+      mentions
+        .map((mention) => (isThisWeek(mention) && setting.week) || weekOf(mention, setting))
+        .find(Boolean) ?? setting.week,
   };
 }

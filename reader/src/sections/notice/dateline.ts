@@ -1,13 +1,15 @@
 import {
   introducesIssueDate,
+  isGenericHeading,
+  isMailHeader,
   isSalutation,
   isSignOff,
   textBefore,
   type DateMention,
-} from '../language/index.ts';
-import type { Printed } from './notice.ts';
-import type { Day } from './when/days.ts';
-import { resolvePoint, type Setting } from './when/resolve.ts';
+} from '../../language/index.ts';
+import type { Printed } from './printed.ts';
+import type { Day } from '../when/days.ts';
+import { resolvePoint, type Setting } from '../when/resolve.ts';
 
 /** How long a notice may lie in a school bag before it is scanned. */
 const LONGEST_DELAY = 60;
@@ -19,20 +21,14 @@ interface Candidate {
   day: Day;
 }
 
-function candidatesIn(line: Printed, setting: Setting): Candidate[] {
+function candidatesIn(line: Printed, setting: Setting, isMail: boolean): Candidate[] {
+  // Only an e-mail gives the minute at which it was written.
+  const mayDateNotice = !line.isBody && (line.times.length === 0 || (isMail && line.isOpening));
   return line.dates.flatMap((date) => {
     const [point, ...others] = date.points;
-    if (
-      line.isBody ||
-      line.times.length > 0 ||
-      date.form !== 'days' ||
-      others.length > 0 ||
-      !point?.day ||
-      !point.month
-    )
-      return [];
+    if (!mayDateNotice || date.form !== 'days' || others.length > 0 || !point?.day || !point.month) return [];
     const { day } = resolvePoint(point, { ...setting, looksBack: true });
-    return day === null ? [] : [{ line, date, day }];
+    return day === null || (line.times.length > 0 && day > setting.now) ? [] : [{ line, date, day }];
   });
 }
 
@@ -49,8 +45,8 @@ function isDateline({ line, date, day }: Candidate, lines: Printed[], today: Day
       index >= lines.length - SIGNATURE_LINES || lines.slice(0, index).some(({ text }) => isSignOff(text));
     const isOnlyDate = greeting < 0 && lines.every((other) => other === line || other.dates.length === 0);
     const isPlaced =
-      isLabelled ||
-      (line.isOpening && (standsApart || hasYear)) ||
+      (isLabelled && day <= today && line.block.kind !== 'list') ||
+      (line.isOpening && (standsApart || hasYear || (line.rest !== '' && isGenericHeading(line.rest)))) ||
       (hasYear && line.rest === '' && (isSignature || day <= today));
     // The one date on a poster is its event's, even when that is today.
     return isPlaced && !(isOnlyDate && day >= today);
@@ -61,7 +57,9 @@ function isDateline({ line, date, day }: Candidate, lines: Printed[], today: Day
 }
 
 /** The day on which the notice was written, if a line of its opening or its signature gives it. */
-export const findDateline = (lines: Printed[], setting: Setting): { line: Printed; day: Day } | undefined =>
-  lines
-    .flatMap((line) => candidatesIn(line, setting))
+export function findDateline(lines: Printed[], setting: Setting): { line: Printed; day: Day } | undefined {
+  const isMail = lines.some(({ isOpening, text }) => isOpening && isMailHeader(text));
+  return lines
+    .flatMap((line) => candidatesIn(line, setting, isMail))
     .find((candidate) => isDateline(candidate, lines, setting.now));
+}

@@ -1,0 +1,70 @@
+import { LIMITS, type UnusedLine } from '@newsletter/shared';
+import {
+  eventDatesIn,
+  isExact,
+  isForeignSentence,
+  isFormLine,
+  isHabit,
+  mayHoldDate,
+  parse,
+  splitSentences,
+  type Sentence,
+} from '../language/index.ts';
+import { passagesOf, textOf, wordsOf } from '../layout/passage.ts';
+import type { Block, Passage } from '../layout/types.ts';
+import type { PageText, Word } from '../text/types.ts';
+import type { Draft } from './drafts/draft.ts';
+import type { Notice } from './notice/index.ts';
+import { clip, sourceOf } from './source.ts';
+import { onOrAfter, toIsoOrNull, type Day } from './when/days.ts';
+import { occurrencesOf } from './when/occurrences.ts';
+
+function unreadSentences(passage: Passage, used: Set<Word>): Sentence[] {
+  const unread = wordsOf(passage).filter((word) => !used.has(word));
+  const text =
+    unread.length === wordsOf(passage).length ? textOf(passage) : unread.map((word) => word.text).join(' ');
+  return splitSentences(text).filter(mayHoldDate).map(parse);
+}
+
+/** Null where the date cannot be placed, and undefined where there is none. A weekly habit is given its next day. */
+function dayIn(read: Sentence, block: Block, { setting }: Notice): Day | null | undefined {
+  const [first] = read.dates;
+  const weekdays = first?.weekdays ?? first?.points.flatMap(({ weekday }) => weekday ?? []) ?? [];
+  if (isHabit(read) && read.rest !== '' && weekdays.length > 0)
+    return Math.min(...weekdays.map((weekday) => onOrAfter(setting.now + 1, weekday)));
+  const mention = read.dates.find(isExact) ?? (block.kind === 'table' ? undefined : eventDatesIn(read)[0]);
+  return mention && (occurrencesOf(mention, { ...setting, looksBack: true })[0]?.day ?? null);
+}
+
+/** A cell that holds only a date is shown with the rest of its row. */
+function wordingOf(read: Sentence, passage: Passage, block: Block): string {
+  if (block.kind !== 'table' || read.rest !== '') return read.text;
+  const row = block.cells.find((cell) => cell.passage === passage)?.row;
+  return block.cells.flatMap((cell) => (cell.row === row && textOf(cell.passage)) || []).join(' · ');
+}
+
+/** The sentences and cells that hold a date but went into no entry, so that nothing is dropped unseen. */
+export function unusedLinesOf(
+  blocks: Block[],
+  drafts: Draft[],
+  notice: Notice,
+  pages: PageText[],
+): UnusedLine[] {
+  const passages = drafts
+    .flatMap(({ statements }) => statements)
+    .flatMap(({ parts, inherited }) => [...parts.map(({ passage }) => passage), ...inherited]);
+  const used = new Set([...new Set([...passages, ...notice.datelines])].flatMap(wordsOf));
+  const days = new Set(drafts.flatMap(({ day }) => day ?? []));
+  const linesIn = (passage: Passage, block: Block): UnusedLine[] =>
+    unreadSentences(passage, used).flatMap((read) => {
+      const day = dayIn(read, block, notice);
+      const onlyRepeats =
+        days.has(day ?? NaN) && (read.rest === '' || isFormLine(read.text) || isForeignSentence(read.text));
+      if (day === undefined || onlyRepeats) return [];
+      const text = clip(wordingOf(read, passage, block), LIMITS.titleLength);
+      return [{ text, date: toIsoOrNull(day), source: sourceOf([passage], pages) }];
+    });
+  return blocks
+    .filter(({ kind }) => kind !== 'margin')
+    .flatMap((block) => passagesOf(block).flatMap((passage) => linesIn(passage, block)));
+}
