@@ -33,7 +33,8 @@ export async function launchMongod({ program, dbPath, keyFile, port }: MongodLau
     ...['--dbpath', dbPath, '--port', String(port), '--bind_ip', '127.0.0.1'],
     ...(process.platform === 'win32' ? [] : ['--nounixsocket']),
     ...['--replSet', REPLICA_SET, '--keyFile', keyFile, '--oplogSize', '128'],
-    ...['--wiredTigerCacheSizeGB', '0.5', '--quiet', '--slowOpSampleRate', '0'],
+    // A transaction must fit the cache, and the largest that the limits allow does not fit half of this.
+    ...['--wiredTigerCacheSizeGB', '1', '--quiet', '--slowOpSampleRate', '0'],
     ...['--setParameter', 'diagnosticDataCollectionEnabled=false'],
     ...['--setParameter', 'shutdownTimeoutMillisForSignaledShutdown=0'],
   ];

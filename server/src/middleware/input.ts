@@ -6,21 +6,22 @@ import { notFound } from '../lib/errors.ts';
 import { SERVER_LIMITS } from '../limits.ts';
 
 const parserOf = (limit: number): ((request: Request, response: Response) => Promise<void>) =>
-  promisify(express.json({ limit }));
+  promisify(express.json({ limit, inflate: false }));
 
 const PARSERS = {
   usual: parserOf(SERVER_LIMITS.bodyBytes),
   signIn: parserOf(SERVER_LIMITS.signInBodyBytes),
   confirmation: parserOf(SERVER_LIMITS.confirmationBytes),
 };
+export type BodyKind = keyof typeof PARSERS;
 
 /** Reads the JSON body and checks it. Routes call this once they know the caller, so strangers cost no memory. */
 export async function bodyOf<Schema extends z.ZodType>(
   request: Request,
   schema: Schema,
-  size: keyof typeof PARSERS = 'usual',
+  kind: BodyKind = 'usual',
 ): Promise<z.output<Schema>> {
-  if (request.res) await PARSERS[size](request, request.res);
+  if (request.res) await PARSERS[kind](request, request.res);
   return schema.parse(request.body ?? {});
 }
 

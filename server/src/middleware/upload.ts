@@ -3,8 +3,9 @@ import type { NoticeFile } from '@newsletter/reader';
 import { LIMITS } from '@newsletter/shared';
 import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
-import { busy, Refusal } from '../lib/errors.ts';
+import { Refusal } from '../lib/errors.ts';
 import { SERVER_LIMITS } from '../limits.ts';
+import { bodySize, withinBudget } from './memoryBudget.ts';
 
 const FILE_NAME_LENGTH = 120;
 const PAGE_MB = LIMITS.pageBytes / 1024 / 1024;
@@ -21,8 +22,6 @@ const parseParts = promisify(
     },
   }).array('pages'),
 );
-
-const underWay = new Set<{ userId: string; bytes: number }>();
 
 function refusalFor(error: unknown): Refusal {
   const { code, filename } =
@@ -41,41 +40,30 @@ function refusalFor(error: unknown): Refusal {
   );
 }
 
-/** Receives an upload's pages into memory for `use`, within a budget that all uploads share. */
+/** Receives an upload's pages into memory for `use`. */
 export async function withUploadedPages<T>(
   request: Request,
   response: Response,
   userId: string,
   use: (files: NoticeFile[]) => Promise<T>,
 ): Promise<T> {
-  const upload = { userId, bytes: Number(request.get('Content-Length') ?? SERVER_LIMITS.uploadBytes) };
-  if (upload.bytes > SERVER_LIMITS.uploadBytes) {
+  const bytes = bodySize(request, SERVER_LIMITS.uploadBytes);
+  if (bytes > SERVER_LIMITS.uploadBytes) {
     const message = `A notice can have at most ${LIMITS.pagesPerNotice} pages, each under ${PAGE_MB} MB.`;
     throw new Refusal(413, 'too-large', message);
   }
-  const all = [...underWay, upload];
-  if (
-    all.reduce((sum, { bytes }) => sum + bytes, 0) > SERVER_LIMITS.uploadBytesInMemory ||
-    all.filter((other) => other.userId === userId).length > SERVER_LIMITS.uploadsAtOncePerUser
-  ) {
-    throw busy('The server is busy with other uploads. This one will be sent again shortly.', 3);
-  }
-
-  underWay.add(upload);
-  try {
+  return withinBudget(userId, bytes, async () => {
     // A phone that lost its signal would otherwise keep its share of the budget from its own next try.
     request.socket.setTimeout(SERVER_LIMITS.uploadSilenceSeconds * 1000);
     await parseParts(request, response).catch((error: unknown) => Promise.reject(refusalFor(error)));
     request.socket.setTimeout(0);
     const parts = Array.isArray(request.files) ? request.files : [];
     if (parts.length === 0) throw new Refusal(400, 'invalid', 'Add at least one page.');
-    return await use(
+    return use(
       parts.map(({ originalname, buffer }) => ({
         name: originalname.slice(0, FILE_NAME_LENGTH),
         bytes: buffer,
       })),
     );
-  } finally {
-    underWay.delete(upload);
-  }
+  });
 }

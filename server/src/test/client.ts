@@ -21,7 +21,7 @@ async function accepted(call) {
   return body;
 }
 
-export class Client {
+class Client {
   token;
   user;
   /** Each client calls from an address of its own, as a proxy would report it. */

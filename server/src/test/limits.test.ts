@@ -58,7 +58,7 @@ test('a signed-out upload is heard out, so that the phone gets its 401', async (
   assert.equal(statusCode, 401);
 });
 
-test('uploads share a memory budget, which a broken connection gives back', async () => {
+test('uploads and large confirmations share a memory budget, which a broken connection gives back', async () => {
   const { owner, members } = await server.family(3);
   const stalled = [members[1], members[1], members[2]].map((user) =>
     beginUpload(user, SERVER_LIMITS.uploadBytes),
@@ -71,7 +71,10 @@ test('uploads share a memory budget, which a broken connection gives back', asyn
   ];
   await members[1].upload().expect(503).expect('Retry-After', '3');
   await owner.upload(large).expect(503);
-  await owner.upload().expect(201);
+  const { id } = (await owner.upload().expect(201)).body;
+  const confirm = (count) => members[1].post(`/notices/${id}/confirm`, confirmationOf(id, count));
+  await confirm(1000).expect(503);
+  await confirm(50).expect(200);
   for (const request of stalled) request.destroy();
   await eventually(() => members[1].upload(large).expect(201));
 });

@@ -36,7 +36,7 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-export const preferencesSchema = z.object({
+const preferencesSchema = z.object({
   theme: z.enum(THEMES),
   accent: z.enum(ACCENTS),
   font: z.enum(FONTS),

@@ -5,9 +5,6 @@ import { entrySchema } from './entry.ts';
 import { daySchema, idSchema, textSchema, timestampSchema } from './fields.ts';
 import { itemSchema } from './item.ts';
 
-export const NOTICE_STATUSES = ['queued', 'processing', 'ready', 'failed'] as const;
-export type NoticeStatus = (typeof NOTICE_STATUSES)[number];
-
 function isLocale(tag: string): boolean {
   try {
     return Intl.getCanonicalLocales(tag).length === 1;
@@ -49,7 +46,7 @@ export interface Notice extends NoticeUpload {
   /** One for each uploaded file, in order. */
   pageKeys: string[];
   pageCount: number;
-  status: NoticeStatus;
+  status: 'queued' | 'processing' | 'ready' | 'failed';
   error: string | null;
   failures: number;
   /** The page being read, while the status is `processing`. */
