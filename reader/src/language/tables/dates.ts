@@ -48,3 +48,11 @@ export const startsWithDays = (text: string): boolean => LEADING_DAYS.test(text)
 
 export const isPieceOfMonthName = (word: string): boolean =>
   MONTH_NAMES.some((name) => name.toLowerCase().includes(word.toLowerCase().replace(/\P{L}/gu, '')));
+
+/** The new day in "Moved to Friday 5 May", and what follows it. */
+export const dayMovedTo = (text: string): string | undefined =>
+  /(?:\b(?:moved|re-?scheduled|re-?arranged|postponed|changed) (?:to|for|until)|\bnew date:?|^now(?: on)?) (.+)/is.exec(
+    text,
+  )?.[1];
+
+export const writeMove = (from: string, to: string): string => `moved from ${from} to ${to}`;

@@ -55,15 +55,15 @@ const TOPICS: [Topic, RegExp][] = [
     'time',
     only('arriv(?:e|al), depart(?:ure)?, leave, drop ?off, pick ?up, kick ?off, doors(?: open)?, period'),
   ],
-  ['date', endsIn('date, when, date of \\w+, due, due (?:by|on|back), deadline')],
+  ['date', endsIn('date, when, window, date of \\w+, due, due (?:by|on|back), deadline')],
   [
     'date',
-    only('day, weekday, month, wc, wb, week (?:of|commencing|beginning|starting), day of(?: the)? week'),
+    only('day, weekday, month, wl?[bc], week (?:of|commencing|beginning|starting), day of(?: the)? week'),
   ],
   ['part-of-day', only('(?:morning|afternoon|evening|am|pm|(?:before|after) school|lunchtime)(?: \\w+)?')],
   [
     'who',
-    only(`who(?: \\w+){0,3}, for whom, class(?:es|room)?, year(?: group| level)?, yr, grade(?: level)?,
+    only(`whos?(?: \\w+){0,3}, (?:grade|year|classe|age|pupil|student)s \\w+(?:ed|ing), for whom, class(?:es|room)?, year(?: group| level)?, yr, grade(?: level)?,
       age(?: group)?, group, level, (?:key )?stage, phase, room, cohort, division, section, team, audience,
       participant, involve(?:d|ment), pupil, student, children, target(?: \\w+)?, applies to, open to`),
   ],
@@ -132,3 +132,10 @@ export const hintsAtThings = (header: string): boolean =>
   /\b(?:bring|wear|send|pack|(?:back|book ?)?(?:bag|pack)|have|take|carry|turn in|submit|contribut|shar(?:e|ing)|donat|prop|gear|dress|costume|ingredient|food|item|thing|stuff|object|essential|require|home|help|join in|ready|extras|checklist)/i.test(
     header,
   );
+
+/** The dates under it are each the first day of a week. */
+export const headsWeeks = (label: string): boolean =>
+  /^(?:w[/.l1]?[bc]|w(?:ee)?k\.? (?:of|comm|beg|start)\w*\.?)\W*$/i.test(label.replace(/\s+/g, ' '));
+
+/** The times under it are when the children leave. */
+export const headsLeaving = (label: string): boolean => /\b(?:dismiss|pick.?up|collect|home\b)/i.test(label);

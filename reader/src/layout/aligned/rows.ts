@@ -62,5 +62,10 @@ export function linesToRows(runs: TextRun[], edges: number[], sheet: Sheet): Tex
         isFull(line) && clearance(above, line) > 0.7 * em && group.slice(0, index + 1).some(isFull),
     );
   const rows = ruled.flatMap((group) => (ruled.length < 3 || holdsRows(group) ? bySpacing(group) : [group]));
-  return rows.map((row) => row.flatMap(({ items }) => items));
+  // A lone text across the columns is a title, however close it stands to the lines that keep to them.
+  const isTitle = ({ items, box }: Line): boolean =>
+    items.length === 1 && columnAt(edges, box.right - em) > columnAt(edges, box.left);
+  const meetAtTitle = (line: Line, above: Line): boolean =>
+    (isTitle(above) && isFull(line)) || (isTitle(line) && isFull(above));
+  return rows.flatMap((row) => splitBefore(row, meetAtTitle)).map((row) => row.flatMap(({ items }) => items));
 }

@@ -1,7 +1,7 @@
 import { type Box, centreX, centreY, contains } from '../../geometry.ts';
 import type { TextRun } from '../../text/types.ts';
 import { columnEdges } from '../aligned/columns.ts';
-import { groupBy, neighbours, shareOf, splitBefore, unique } from '../collections.ts';
+import { groupBy, median, neighbours, shareOf, splitBefore, unique } from '../collections.ts';
 import {
   boxAround,
   clearance,
@@ -90,6 +90,12 @@ export function withoutStrayLines({ verticals, horizontals }: Grid): Grid {
 const withLinesAt = (lines: GridLine[], added: GridLine[]): GridLine[] =>
   [...lines, ...added].sort((a, b) => a.at - b.at);
 
+/** Whether a row or a column is as large as two of its fellows, as it is when a photo has lost the line between them. */
+function isDouble(lines: GridLine[], track: number): boolean {
+  const sizes = neighbours(lines).map(([from, to]) => to.at - from.at);
+  return sizes[track]! > 1.8 * median(sizes);
+}
+
 /** A row's texts from left to right, however many lines each has. A day number in its corner is no text. */
 function textsAcross(row: TextRun[]): TextRun[] {
   const runs = runsByLine(row).flatMap((line) => (/^\d+$/.test(lineText(joinRuns(line).words)) ? [] : line));
@@ -101,12 +107,13 @@ function textsAcross(row: TextRun[]): TextRun[] {
 export function withUnruledColumns(grid: Grid, runs: readonly TextRun[]): Grid {
   const inside = runsInside(grid, runs);
   const rowOf = ({ box }: Placed): number => trackAt(grid.horizontals, centreY(box));
-  const added = neighbours(grid.verticals).flatMap(([from, to]) => {
+  const added = neighbours(grid.verticals).flatMap(([from, to], track) => {
     const column = inside.filter(({ box }) => box.left > from.at && box.right < to.at);
     const rows = groupBy(column, rowOf).map(textsAcross);
     const divided = rows.filter(({ length }) => length > 1);
     const isHeaded = divided.some(([text]) => rowOf(text!) < 2);
-    return divided.length >= (isHeaded ? 2 : Math.max(3, 0.6 * rows.length)) ? columnEdges(rows) : [];
+    const fewest = isHeaded ? 2 - Number(isDouble(grid.verticals, track)) : Math.max(3, 0.6 * rows.length);
+    return divided.length >= fewest ? columnEdges(rows) : [];
   });
   return {
     ...grid,
@@ -117,7 +124,7 @@ export function withUnruledColumns(grid: Grid, runs: readonly TextRun[]): Grid {
   };
 }
 
-/** Adds a row wherever a ruled one holds two, as far apart as the ruled rows are, in several columns at once. */
+/** Adds a row wherever a ruled one holds two, as far apart as the ruled rows are, in its first or in several columns. */
 export function withUnruledRows(grid: Grid, runs: readonly TextRun[], em: number): Grid {
   const rowOf = ({ box }: Placed): number => trackAt(grid.horizontals, centreY(box));
   const strips = stripsOf(runsInside(grid, runs), em);
@@ -132,7 +139,9 @@ export function withUnruledRows(grid: Grid, runs: readonly TextRun[], em: number
     const parts = splitBefore(row, (lower, upper) => clearance(upper, lower) > rowGap);
     return neighbours(parts).flatMap(([upper, lower]) => {
       const shared = columnsOf(upper).filter((column) => columnsOf(lower).includes(column));
-      const isRow = shared.length >= (grid.verticals.length > 5 ? 3 : 2);
+      const isRow =
+        shared.length >= (grid.verticals.length > 5 ? 3 : 2) ||
+        (shared.includes(0) && isDouble(grid.horizontals, rowOf(lower[0]!)));
       return isRow ? ruleAcross(grid, lower[0]!.box.top - rowGap / 2) : [];
     });
   });

@@ -59,7 +59,7 @@ export const isEmpty = ({ passage }: Field): boolean => passage.lines.length ===
 export const isScanned = ({ passage }: Field): boolean => wordsOf(passage).some(({ score }) => score < 1);
 export const isDate = ({ content }: Field): boolean => content === 'date';
 export const isLabel = (field: Field): boolean => field.topic !== undefined && !isDate(field);
-export const isBareNumber = ({ text }: Field): boolean => /^\d{1,2}(?:\s?[-–]\s?\d{1,2})?$/.test(text);
+export const isBareNumber = ({ text }: Field): boolean => /^\d{1,2}(?:\s?[-–,&]\s?\d{1,2})*$/.test(text);
 export const filledIn = (fields: readonly Field[]): Field[] => unique(fields).filter(isFilled);
 /** Leaves out blanks and ditto marks, which say nothing of their own. */
 export const valuesIn = (fields: readonly Field[]): Field[] =>

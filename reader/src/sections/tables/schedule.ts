@@ -29,6 +29,12 @@ function areColumnsOfProse({ head, body, isTurned }: Panel): boolean {
 export const isOfFigures = ({ body }: Panel): boolean =>
   shareOf(filledIn(body.flatMap((row) => row.slice(1))), ({ text }) => isAmount(text)) > 0.8;
 
+/** A form tells of one event; where several of its values have dated sentences, its labels are only headings. */
+const isNewsUnderLabels = ({ body, isTurned }: Panel): boolean =>
+  isTurned &&
+  body.length === 1 &&
+  filledIn(body.flat()).filter((field) => namesADay(field) && wordCount(field.said.rest) > 3).length > 1;
+
 /** One date beside some text may be a letterhead's, unless it comes first and gives no year. */
 function listsDates({ body }: Panel, columns: Column[]): boolean {
   const qualifiers = columns.flatMap((column) => column.qualifiers);
@@ -44,7 +50,12 @@ const isPassage = ({ said, text }: Field): boolean => said.dates.length > 2 || w
 /** Whether a panel tells of events: dates and what falls on them, or classes and what each needs. */
 export function isSchedule(panel: Panel, columns: Column[]): boolean {
   const { head, body } = panel;
-  if (areColumnsOfProse(panel) || head.flat().some(({ text }) => headsAMemo(text))) return false;
+  if (
+    areColumnsOfProse(panel) ||
+    isNewsUnderLabels(panel) ||
+    head.flat().some(({ text }) => headsAMemo(text))
+  )
+    return false;
   if (hasUse(columns, 'date') || columns.some(({ qualifiers }) => qualifiers.some(isDate)))
     return listsDates(panel, columns);
   if (body.length < 2) return false;

@@ -2,7 +2,7 @@ import { recognise } from '../../language/index.ts';
 import { topicOf } from '../../language/tables/index.ts';
 import { groupBy, median, shareOf, splitBefore } from '../../layout/collections.ts';
 import { withHeadings } from '../../layout/headings.ts';
-import { boxAround, emOf } from '../../layout/lines.ts';
+import { boxAround, emOf, endsSentence } from '../../layout/lines.ts';
 import { runsOf, textOf, wordsOf } from '../../layout/passage.ts';
 import { linesToProse } from '../../layout/prose.ts';
 import type { Block, Cell, Passage, Table } from '../../layout/types.ts';
@@ -35,11 +35,14 @@ function readsAcross(rows: Cell[][]): boolean {
   );
 }
 
-/** A label and its value on one line; a value of several lines keeps its own paragraphs, under the label. */
+/** A label and its value on one line; a value that is more than a phrase keeps its own paragraphs, under the label. */
 function rowToProse(row: Cell[]): Block[] {
   const passages = row.map(({ passage }) => passage);
-  if (passages.some(({ lines }) => lines.length > 2))
-    return passages.flatMap((passage) => cellsToProse([passage]));
+  const isMoreThanPhrase = (passage: Passage): boolean =>
+    passage.lines.length > 2 ||
+    (passage.lines.length > 1 &&
+      (endsSentence(textOf(passage)) || recognise(textOf(passage)).dates.length > 1));
+  if (passages.some(isMoreThanPhrase)) return passages.flatMap((passage) => cellsToProse([passage]));
   const lines = passages.flatMap((passage) => passage.lines);
   const passage = { lines, page: passages[0]!.page, box: boxAround(passages) };
   // As a paragraph, a row of bold headers would pass for a heading over all that follows.

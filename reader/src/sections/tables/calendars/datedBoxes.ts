@@ -21,7 +21,8 @@ const startsWithDay = (field: Field): boolean => namesADay(field) && field.said.
 function splitBox(field: Field): [day: Field, rest: Field] {
   const lines = runsOf(field.passage);
   const [day, rest] = [partOf(field, lines.slice(0, 1)), partOf(field, lines.slice(1))];
-  return isDate(day) && grainOf(day) === 'day' && !isDate(rest) ? [day, rest] : [blankAt(field), field];
+  const isMisread = day.content === 'text' && /^(?=.*\d)\S{1,6}$/.test(day.text);
+  return (grainOf(day) === 'day' || isMisread) && !isDate(rest) ? [day, rest] : [blankAt(field), field];
 }
 
 /** Rewrites a grid whose every box starts with its own date as a list of dates and events. */

@@ -127,6 +127,7 @@ function eventIn(field: Field, days: DatePoint[]): Field {
 
 interface Day {
   box: Field;
+  week: number;
   date: DatePoint;
   isSpare: boolean;
 }
@@ -147,9 +148,9 @@ function daysToRows(days: Day[]): Matrix {
   return groupBy(told, ({ event }) => told.find((other) => isSameText(other.event, event))).map((covered) => {
     const { event, box } = covered[0]!;
     if (covered.some(({ isSpare }) => isSpare)) return [blankAt(event), event];
-    const text = unique([covered[0]!.date, covered.at(-1)!.date])
-      .map(writeDate)
-      .join(' - ');
+    // No box is merged down the weeks: there, a photo has lost a ruling.
+    const last = covered.findLast(({ week }) => week === covered[0]!.week)!;
+    const text = unique([covered[0]!.date, last.date]).map(writeDate).join(' - ');
     return [fieldOf(event.passage, box.frame, text), event];
   });
 }
@@ -211,7 +212,7 @@ export function monthGridToList(printed: Matrix, monthAbove: DatePoint | undefin
     const date = { ...dates[week]![column], weekday: weekdays?.[column] };
     // The spare boxes around the month hold notes, unless they are numbered as a neighbouring month's days.
     const isSpare = !numberIn(field) && (!date.day || (!anchor && date.month !== month.month));
-    return { box: field, date, isSpare };
+    return { box: field, week, date, isSpare };
   });
   return [...captions.map((caption) => [caption, caption]), ...daysToRows(days)];
 }

@@ -1,4 +1,9 @@
-import { namesAnOccasion, namesDeadline, namesFallback } from '../../../language/tables/index.ts';
+import {
+  headsLeaving,
+  namesAnOccasion,
+  namesDeadline,
+  namesFallback,
+} from '../../../language/tables/index.ts';
 import { shareOf } from '../../../layout/collections.ts';
 import { grainOf } from '../dates.ts';
 import { isBareNumber, isDate, namesADay } from '../fields.ts';
@@ -57,12 +62,14 @@ export function withOtherDatesTold(columns: Column[]): Column[] {
   });
 }
 
-/** Beside the row's date, "PE days" are no part of it, and "Aquarium (6/17)" is another event. */
+/** Beside the row's date, "PE days" are no part of it, home time is not its time, and "Aquarium (6/17)" is another event. */
 export function withAsidesTold(columns: Column[]): Column[] {
   if (!columns.some(holdsFullDays)) return columns;
   return columns.map((column): Column => {
     const isWeekly = column.use === 'date' && mostly(column, (field) => grainOf(field) === 'weekday');
-    if (isWeekly && isShared(column) && isHeaded(column, namesAnOccasion)) return { ...column, use: 'note' };
+    const isEnd = column.use === 'time' && isHeaded(column, headsLeaving) && hasUse(columns, 'what');
+    if (isShared(column) && (isEnd || (isWeekly && isHeaded(column, namesAnOccasion))))
+      return { ...column, use: 'note' };
     const isDated =
       column.use === 'note' && !column.topic && mostly(column, (field) => namesADay(field) && !isDate(field));
     return isDated && column.headers.length > 0 && hasUse(columns, 'what')

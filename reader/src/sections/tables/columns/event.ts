@@ -6,6 +6,7 @@ import {
   couldName,
   hasUse,
   holdsDays,
+  holdsMarks,
   isHeaded,
   isOpen,
   isShared,
@@ -24,7 +25,7 @@ function varietyOf({ body }: Column, columns: Column[]): number {
 
 /** The columns that might name the event. Remarks and places do so only when nothing else can. */
 function namingColumns(columns: Column[]): Column[] {
-  const hasThings = hasUse(columns, 'bring');
+  const hasThings = columns.some((column) => column.use === 'bring' && !holdsMarks(column));
   const isOccasion = (column: Column): boolean => column.use === 'date' && isHeaded(column, namesAnOccasion);
   const isNamedElsewhere = columns.some(
     (column) => (column.use === 'what' && !isShared(column)) || (hasThings && isOccasion(column)),

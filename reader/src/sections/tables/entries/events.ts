@@ -1,6 +1,7 @@
 import { recognise } from '../../../language/index.ts';
 import {
   addsToEvent,
+  headsWeeks,
   isRoutine,
   leadingDaysIn,
   shutsSchool,
@@ -18,7 +19,7 @@ import {
 import { isBulleted, withoutBullet } from '../../../layout/markers.ts';
 import { runsOf } from '../../../layout/passage.ts';
 import type { TextRun } from '../../../text/types.ts';
-import { type Column, isShared } from '../columns/column.ts';
+import { type Column, isHeaded, isShared } from '../columns/column.ts';
 import { asWeek, grainOf, isSpan, startsWithItsDay } from '../dates.ts';
 import { breaksBetween, type Field, fieldOf, partOf, wordCount } from '../fields.ts';
 import { type Entry, type Value, valuesFor } from './entry.ts';
@@ -27,7 +28,8 @@ const textIn = (...lines: TextRun[]): string => lineText(joinRuns(lines).words);
 const hasTime = (...lines: TextRun[]): boolean => recognise(textIn(...lines)).times.length > 0;
 const hasName = (...lines: TextRun[]): boolean => /\p{L}{3}/u.test(recognise(textIn(...lines)).rest);
 const startsWithTime = (line: TextRun): boolean => recognise(textIn(line)).times[0]?.start === 0;
-const holdsWeeks = ({ use, body }: Column): boolean => use === 'date' && shareOf(body, isSpan) > 0.8;
+const holdsWeeks = (column: Column): boolean =>
+  column.use === 'date' && (isHeaded(column, headsWeeks) || shareOf(column.body, isSpan) > 0.8);
 const startsBold = (line: TextRun): boolean => line.words[0]!.bold;
 
 /** Whether the lines ahead have a time of their own, after an event that has one or that needs none. */

@@ -1,5 +1,5 @@
-import { recogniseWhen } from '../../../language/index.ts';
-import { writeWeekly } from '../../../language/tables/index.ts';
+import { recognise, recogniseWhen, textAt } from '../../../language/index.ts';
+import { dayMovedTo, writeMove, writeWeekly } from '../../../language/tables/index.ts';
 
 import { type Entry, type Value, valuesFor } from './entry.ts';
 import { datesStackedIn, grainOf } from '../dates.ts';
@@ -79,9 +79,22 @@ function withLeadIn(entry: Entry): Entry {
   return leadsIn ? replacing(entry, [date, lead], textIn([lead, date])) : entry;
 }
 
+/** A row keeps its old date when another of its cells says that it has moved. */
+function withMove(entry: Entry): Entry {
+  const dates = valuesFor(entry, 'date');
+  const [moved] = valuesFor(entry, 'note', 'what').flatMap(({ field }) => {
+    const {
+      text,
+      dates: [date],
+    } = recognise(dayMovedTo(field.text) ?? '');
+    return date?.start === 0 && date.points[0]?.day ? textAt(text, date) : [];
+  });
+  return moved && dates.length > 0 ? replacing(entry, dates, writeMove(textIn(dates), moved)) : entry;
+}
+
 /** Joins the cells that only make sense together. */
 export const withFragmentsJoined = (entry: Entry): Value[] =>
-  [withDatesListed, withLeadIn, withRange, withRepeat, withFullName].reduce(
+  [withDatesListed, withLeadIn, withRange, withRepeat, withMove, withFullName].reduce(
     (whole, join) => join(whole),
     entry,
   ).values;

@@ -1,7 +1,7 @@
 import { textAt } from '../../../language/index.ts';
-import { changesTheDay, isRoutine } from '../../../language/tables/index.ts';
+import { changesTheDay, headsWeeks, isRoutine } from '../../../language/tables/index.ts';
 import { groupBy, neighbours, unique } from '../../../layout/collections.ts';
-import type { Column, Use } from '../columns/column.ts';
+import { type Column, isHeaded, type Use } from '../columns/column.ts';
 import type { Entry, Value } from './entry.ts';
 import { asWeek, grainOf, isDayAfter } from '../dates.ts';
 import { type Field, isDate, isFilled } from '../fields.ts';
@@ -34,6 +34,8 @@ function valuesOf(slots: Slot[]): Value[] {
     if (covers('date') && isDate(field)) return [{ field, use: 'date' }];
     if ((covers('date') || covers('what')) && field.content === 'text') return [{ field, use: 'what' }];
     if (column.use === 'unused') return [];
+    if (column.use === 'date' && isHeaded(column, headsWeeks))
+      return [{ field: asWeek(field), use: 'date', label }];
     if (field.content !== 'tick') return [{ field, use: column.use, label }];
     // A tick says what its header says.
     const isAsked = label && column.qualifiers.length === 0 && column.use !== 'what';
