@@ -10,6 +10,7 @@ export async function startMailbox() {
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onRcptTo(_address, _session, done) {
       if (!mailbox.refuseWith) return done();
