@@ -82,6 +82,7 @@ export function CalendarScreen(props: TabProps<'Calendar'>): ReactElement {
       <FlatList
         data={listed}
         renderItem={({ item }) => <DayEntry entry={item} today={today} />}
+        initialNumToRender={5}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         refreshControl={<PullToRefresh {...catchUp} />}

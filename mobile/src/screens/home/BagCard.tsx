@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Entry } from '@newsletter/shared';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Avatar, Card, Icon, IconDisc, KindMark, Tappable, Text } from '../../components';
 import { ItemRow } from '../../components/entry';
@@ -9,6 +9,8 @@ import type { Bag } from '../../lib/today/dayPlan';
 import { KIND_LABELS, spacing, themedStyles, TOUCH, useTheme, wash } from '../../theme';
 
 const DISC = 40;
+/** About a screenful. A crowded day's other events are drawn just after the first paint. */
+const FIRST_EVENTS = 3;
 
 export function BagCard({ bag: { child, events, packed, total } }: { bag: Bag }): ReactElement {
   const styles = useStyles();
@@ -16,6 +18,7 @@ export function BagCard({ bag: { child, events, packed, total } }: { bag: Bag })
   const name = child?.name ?? 'Everyone';
   const color = child?.color ?? colors.accent;
   const isPacked = packed === total;
+  const drawn = useDeferredValue(Infinity, FIRST_EVENTS);
   return (
     <Card flush role="group" aria-label={name}>
       <View style={[styles.head, { backgroundColor: wash(color) }]}>
@@ -35,7 +38,7 @@ export function BagCard({ bag: { child, events, packed, total } }: { bag: Bag })
       <View style={styles.track}>
         <View style={[styles.bar, { backgroundColor: color, width: `${(100 * packed) / total}%` }]} />
       </View>
-      {events.map(({ entry, items }, at) => (
+      {events.slice(0, drawn).map(({ entry, items }, at) => (
         <View key={entry.id} style={[styles.event, at > 0 && styles.later]}>
           <EventLink entry={entry} />
           {items.map(({ id }) => (
