@@ -6,8 +6,9 @@ const TELLTALES = words('the and of for with your our you please this that from 
 const FEWEST_WORDS = 4;
 const FEWEST_PAGE_WORDS = 12;
 
-/** Words that are long enough to belong to one language. */
-const wordsIn = (text: string): string[] => text.replace(/\S*[@/.]\w\S*/g, '').match(/\p{L}{3,}/gu) ?? [];
+/** Words that are long enough to belong to one language, addresses aside. */
+const wordsIn = (text: string): string[] =>
+  text.split(/\s+/).flatMap((word) => (/[@/.]\w/.test(word) ? [] : (word.match(/\p{L}{3,}/gu) ?? [])));
 const isKnown = (word: string): boolean => isKnownWord(word.toLowerCase());
 
 /** Capitalised words are left out, since names are in no dictionary. */

@@ -4,7 +4,7 @@ import { isPast } from './grammar/clauses.ts';
 import { is, isNoun, says } from './grammar/phrases.ts';
 import type { Sentence } from './grammar/sentences.ts';
 import { textAfter } from './spans.ts';
-import { standingOf } from './status.ts';
+import { standingOf } from './standing/index.ts';
 import { titleOfSentence } from './titles/index.ts';
 
 const HABIT =

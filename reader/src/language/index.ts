@@ -16,16 +16,11 @@ export * from './letter.ts';
 export { mend } from './mend.ts';
 export { recognise, recogniseWhen, type Recognised } from './recognise.ts';
 export { textAt, textBefore, type Span } from './spans.ts';
-export {
-  isUnconfirmed,
-  namesDeadline,
-  standingOf,
-  startTimesIn,
-  tellsOfStart,
-  type Standing,
-} from './status.ts';
+export { namesDeadline } from './standing/deadlines.ts';
+export { standingOf } from './standing/index.ts';
+export { startTimesIn, tellsOfStart } from './starts.ts';
 export { settledBy, type ClockTime, type TimeMention } from './times.ts';
-export { gistOfSentence, titleOfDeadline, titleOfSentence } from './titles/index.ts';
+export { gistOfSentence, titleOfAnnouncement, titleOfDeadline, titleOfSentence } from './titles/index.ts';
 export { isName } from './titles/lines.ts';
 export { firstPhraseOf, isWholeName, joinTitles, type Title } from './titles/title.ts';
 export {

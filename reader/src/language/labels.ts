@@ -1,6 +1,6 @@
 /** Labels, as in "Date: 5 May", and the headers of columns. */
 import { isGenericHeading } from './letter.ts';
-import { namesFallback } from './status.ts';
+import { namesFallback } from './standing/certainty.ts';
 import { topicOf, type Topic } from './tables/index.ts';
 
 export type Label = 'when' | 'what' | 'who' | 'bring' | 'leave' | 'note';
@@ -102,11 +102,12 @@ export function labelledListIn(text: string): string | undefined {
 export const labelsTime = (label = ''): boolean => /time|start/i.test(label);
 export const labelsReminder = (label = ''): boolean => /^reminders?:?$/i.test(label);
 export const labelsEnd = (label = ''): boolean =>
-  /\b(?:end|finish|return|back|until)/i.test(label) && !/^(?:start|depart|leave|arriv)/i.test(label);
+  /\b(?:end|finish|return|back|until|(?<!early )dismiss|pick[- ]?up|home ?time)/i.test(label) &&
+  !/^(?:start|depart|leave|arriv)/i.test(label);
 export const labelsDate = (label = ''): boolean => /date|deadline/i.test(label);
 /** "Notes" and "Remarks" could hold anything, and say nothing themselves. */
 export const labelsRemark = (label = ''): boolean =>
   /^(?:notes?|remarks?|comments?|reminders?|details?|others?|info\w*|when|date)?:?$/i.test(label);
 /** Under "Time", a bare "930" or "2" is an hour. */
 export const asTime = (text: string, label?: string): string =>
-  labelsTime(label) && /^\d\d?(?:[.:]?\d\d)?$/.test(text) ? `at ${text}` : text;
+  labelsTime(label) && /^\d\d?(?:[.:]?\d\d)?(?: ?[-–] ?\d\d?)?$/.test(text) ? `at ${text}` : text;

@@ -22,7 +22,7 @@ const HEADING_FILLER =
 const NAMES_NEWSLETTER =
   /\b(?:news|newsletter|bulletin|updates?|chronicle|gazette|round-?up|p[aā]nui|happenings|reminders|(?:note|message|word|letter) from|odds and ends|bits and)\b/i;
 
-export const isSalutation = (text: string): boolean => SALUTATION.test(text) && text.length < 90;
+export const isSalutation = (text: string): boolean => text.length < 90 && SALUTATION.test(text);
 export const isSignOff = (text: string): boolean => SIGN_OFF.test(text);
 /** Part of a slip that the parent fills in. */
 export const isFormLine = (text: string): boolean => FORM.test(text);
@@ -42,7 +42,7 @@ export const putsItemsInBrackets = (text: string): boolean =>
 export const namesNewsletter = (text: string): boolean => NAMES_NEWSLETTER.test(text);
 /** "Our ref: 27/041", "Circular No. 23". */
 export const isReference = (text: string): boolean =>
-  /^(?:(?:our )?ref\b|(?:circular|notice) (?:no\b|\d)|(?:date|from|to):)/i.test(text);
+  /^(?:(?:our )?ref\b|(?:circular|notice|issue) (?:no\b|\d)|(?:date|from|to):)/i.test(text);
 
 /** A heading such as "Dates for your diary", which could stand over anything. */
 export const isGenericHeading = (text: string): boolean =>
@@ -61,7 +61,7 @@ export const isSchoolName = (text: string): boolean =>
 export const withoutMarker = (line: string): string =>
   line
     .replace(/^\[\w+\] /, '')
-    .replace(/^(?:(?:\(?(?:\d{1,2}|[a-h])[.)](?= (?!\d+\.))|[^\p{L}\d\s"'($£€@]+)\s*)+/u, '')
+    .replace(/^(?:(?:\(?(?:\d{1,2}|[a-h]|[IVX]{1,4})[.)](?= (?!\d+\.))|[^\p{L}\d\s"'($£€@]+)\s*)+/u, '')
     .replace(/\s[-–*★]+$/, '');
 
 /** The words before "teacher" in a signature such as "Miss Roe, Year 2 teacher". */

@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { MONTH, MONTH_NAMES, WEEKDAY, WEEKDAY_NAMES } from './dates/names.ts';
 import { ORDINAL_ENDING } from './numbers.ts';
+import { remembered } from './remembered.ts';
 import { pattern } from './spans.ts';
 
 type Repair = [RegExp, string | ((found: string) => string)];
@@ -16,11 +17,15 @@ const DIGIT = String.raw`[\dOoIil|]`;
 const shapeOf = (word: string): string =>
   word.toLowerCase().replace(/rn/g, 'm').replace(/0/g, 'o').replace(/[1l]/g, 'i').replace(/5/g, 's');
 
+const SHAPES = [...NAMES, ...NAMES.map((name) => name.slice(0, 3))].map((name) => ({
+  name,
+  shape: shapeOf(name),
+}));
+
 function toName(word: string): string {
   if (IS_NAME.test(word) || !/[a-z]{2}/i.test(word)) return word;
-  const shape = shapeOf(word);
-  const whole = NAMES.find((name) => distance(shapeOf(name), shape) <= Number(name.length > 5));
-  return whole ?? NAMES.map((name) => name.slice(0, 3)).find((short) => shapeOf(short) === shape) ?? word;
+  const printed = shapeOf(word);
+  return SHAPES.find(({ shape }) => distance(shape, printed) <= Number(shape.length > 5))?.name ?? word;
 }
 
 const closeUp = (text: string): string => text.replaceAll(' ', '');
@@ -50,7 +55,9 @@ const SPACES: Repair[] = [
   [/(?<=[\p{L}\d]) (?=[,!?]|\.(?: |$))/gu, ''],
   // "Tues13th", "on5 May", "Parents'Evening", "day-wear a hat"
   [
-    pattern`(?<=${NAME})(?=\d)|(?<=\d${ORDINAL_ENDING}?)(?=${NAME})|(?<=day,?)(?=${MONTH_NAMES.join('|')})|(?<=\b(?:on|by|at|from|until))(?=\d)`,
+    pattern`
+      (?=\d)(?<=[a-z.])(?<=${NAME}|\b(?:on|by|at|from|until))|
+      (?<=\d${ORDINAL_ENDING}?)(?=${NAME})|(?<=day,?)(?=${MONTH_NAMES.join('|')})`,
     ' ',
   ],
   [/(?<=[a-z]s')(?=\p{L}{3})/gu, ' '],
@@ -77,11 +84,12 @@ const CHARACTERS: Repair[] = [
   ],
 ];
 
+const REPAIRS = [...TYPOGRAPHY, ...SPACES, ...CHARACTERS];
+
 /** Evens out typography, and repairs the slips that OCR makes, above all in dates and times. */
-export const mend = (text: string): string =>
-  [...TYPOGRAPHY, ...SPACES, ...CHARACTERS]
-    .reduce(
-      (mended, [slip, repair]) => mended.replace(slip, typeof repair === 'string' ? () => repair : repair),
-      text.normalize('NFKC'),
-    )
-    .trim();
+export const mend = remembered((text: string): string =>
+  REPAIRS.reduce(
+    (mended, [slip, repair]) => mended.replace(slip, typeof repair === 'string' ? () => repair : repair),
+    text.normalize('NFKC'),
+  ).trim(),
+);

@@ -3,7 +3,8 @@ import { eventDatesIn } from './events.ts';
 import type { Clause } from './grammar/clauses.ts';
 import { is, print, says } from './grammar/phrases.ts';
 import type { Sentence } from './grammar/sentences.ts';
-import { standingOf } from './status.ts';
+import { textAfter } from './spans.ts';
+import { standingOf } from './standing/index.ts';
 
 /** The part of a sentence that tells of one date. */
 export interface Piece {
@@ -53,8 +54,9 @@ function cutsIn(sentence: Sentence): number[] {
   if (!first) return [];
   if (others.length === 0) return cutBeforeDeadline(sentence, first);
   const isDiary =
-    sentence.tokens.slice(0, 2).some(({ start }) => start === first.start) &&
-    sentence.clauses.every(({ verb }) => verb < 0);
+    [first, ...others].every((date) => /^ ?[-–—:] \p{L}/u.test(textAfter(sentence.text, date))) ||
+    (sentence.tokens.slice(0, 2).some(({ start }) => start === first.start) &&
+      sentence.clauses.every(({ verb }) => verb < 0));
   return others.flatMap((date, index) =>
     isDiary ? [date.start] : cutBetween(sentence, others[index - 1] ?? first, date),
   );

@@ -6,7 +6,7 @@ import type { DateMention } from './dates/types.ts';
 import { boundRepeats, findRepeats, widenToWeek } from './dates/weeks.ts';
 import { mend } from './mend.ts';
 import { remembered } from './remembered.ts';
-import { BLANK, blankOut, byPosition } from './spans.ts';
+import { blankOut, byPosition } from './spans.ts';
 import { findTimes, type TimeMention } from './times.ts';
 
 export interface Recognised {
@@ -32,7 +32,7 @@ function read(printed: string, isDateCell: boolean): Recognised {
   const points = [...fullDates, ...findDateParts(left)].sort(byPosition);
   const chained = chainPoints(points, line, isDateCell).map((mention) => widenToWeek(mention, line));
   const dates = boundRepeats(repeats, chained, line);
-  const words = blankOut(line, [...audiences, ...times, ...repeats, ...dates]).replaceAll(BLANK, ' ');
+  const words = blankOut(line, [...audiences, ...times, ...repeats, ...dates], ' ');
   const rest = words.split(' ').filter((word) => /[\p{L}\d]/u.test(word));
   return { text, dates, times, audiences, rest: rest.join(' ') };
 }

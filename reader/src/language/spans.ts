@@ -13,12 +13,19 @@ export interface Recogniser<Meaning> {
 }
 
 const CONTEXT_LENGTH = 40;
-/** Stands in for text that is already understood. It is neither a word nor a space, so no pattern crosses it. */
-export const BLANK = '\u2591';
+/**
+ * Stands in for text that is already understood. It is neither a word nor a space, so no pattern crosses it,
+ * and it is Latin-1, which patterns search fastest.
+ */
+export const BLANK = '¤';
 
 /** A case-blind pattern, written over several lines; white space in it means nothing. */
 export const pattern = (source: TemplateStringsArray, ...parts: string[]): RegExp =>
   new RegExp(String.raw(source, ...parts).replace(/\s+/g, ''), 'gi');
+
+/** One case-blind pattern that matches where any of them does. */
+export const anyOf = (...patterns: RegExp[]): RegExp =>
+  new RegExp(patterns.map(({ source }) => source).join('|'), 'i');
 
 export const textAt = (text: string, span: Span): string => text.slice(span.start, span.end);
 export const textBefore = (text: string, { start }: Span): string =>
@@ -26,10 +33,14 @@ export const textBefore = (text: string, { start }: Span): string =>
 export const textAfter = (text: string, { end }: Span): string => text.slice(end, end + CONTEXT_LENGTH);
 export const byPosition = (a: Span, b: Span): number => a.start - b.start;
 
-export function blankOut(text: string, spans: readonly Span[]): string {
-  const characters = text.split('');
-  for (const { start, end } of spans) characters.fill(BLANK, start, end);
-  return characters.join('');
+export function blankOut(text: string, spans: readonly Span[], blank = BLANK): string {
+  let [blanked, done] = ['', 0];
+  for (const { start, end } of spans.toSorted(byPosition)) {
+    if (end <= done) continue;
+    blanked += text.slice(done, start) + blank.repeat(end - Math.max(start, done));
+    done = end;
+  }
+  return blanked + text.slice(done);
 }
 
 /** Runs the recognisers in order, each on the text that the earlier ones left. */

@@ -14,6 +14,9 @@ export { titleOfNotice, toSections } from './results.ts';
 export { unusedLinesOf } from './unusedLines.ts';
 export { fromIso } from './when/days.ts';
 
+/** A sentence about a day further off than this is small print. */
+const FURTHEST_PLAN = 600;
+
 /** What is over by the notice's own date is news, not a plan. If an undated notice has nothing else, it is an old one: keep it, and say so. */
 function withoutPast(drafts: Draft[], { now, hasOwnDate }: Setting): Draft[] {
   const isOver = ({ day, lastDay, isHistory }: Draft): boolean =>
@@ -42,6 +45,9 @@ export function assemble(statements: Statement[], notice: Notice): Draft[] {
     previous = made.findLast(({ day, isHistory }) => day !== null && !isHistory)?.day ?? previous;
     return made;
   });
-  const merged = mergeDrafts(withoutPast(drafts, notice.setting), notice);
+  const inReach = drafts.filter(
+    ({ day, statements }) => !statements[0].prose || (day ?? 0) < notice.setting.now + FURTHEST_PLAN,
+  );
+  const merged = mergeDrafts(withoutPast(inReach, notice.setting), notice);
   return merged.toSorted((a, b) => (a.day ?? Number.MAX_VALUE) - (b.day ?? Number.MAX_VALUE));
 }

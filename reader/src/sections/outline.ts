@@ -41,12 +41,10 @@ function withDeadlinesApart(row: Statement): Statement[] {
   return [{ ...row, parts }, ...deadlines];
 }
 
-const weekdaysIn = (statements: Statement[]): Set<number> =>
-  new Set(
-    statements
-      .flatMap(({ parts }) => parts.flatMap(({ text }) => recognise(text).dates.filter(isExact)))
-      .flatMap(({ points }) => points.flatMap(({ weekday }) => weekday ?? [])),
-  );
+const weekdaysIn = ({ parts }: Statement): number[] =>
+  parts
+    .flatMap(({ text }) => recognise(text).dates.filter(isExact))
+    .flatMap(({ points }) => points.flatMap(({ weekday }) => weekday ?? []));
 
 /** A heading ends those of its rank and below. A month's name holds until the next month's, however it is printed. */
 const under = (heading: Line, above: Line[]): Line[] => [
@@ -70,12 +68,18 @@ function continuesList(line: Line, stretch: Line[]): boolean {
 /** Walks the notice from the top, keeping track of the headings in force, and gathers what each table and stretch of prose says. */
 export function statementsOf(blocks: Block[], notice: Notice): Statement[] {
   const statements: Statement[] = [];
+  const weekdays = new Set<number>();
   let headings: Line[] = [];
   let stretch: Line[] = [];
   const inherited = (): Passage[] => headings.map(({ passage }) => passage);
 
+  function keep(made: Statement[]): void {
+    statements.push(...made);
+    made.flatMap(weekdaysIn).forEach((weekday) => weekdays.add(weekday));
+  }
+
   function closeStretch(): void {
-    statements.push(...proseStatements(stretch, inherited(), notice, weekdaysIn(statements)));
+    keep(proseStatements(stretch, inherited(), notice, weekdays));
     stretch = [];
   }
 
@@ -95,7 +99,7 @@ export function statementsOf(blocks: Block[], notice: Notice): Statement[] {
     const caption = stretch.filter(({ label, text }) => label && text === '').slice(-1);
     closeStretch();
     const rows = tableStatements(table, [...caption.map(({ passage }) => passage), ...inherited()]);
-    statements.push(...rows.filter((row) => !isProseCell(row)).flatMap(withDeadlinesApart));
+    keep(rows.filter((row) => !isProseCell(row)).flatMap(withDeadlinesApart));
     readProse(
       rows
         .filter(isProseCell)

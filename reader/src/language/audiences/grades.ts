@@ -41,7 +41,7 @@ const ROMAN = 'I II III IV V VI VII VIII IX X XI XII'.split(' ');
 /** "Classes III to V", "Std. IV". */
 export const romanClass: Recogniser<Levels> = {
   pattern: new RegExp(
-    String.raw`\b(?:Class(?:es)?|CLASS(?:ES)?|Grades?|GRADES?|S(?:td|TD)\.?)  (?<list>[IVX]{1,4}\b(?:${LINK}[IVX]{1,4}\b){0,6})`,
+    String.raw`\b(?:Class(?:es)?|CLASS(?:ES)?|Grades?|GRADES?|S(?:td|TD)\.?) (?<list>[IVX]{1,4}\b(?:${LINK}[IVX]{1,4}\b){0,6})`,
     'g',
   ),
   read: ({ list = '' }) => ({

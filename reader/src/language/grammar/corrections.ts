@@ -214,6 +214,7 @@ function tagOfSmallWord(
     !/^(?:be|have)$/.test(next?.word ?? '')
   )
     return 'NOUN';
+  if (MODALS.has(word) && /^(?:be|have)$/.test(next?.word ?? '')) return 'AUX';
   if (/\w's$|s'$/.test(word)) return 'NOUN';
   if (word === 'due' && next?.word === 'to' && !previous) return 'ADP';
   if (word === 'due' || (!previous && /\w{3}ed$/.test(word) && is(next, 'NOUN'))) return 'ADJ';

@@ -10,7 +10,7 @@ export interface Sentence extends Recognised {
 }
 
 /** No sentence is this long; the limit keeps a page of unpunctuated noise quick to read. */
-const LONGEST = 600;
+const UP_TO_LONGEST = /\S.{0,600}(?=\s|$)|\S{1,600}/g;
 const BREAK =
   /(?<![&,]|\b(?:and|or|an?|the|of|for))\n|(?<=!) (?=[a-z])|(?<=[.!?…]["')]?) +(?=["'(*※]?[\p{Lu}\d$£€])|(?<=[a-z]{3}[.!?])(?=[A-Z][a-z]+ )| (?=※|\*{2,})/gu;
 const ABBREVIATION =
@@ -29,9 +29,7 @@ export function splitSentences(text: string): string[] {
     sentences.push(text.slice(start, index));
     start = index + gap.length;
   }
-  return [...sentences, text.slice(start)].flatMap(
-    (sentence) => sentence.trim().match(new RegExp(String.raw`\S.{0,${LONGEST}}(?=\s|$)`, 'g')) ?? [],
-  );
+  return [...sentences, text.slice(start)].flatMap((sentence) => sentence.trim().match(UP_TO_LONGEST) ?? []);
 }
 
 export const parse = remembered((text: string): Sentence => {

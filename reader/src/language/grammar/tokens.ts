@@ -1,5 +1,5 @@
 import type { Recognised } from '../recognise.ts';
-import { byPosition, type Span } from '../spans.ts';
+import { blankOut, byPosition, type Span } from '../spans.ts';
 import { correctTags } from './corrections.ts';
 import { tagWords, type PartOfSpeech } from './tagger.ts';
 
@@ -49,9 +49,7 @@ function split({ text, dates, times, audiences }: Recognised): Token[] {
     ...times.map(({ start, end }) => token(start, end, 'TIME')),
     ...audiences.filter(({ bands }) => bands.length > 0).map(({ start, end }) => token(start, end, 'WHO')),
   ];
-  const letters = text.split('');
-  for (const { start, end } of mentions) letters.fill(' ', start, end);
-  const others = [...letters.join('').matchAll(TOKEN)].map((match) =>
+  const others = [...blankOut(text, mentions, ' ').matchAll(TOKEN)].map((match) =>
     token(match.index, match.index + match[0].length, match[1] ? 'MONEY' : 'X'),
   );
   return [...mentions, ...others].sort(byPosition);

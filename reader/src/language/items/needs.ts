@@ -7,13 +7,13 @@ import { labelOf, thingsFrom } from './things.ts';
 
 const HEDGES = String.raw`(?:(?:is|are|will|would|'ll|might|may|be|also|all|very|much|most|the|only things?|still|now|always|both|therefore|\w+ly) )*`;
 const IS_NEEDED = new RegExp(
-  String.raw`^${HEDGES}(?:required|needed|wanted|necessary|essential|compulsory|mandatory|non-negotiable|vital|a must|\w+ to (?:wear|bring)|recommended|advis(?:ed|able)|requested|due(?! to)|payable|outstanding|(?:\w+ ){1,2}needs?$)`,
+  String.raw`^${HEDGES}(?:required|needed|wanted|necessary|essential|compulsory|mandatory|non-negotiable|vital|a must|\w+ to (?:wear|bring)|recommended|advis(?:ed|able)|requested|at the ready|due(?! to)|payable|outstanding|(?:\w+ ){1,2}needs?$)`,
 );
 const IS_WELCOME = new RegExp(
   String.raw`^${HEDGES}(?:appreciated|(?<=(?:very|most|would be|ly) )welcomed?(?! to)|the dress code|(?:keep|save|protect) (?:them|their)|encouraged|useful|helpful|handy|best|ideal|perfect|a good idea|a help|sensible|wise|great|lovely|wonderful|the order of the day|the (?:way to )?go|suggested|preferred|received|come in (?:handy|useful))\b`,
 );
 const IS_HANDED_OVER =
-  /^(?:(?:should|must|needs?|has|have|is|are|can|could|may|to|also|all) )+(?:be )?(?:(?:\w+ ){1,3}and )?(?:worn|brought|packed|sent(?! home| out)|returned|submitted|handed(?! out)|turned in|paid|deposited|transferred|completed|signed|posted in|dropped|left(?= (?:at|in) (?!home))|delivered|arrive(?= that| in a)|reach|come (?:back|in|to school)|(?<=be )(?:back|in|with|received|on file))\b|^needs? (?:returning|handing|paying)|^(?:falls?|becomes?) due|^(?:come|go)e?s? (?:back|to school)\b|^to be (?:returned|paid|handed|worn)/;
+  /^(?:(?:should|must|needs?|has|have|is|are|can|could|may|to|also|all) )+(?:be )?(?:(?:\w+ ){1,3}and )?(?:worn|brought|packed|sent(?! home| out)|returned|submitted|handed(?! out)|(?:turned|checked) in|paid|deposited|transferred|completed|signed|posted in|dropped|left(?= (?:at|in) (?!home))|delivered|arrive(?= that| in a)|reach|come (?:back|in|to school)|(?<=be )(?:back|in|with|received|on file))\b|^needs? (?:returning|handing|paying)|^(?:falls?|becomes?) due|^(?:come|go)e?s? (?:back|to school)\b|^to be (?:returned|paid|handed|worn)/;
 const SAYS_WHAT_TO_BRING =
   /^(?:all|what) (?:\S+ ){1,5}(?:needs?|requires?|bring)(?: from \w+)?$|\b(?:attire|belongings|supplies|materials|preparations|things to bring|dress code|dress|uniform|outfit|kit|admission|entry|entry fee|price of \w+|only thing(?: \w+){1,4})$/;
 
@@ -40,7 +40,7 @@ const startOfPredicate = ({ tokens, verb }: Clause): number =>
               token,
               /^(?:wanted|needed|required|essential|recommended|encouraged|due|please|daily|gratefully)$/,
             )) ||
-          (token.word === 'to' && tokens[index + 1]?.word === 'be'),
+          /^(?:to be|at the ready)\b/.test(wordsOf(tokens.slice(index, index + 3))),
       );
 
 function thingsInSubject(subject: Token[], verb: Token | undefined): string[] {

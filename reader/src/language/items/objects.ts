@@ -18,7 +18,7 @@ import { thingsFrom, thingsWornAndCarried } from './things.ts';
 
 /** Whatever a family does these to is a thing to get ready. */
 const HANDS_OVER = verbs(
-  'bring wear pack send return submit pay donate byo remember forget need require contribute hand',
+  'bring wear pack send return submit pay donate byo settle remember forget need require contribute hand',
 );
 const CARRIES = verbs('supply lend carry want add');
 /** These hand something over only when they are asked for. */
@@ -87,7 +87,10 @@ function turnedUpIn(verb: string, [preposition, ...rest]: Token[], isWanted: boo
     is(first, 'WHO', 'TIME') ||
     (says(first, /^the$/) && !/^dress/.test(verb));
   const isWorn = says(preposition, /^in$/) && !isPlace && (isWanted || !/^(?:be|meet|return)/.test(verb));
-  const isCarried = says(preposition, /^with$/) && (isWanted || /^(?:com|arriv|arm|equip)/.test(verb));
+  const isCarried =
+    says(preposition, /^with$/) &&
+    !(is(head, 'PROPN') && says(first, /^the$/)) &&
+    (isWanted || /^(?:com|arriv|arm|equip)/.test(verb));
   return isWorn || isCarried ? thingsWornAndCarried(rest) : [];
 }
 

@@ -12,7 +12,7 @@ const OWES_NOTHING = /^(?!payment).*\b(?:clos|end|open|start|begin|rsvp|arriv|re
 
 const mentionedIn = ({ tokens }: Sentence): string[] =>
   tokens.flatMap((token, index) =>
-    index === 0 || is(token, 'DET', 'MONEY') || (is(token, 'NOUN') && is(tokens[index - 1], 'VERB'))
+    index === 0 || is(token, 'DET', 'MONEY', 'NUM') || (is(token, 'NOUN') && is(tokens[index - 1], 'VERB'))
       ? thingsFrom(tokens.slice(index)).slice(0, 1)
       : [],
   );

@@ -24,6 +24,20 @@ function isOnlySupposed(clause: Clause): boolean {
   );
 }
 
+function askedByVerbs(clause: Clause): Request[] {
+  const requests: Request[] = [];
+  clause.tokens.forEach((token, index) => {
+    // "Bring a box to carry your plants": the second verb only gives the purpose.
+    const isPurpose =
+      says(clause.tokens[index - 1], /^to$/) &&
+      says(clause.tokens[index + 1], /^(?:the|your|their|our|them)$/) &&
+      requests.some(({ things }) => things.length > 0);
+    if (!isPurpose && (isVerb(token) || says(token, /^(?:grateful|glad|short|armed|dressed)$/)))
+      requests.push(objectsOf(clause, index));
+  });
+  return requests;
+}
+
 /** What a clause asks a family to bring, wear, pay or hand in, by a verb and its object. */
 export function requestsIn(clause: Clause): Request[] {
   const { tokens, subject, verb, link } = clause;
@@ -32,12 +46,6 @@ export function requestsIn(clause: Clause): Request[] {
     return [implied(thingsFrom(tokens.slice(verb + 1)))];
   if (isPast(clause) || ASKS_FOR_NOTHING.test(wordsOf(tokens))) return [];
   const hinted = HINTS.map((hint) => implied(thingsFrom(tokensAfter(tokens, hint))));
-  const asked = isOnlySupposed(clause)
-    ? []
-    : tokens.flatMap((token, index) =>
-        isVerb(token) || says(token, /^(?:grateful|glad|short|armed|dressed)$/)
-          ? objectsOf(clause, index)
-          : [],
-      );
+  const asked = isOnlySupposed(clause) ? [] : askedByVerbs(clause);
   return [...asked, ...hinted].filter(({ things }) => things.length > 0);
 }

@@ -29,7 +29,7 @@ const LEADS_UP =
   spend experience round wrap excite delight please thrill go head travel treat made pin pinned board leave depart arrive call ready stay tuned
   mean aim circle reach believe think find hear spare manage carry get understand appreciate encourage advise request approve choose declare`);
 const GOES = verbs(
-  'go head travel walk wander leave depart ride return visit join gather meet come be off back',
+  'go head travel walk wander leave depart ride return visit join gather meet come be off back invite',
 );
 const DELIVERS = verbs('bring send');
 const NO_EVENT =
@@ -99,7 +99,7 @@ function stretchFrom(tokens: readonly Token[], start: number): Token[] {
 }
 
 /** A run of capitals that is no person and no place: "Historical Halloween", "Day of Peace". */
-export function properNameIn(tokens: readonly Token[]): Title | null {
+export function properNameIn(tokens: readonly Token[], mayBePlace = false): Title | null {
   for (let start = 0; start < tokens.length; start++) {
     const isPart = (token: Token | undefined): boolean =>
       isCapitalised(token) && is(token, 'PROPN', 'NOUN', 'ADJ');
@@ -112,6 +112,7 @@ export function properNameIn(tokens: readonly Token[]): Title | null {
       .slice(0, start)
       .findLast((token) => !is(token, 'ADJ', 'NUM', 'WHO') && token.text !== '"');
     const isIntroduced =
+      (mayBePlace && start > 0) ||
       says(lead, /^(?:our|an?|is|be|for)$/) ||
       (says(lead, /^the$/) &&
         says(tokens[tokens.indexOf(lead as Token) - 1], /^(?:for|is|be|hold\w*|host\w*)$/));
@@ -129,7 +130,7 @@ function occasionAfter(tokens: readonly Token[], start: number): number {
     const isOwn = says(phrase[0], /^(?:an?|our|their)$/);
     const introduces =
       (token.word === 'for' && !says(tokens[index - 1], /^(?:look|search|hunt|exchange|ready)/)) ||
-      (token.word === 'on' && isOwn);
+      (/^(?:on|to)$/.test(token.word) && isOwn && (token.word === 'on' || says(tokens[start], /^invit/)));
     return index > start && introduces && isEventLike(phrase);
   });
 }

@@ -5,6 +5,7 @@ import {
   isCapitalised,
   isFamily,
   isNamedPerson,
+  isSchool,
   phraseAt,
   says,
   takeUntil,
@@ -26,6 +27,8 @@ const POINTS_AHEAD =
   /^(?:highlight|finale|theme|topic|focus|first|next|up|treat|plan|event|activity|destination|stop|news|thing|arrangements?)$/;
 const ONLY_SAYS_WHEN = /^(?:bus(?:es)?|coach(?:es)?|doors?|gates?)$/;
 const VISITS = /\b(?:(?:drop|stop|pop)\w* (?:by|in)|com\w+ (?:in|to)(?! school| class)|visit\w*|join\w*)\b/;
+
+const visitOf = (guest: Title): Title => ({ ...guest, text: `${guest.text} visit` });
 
 /** "Term ends", "Ticket orders close": here the verb is part of the news. */
 function withTurningPoint(title: Title, clause: Clause): Title {
@@ -57,6 +60,18 @@ function nameOfSubject(subject: Token[]): Title | null {
   return (plain && second && joinTitles(plain, second)) ?? second ?? plain;
 }
 
+/** "Booking is open for our spring camp, March 29": the date is that of the name just before it. */
+function apposedToDate(predicate: Token[]): Title | null {
+  const comma = predicate.findIndex(({ word }, index) => word === ',' && is(predicate[index + 1], 'DATE'));
+  const start = predicate.findLastIndex(
+    (token, index) => index < comma && token.word === 'for' && says(predicate[index + 1], /^(?:our|the)$/),
+  );
+  const phrase = phraseAt(predicate, start + 1);
+  return start >= 0 && start + 1 + phrase.length === comma && !isPeople(phrase)
+    ? titleFrom(phrase, 'name')
+    : null;
+}
+
 /** The subject is those who take part, or a word that stands for something else. */
 function hasEmptySubject(clause: Clause): boolean {
   const { tokens, subject, verb } = clause;
@@ -76,7 +91,9 @@ function hasEmptySubject(clause: Clause): boolean {
     isPeople(phrase) ||
     (says(head, /ing$/) && isFamily(phrase.at(-2))) ||
     (subject[phrase.length]?.word === 'and' && isPeople(subject));
-  return arePeople && !isLesson && !isOwnName;
+  // "A drama teacher is joining us"
+  const isVisitor = says(subject[0], /^an?$/) && isSchool(head);
+  return arePeople && !isVisitor && !isLesson && !isOwnName;
 }
 
 /** All that the clause says of its subject is that it takes place, or that something is done with it. */
@@ -120,14 +137,11 @@ export function titleOfClause(clause: Clause): Title | null {
   const head = headOf(subject);
   const guest =
     isNamedPerson(subject) && VISITS.test(wordsOf(tokens)) && titleFrom(phraseAt(subject, 0), 'name');
-  if (guest)
-    return (
-      (told && joinTitles(guest, told)) ?? told ?? { ...guest, text: `${guest.text} visit`, kind: 'activity' }
-    );
+  if (guest) return { ...((told && joinTitles(guest, told)) ?? told ?? visitOf(guest)), kind: 'activity' };
   if (hasEmptySubject(clause) || (says(head, POINTS_AHEAD) && told)) return told;
   if (says(head, ONLY_SAYS_WHEN)) return told?.kind === 'name' ? told : null;
 
-  const named = nameOfSubject(subject);
+  const named = apposedToDate(tokens.slice(verb)) ?? nameOfSubject(subject);
   if (named && isOnlyStated(clause) && !(named.kind === 'vague' && told?.kind === 'name'))
     return withTurningPoint(named, clause);
   if (!named || named.kind === 'vague') return told ?? named;
@@ -138,7 +152,5 @@ export function titleOfClause(clause: Clause): Title | null {
   }
   // "Our spring fair is coming", but "A beekeeper is coming".
   const isAnnounced = says(mainVerbOf(clause), /^coming$/) && !visits && !says(subject[0], /^an?$/);
-  return isAnnounced
-    ? named
-    : { ...named, text: visits ? `${named.text} visit` : named.text, kind: 'activity' };
+  return isAnnounced ? named : { ...(visits ? visitOf(named) : named), kind: 'activity' };
 }

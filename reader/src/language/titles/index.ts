@@ -64,3 +64,10 @@ export function titleOfDeadline(things: readonly string[]): Title {
   const named = things.slice(0, things.join(' ').split(' ').length > MOST_OWED_WORDS ? 1 : 2);
   return { text: `${capitalise(named.join(' and '))} due`, kind: 'name' };
 }
+
+/** What a sentence offers as a name for an event that a later one dates: failing all else, any name in it. */
+export function titleOfAnnouncement(sentence: Sentence): Title | null {
+  const title = titleOfSentence(sentence);
+  const name = isTelling(title) ? null : properNameIn(sentence.tokens, true);
+  return name ? { ...name, kind: 'activity' } : title;
+}

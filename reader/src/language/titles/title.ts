@@ -121,5 +121,5 @@ export function joinTitles(first: Title, second: Title, joint = ':'): Title | nu
 /** "Orders for the spring session" is "Orders". */
 export const firstPhraseOf = (title: Title): Title => ({
   ...title,
-  text: title.text.replace(/ (?:at|in|on|to|for|from|with|and|about|by|into|through) .*/, ''),
+  text: title.text.replace(/(?::| (?:at|in|on|to|for|from|with|and|about|by|into|through)) .*/, ''),
 });

@@ -15,6 +15,7 @@ import {
   looksAhead,
   setsLimit,
   standingOf,
+  titleOfAnnouncement,
   titleOfDeadline,
   titleOfSentence,
   type Sentence,
@@ -37,7 +38,7 @@ interface Surroundings {
 
 /** How well an earlier sentence must fit: to stand in for a missing name, and to be put in front of a weak one. */
 const FITS_FOR_WANT_OF_BETTER = 0.5;
-const FITS_WELL = 2.5;
+const FITS_WELL = 2;
 
 export const saysWhat = (title: Title | null | undefined): title is Title =>
   title?.kind === 'name' || title?.kind === 'activity';
@@ -59,19 +60,19 @@ function under(context: Title | undefined, title: Title): Title {
   if (!context || (!saysWhat(context) && saysWhat(title))) return title;
   if (wordsAdded(context, title) === 0 && saysWhat(title) && !isWholeName(context)) return title;
   const addsLittle = wordsAdded(title, context) < (overlap(context.text, title.text) ? 2 : 1);
-  return addsLittle
-    ? context
-    : (joinTitles(context, title) ?? (isWholeName(context) || !saysWhat(title) ? context : title));
+  if (addsLittle) return context;
+  const shorter = hasCapitals(context) && title.text.includes(':') ? firstPhraseOf(title) : title;
+  return joinTitles(context, shorter) ?? (isWholeName(context) || !saysWhat(title) ? context : title);
 }
 
 /** What the sentences before the dated one announce: "We are off to the farm! The bus leaves on Friday." */
 function announcedIn(before: Sentence[], echo: string, least: number): Title | undefined {
   const candidates = before.flatMap((read, distance) => {
-    const title = titleOfSentence(read);
+    const title = titleOfAnnouncement(read);
     if (!saysWhat(title)) return [];
     const standing = standingOf(read);
     const fit = sum([
-      title.kind === 'name' ? 2 : 1,
+      title.kind === 'name' ? 1.5 : 1,
       isWholeName(title) || hasCapitals(title) ? 1 : 0,
       looksAhead(read) ? 1 : 0,
       overlap(title.text, echo) ? 1.5 : 0,

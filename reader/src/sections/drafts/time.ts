@@ -33,7 +33,7 @@ export function timingOf(found: TimeMention | undefined, { read, part }: Said, a
 export function timeOf(said: Said[], isDeadline: boolean, title: string): Timing {
   const isShortDay = said.some(({ part, read }) => part.role === 'what' && namesShortDay(read.text));
   const timesIn = ({ part, read }: Said): TimeMention[] => {
-    if (part.role !== 'what' && labelsEnd(part.label) && !isDeadline) return [];
+    if (part.role !== 'what' && labelsEnd(part.label) && !isDeadline && !isShortDay) return [];
     if (part.role === 'when') return read.times;
     // Beside the event's name even a closing time is the news: "Term ends, 1.15pm".
     if (part.role === 'what' || isShortDay) return [...startTimesIn(read), ...read.times];

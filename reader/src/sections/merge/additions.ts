@@ -27,7 +27,7 @@ function eventsFor(addition: Draft, events: Draft[], notice: Notice): Draft[] {
   const heading = prose ? (prose.topic ?? '') : inherited.slice(0, 1).map(textOf).join();
   const isList = parts.some(({ role }) => role === 'bring' || role === 'when');
   // Under "Field trips", a request below the table is for every row.
-  const namesRows = /[^s]s$/.test(heading) && !isGenericHeading(heading);
+  const namesRows = addition.time === null && /[^s]s$/.test(heading) && !isGenericHeading(heading);
   const guesses = [
     namedIn(words, SOME),
     namedIn(heading, SOME),
@@ -48,9 +48,10 @@ const withAddition = (event: Draft, addition: Draft): Draft => ({
   statements: [...event.statements, ...addition.statements],
 });
 
-/** An undated row is always kept. So is a request in a notice that has no date at all. */
+/** An undated row is kept if it names or asks for anything. So is a request in a notice that has no date at all. */
 const standsAlone = (addition: Draft, events: Draft[]): boolean =>
-  !isProse(addition) ||
+  (!isProse(addition) &&
+    addition.statements[0].parts.some(({ role }) => role !== 'who' && role !== 'when')) ||
   (events.length === 0 &&
     addition.items.length > 0 &&
     addition.title.kind === 'name' &&

@@ -30,7 +30,6 @@ const onlyGivesEnd = (later: Draft, span: Draft): boolean =>
   isProse(later) &&
   later.day === span.lastDay &&
   later.lastDay === null &&
-  later.time === null &&
   later.kind === span.kind &&
   likeness(later, span) === 1;
 

@@ -21,12 +21,14 @@ function combine(first: Draft, second: Draft): Draft {
   const dated = first.day === null ? second : first;
   const named =
     best([first, second], (draft) => RANK[draft.title.kind] + Number(!isProse(draft)) / 2) ?? first;
+  // The hour of a trip's last day is not its start.
+  const timed = first.time !== null || (second.day !== null && second.day === first.lastDay) ? first : second;
   const settles = first.day === second.day && first.day !== null;
   return {
     ...dated,
     lastDay: dated.lastDay ?? second.lastDay,
-    time: first.time ?? second.time,
-    timeDoubts: first.time === second.time ? [] : (first.time ? first : second).timeDoubts,
+    time: timed.time,
+    timeDoubts: first.time === second.time ? [] : timed.timeDoubts,
     title: named.title,
     details: [...first.details, ...second.details],
     items: [...first.items, ...second.items],

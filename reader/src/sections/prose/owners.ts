@@ -20,13 +20,18 @@ const NAMING_REACH = 12;
 
 /** Away from an event's own paragraph, only what a parent has to act on is taken to be about it. */
 export function isPractical({ part, read }: Remark): boolean {
-  if (isHabit(read)) return false;
   if (part.role !== 'note' || part.label !== undefined || asksPlainly(read) || speaksOfThatDay(read.text))
     return true;
   const isTimetable =
     tellsOfStart(read.text) || read.audiences.length > 0 || read.clauses.every(({ verb }) => verb < 0);
   return isTimetable && startTimesIn(read).length > 0;
 }
+
+/** "PE is on Tuesdays. Children come in their kit.": the second sentence is about the habit too. */
+export const isOfRoutine = (remark: Remark, remarks: Remark[]): boolean =>
+  remarks
+    .slice(0, remarks.indexOf(remark) + 1)
+    .some(({ line, read }) => line === remark.line && isHabit(read));
 
 function isNamedBy(remark: Remark, opener: Remark): boolean {
   const name = [...keywordsOf(titleOfSentence(opener.read)?.text ?? '')];
@@ -57,10 +62,10 @@ function ownerOf(remark: Remark, remarks: Remark[], subject: Remark | undefined)
     ({ opens, isHistory }) => opens && !isHistory,
   );
   const beside = nearestFirst.filter(({ line }) => line === remark.line);
+  if (beside.length === 0 && isOfRoutine(remark, remarks)) return undefined;
   // In a paragraph that says what to bring, even a hint is meant.
   const isHint =
     itemsAskedIn(remark.read).length > 0 &&
-    !isHabit(remark.read) &&
     remarks.some(({ line, read }) => line === remark.line && asksPlainly(read));
   if (beside.length === 0 && !isPractical(remark) && !isHint)
     return describes(remark, nearestFirst[0], remarks) ? nearestFirst[0] : undefined;

@@ -19,6 +19,8 @@ import {
   type Sentence,
 } from '../../language/index.ts';
 import { enclose } from '../../geometry.ts';
+import { sum } from '../../layout/collections.ts';
+import { wordsOf } from '../../layout/passage.ts';
 import type { Passage } from '../../layout/types.ts';
 import type { Part, Role } from '../statement.ts';
 import type { Line } from './lines.ts';
@@ -47,14 +49,13 @@ const inkIn = (text: string): number => text.replace(/\s/g, '').length;
 
 /** The words of a passage that hold `piece`, which is found by its share of the ink since mending may have changed it. */
 function passageAround(piece: string, { text, passage }: Line): Passage {
-  const words = passage.lines.flat();
+  const words = wordsOf(passage);
   const start =
-    inkIn(words.map((word) => word.text).join('')) - inkIn(text.slice(Math.max(0, text.indexOf(piece))));
+    sum(words.map((word) => word.text.length)) - inkIn(text.slice(Math.max(0, text.indexOf(piece))));
+  const end = start + inkIn(piece);
   let ink = 0;
   const kept = new Set(
-    words.filter(
-      (word) => (ink += word.text.length) > start && ink - word.text.length < start + inkIn(piece),
-    ),
+    words.filter((word) => (ink += word.text.length) > start && ink - word.text.length < end),
   );
   const lines = passage.lines
     .map((line) => line.filter((word) => kept.has(word)))

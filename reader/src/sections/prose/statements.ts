@@ -12,7 +12,7 @@ import type { Notice } from '../notice/index.ts';
 import type { Statement } from '../statement.ts';
 import type { Line } from './lines.ts';
 import { settleOpeners } from './openers.ts';
-import { isPractical, ownersOf } from './owners.ts';
+import { isOfRoutine, isPractical, ownersOf } from './owners.ts';
 import { remarksOf, type Remark } from './remarks.ts';
 
 /** How many sentences back the name of an event is looked for. */
@@ -100,6 +100,6 @@ export function proseStatements(
     };
     dated.set(opener, { parts: line.day ? [line.day, ...parts] : parts, inherited, prose });
   }
-  const strays = remarks.filter((remark) => !owners.get(remark)?.length);
+  const strays = remarks.filter((remark) => !owners.get(remark)?.length && !isOfRoutine(remark, remarks));
   return [...dated.values(), ...strayStatements(strays, inherited, heading)];
 }
