@@ -102,6 +102,39 @@ test('finds a row whose ruling a photo has lost altogether', () => {
   assert.deepEqual(read(page), ['Date | Event', '3 May | Sports', '5 May | Picnic', '9 May | Fair']);
 });
 
+test('takes a ragged break in a ruling for a loss, and not for a merged cell', () => {
+  const page = `
+    +-------------+------------------+
+    | 3 May       | Sports           |
+    +--------                        |
+    | 4 May       |                  |
+    +-------------+------------------+
+    | 5 May       | Picnic           |
+    +-------------+------------------+`;
+  assert.deepEqual(read(page), ['3 May | Sports', '4 May | ', '5 May | Picnic']);
+});
+
+test('finds a column whose line a photo has lost under a two-tier header', () => {
+  const page = `
+    +-------+-------------------+
+    |       |      Grades       |
+    | Date  +-------------------+
+    |       | Grade 3   Grade 4 |
+    +-------+-------------------+
+    | 3 May | Hike      Swim    |
+    +-------+-------------------+
+    | 5 May |           Choir   |
+    +-------+-------------------+
+    | 7 May | Fair              |
+    +-------+-------------------+`;
+  assert.deepEqual(read(page).slice(1), [
+    'Grade 3 | Grade 4',
+    '3 May | Hike | Swim',
+    '5 May |  | Choir',
+    '7 May | Fair | ',
+  ]);
+});
+
 test('reads a tab-aligned table, with a wrapped cell and an entry that fills its gap', () => {
   const page = `
     3     Visit to the fire station and the     Y1

@@ -1,6 +1,6 @@
 import { MONTH, MONTH_NAMES, WEEKDAY_NAMES } from '../dates/names.ts';
 import type { DatePoint } from '../dates/types.ts';
-import { isUnconfirmed } from '../status.ts';
+import { isUnconfirmed } from '../standing/certainty.ts';
 
 /** Words for a date that a grid gives by position, such as "Friday 14 October 2027". */
 export const writeDate = ({ weekday, day, month, year }: DatePoint): string =>

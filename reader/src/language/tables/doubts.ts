@@ -2,6 +2,7 @@
 export const TABLE_DOUBTS = {
   neighbour: 'Part of this was taken from the row above, so it may not apply.',
   split: 'This may be part of the entry before it.',
+  range: 'These may be two days, or the first and last of several.',
   ticks: 'A tick in this row may have been missed, so check who this is for.',
   month: 'The heading of this month could not be read.',
 };

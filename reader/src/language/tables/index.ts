@@ -4,4 +4,5 @@ export * from './topics.ts';
 export * from './likeness.ts';
 export * from './doubts.ts';
 
-export { namesDeadline, namesFallback } from '../status.ts';
+export { namesFallback } from '../standing/certainty.ts';
+export { namesDeadline } from '../standing/deadlines.ts';

@@ -42,6 +42,7 @@ export interface Field {
   topic?: Topic;
   /** Its first date, or part of one. */
   point?: DatePoint;
+  isMergedDown?: boolean;
   /** Why it may not belong where it stands. */
   doubt?: TableDoubt;
 }
@@ -159,7 +160,7 @@ export function tableToMatrix({ rowCount, cells }: Table): Matrix {
   if (known) return known;
   const matrix: Matrix = range(0, rowCount).map(() => []);
   for (const { row, column, rowSpan, columnSpan, passage, frame } of cells) {
-    const field = fieldOf(passage, frame);
+    const field = { ...fieldOf(passage, frame), isMergedDown: rowSpan > 1 };
     for (const y of range(row, row + rowSpan)) {
       for (const x of range(column, column + columnSpan)) matrix[y]![x] = field;
     }

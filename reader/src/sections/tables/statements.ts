@@ -25,8 +25,7 @@ const ROLES: Partial<Record<Use, Role>> = {
 /** A day with no weekday of its own can still be borne out by one in another cell. */
 const isGuessedDay = ({ field, use }: Value): boolean =>
   use === 'date' &&
-  field.doubt !== undefined &&
-  field.doubt !== 'ticks' &&
+  (field.doubt === 'neighbour' || field.doubt === 'month') &&
   grainOf(field) === 'day' &&
   field.point?.weekday === undefined;
 
@@ -41,10 +40,9 @@ function valueToPart(value: Value): Part {
   };
 }
 
-function doubtsAbout({ values }: Entry): string[] {
-  const hasGuessedDay = values.some(isGuessedDay);
-  const doubted = values.filter(({ use }) => !(hasGuessedDay && use === 'date'));
-  return unique(doubted.flatMap(({ field }) => field.doubt ?? [])).map((doubt) => TABLE_DOUBTS[doubt]);
+function doubtsAbout(values: Value[]): string[] {
+  const doubts = values.flatMap((value) => (isGuessedDay(value) ? [] : (value.field.doubt ?? [])));
+  return unique(doubts).map((doubt) => TABLE_DOUBTS[doubt]);
 }
 
 const noteOf = (passage: Passage): Part => ({ role: 'note', text: textOf(passage), passage });
@@ -52,10 +50,11 @@ const noteOf = (passage: Passage): Part => ({ role: 'note', text: textOf(passage
 function entryToStatement(entry: Entry, { footnotes = [] }: Table, above: Passage[]): Statement {
   const marks = entry.values.flatMap(({ field }) => marksIn(field.text));
   const notes = footnotes.filter(({ mark }) => marks.includes(mark)).map(({ passage }) => noteOf(passage));
+  const values = withFragmentsJoined(entry);
   return {
-    parts: [...withFragmentsJoined(entry).map(valueToPart), ...notes],
+    parts: [...values.map(valueToPart), ...notes],
     inherited: unique([...entry.context.map(({ passage }) => passage), ...above]),
-    doubts: doubtsAbout(entry),
+    doubts: doubtsAbout(values),
   };
 }
 

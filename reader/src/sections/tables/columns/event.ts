@@ -34,7 +34,7 @@ function namingColumns(columns: Column[]): Column[] {
     column.topic === 'remark'
       ? !hasThings || shareThat(column, readsAsEvent) > 0.5
       : column.topic === 'place' &&
-        column.body.length > 1 &&
+        (column.body.length > 1 || hasUse(columns, 'time')) &&
         varietyOf(column, columns) === 1 &&
         columns.some(holdsDays);
   return columns.filter(isShared).filter((column) => {
@@ -59,7 +59,9 @@ export function withEventTold(columns: Column[]): Column[] {
     (column.headers.length === 0 ? 0.35 * columns.filter(isOpen).indexOf(column) : 0);
   const candidates = namingColumns(columns);
   const event = best(candidates, scoreOf);
-  const isWholeName = event !== undefined && (event.topic === 'what' || shareThat(event, readsAsEvent) > 0.5);
+  const leadsIn = event !== undefined && mostly(event, ({ text }) => text.endsWith(':'));
+  const isWholeName =
+    event !== undefined && !leadsIn && (event.topic === 'what' || shareThat(event, readsAsEvent) > 0.5);
   const isPrefix = (column: Column): boolean =>
     columns.indexOf(column) < columns.indexOf(event!) &&
     column.body.every(({ text }) => wordCount(text) <= 2) &&
@@ -67,7 +69,7 @@ export function withEventTold(columns: Column[]): Column[] {
   const completes = (column: Column): boolean =>
     column !== event &&
     column.use !== 'note' &&
-    column.headers.length > 0 &&
+    (column.headers.length > 0 || leadsIn) &&
     (!isWholeName ||
       (column.topic !== undefined && isPrefix(column)) ||
       (event.topic !== 'what' && shareThat(column, readsAsEvent) > 0.5)) &&

@@ -1,7 +1,7 @@
 import { groupBy, shareOf, unique } from '../../../layout/collections.ts';
 import { type Field, filledIn, isDate, transpose, valuesIn } from '../fields.ts';
 import type { Panel } from '../panels/upright.ts';
-import { type Column, isOpen } from './column.ts';
+import type { Column } from './column.ts';
 import {
   withAsidesTold,
   withEndDates,
@@ -11,6 +11,7 @@ import {
 } from './dateColumns.ts';
 import { withEventTold } from './event.ts';
 import { withLanesTold, withRepeatedLabelsInLanes } from './lanes.ts';
+import { withMealsTold } from './meals.ts';
 import { plainUse } from './plainUse.ts';
 import { withThingsTold } from './things.ts';
 
@@ -26,15 +27,6 @@ function groupHeadersIn(tier: Field[], labels: Field[]): Field[] {
   const spanning = filledIn(tier).filter((header) => topicsUnder(header).length > 1);
   return groupBy(spanning, (header) => topicsUnder(header).join()).flatMap((alike) =>
     alike.length > 1 ? alike : [],
-  );
-}
-
-/** A table that starts with a meal is a menu, and its other choices are meals too. */
-function withMealsTold(columns: Column[]): Column[] {
-  const isMenu = columns.find(({ use }) => ['meal', 'what', 'open'].includes(use))?.use === 'meal';
-  const longest = Math.max(...columns.map(({ body }) => body.length));
-  return columns.map((column) =>
-    isMenu && isOpen(column) && column.body.length > 0.7 * longest ? { ...column, use: 'meal' } : column,
   );
 }
 

@@ -3,7 +3,8 @@ import { type Column, couldName, hasUse, isOpen, isShared } from './column.ts';
 /** Like columns under names of their own, such as classes or subjects, are a lane each. */
 export function withLanesTold(columns: Column[], isTurned: boolean): Column[] {
   const open = columns.filter(isOpen);
-  const haveOnlyDates = columns.every(({ use }) => ['open', 'date', 'unused'].includes(use));
+  const haveOnlyDates =
+    columns[0]?.use !== 'open' && columns.every(({ use }) => ['open', 'date', 'unused'].includes(use));
   const areAlike = open.every((column) => column.headers.length > 0 && !column.topic && couldName(column));
   const isNamed = hasUse(columns.filter(isShared), 'what');
   const areLanes = open.length > 1 && areAlike && !isNamed && (isTurned || haveOnlyDates);

@@ -32,12 +32,14 @@ export function plainUse(column: Column): Use {
   if (body.length === 0 || (topic === 'week' && mostly(column, isFigure))) return 'unused';
   if (isShared(column) && headers.length > 0 && holdsMarks(column))
     return topic === 'bring' ? 'bring' : 'note';
-  if (topic === 'bring' && mostly(column, isBareNumber)) return 'note';
+  if ((topic === 'bring' && mostly(column, isBareNumber)) || (topic === 'meal' && holds('time')))
+    return 'note';
   if (labelled && (topic === 'former-date' || (topic !== 'what' && mostly(column, isFigure))))
     return labelled;
   if (!topic && shareOf(body, (field) => field.content === 'text' && isDatedEvent(field)) > 0.3)
     return 'open';
   if (holds('date') || (topic === 'date' && mentions('dates'))) return 'date';
+
   if (holds('time') || (topic === 'start' && mentions('times'))) return topic === 'end' ? 'note' : 'time';
   if (mostly(column, ({ text }) => isDuration(text))) return 'note';
   return (

@@ -29,7 +29,7 @@ export function withThingsTold(columns: Column[], caption: string): Column[] {
 
   return columns.map((column): Column => {
     if (lanes.includes(column)) return lanesHoldThings ? { ...column, use: 'bring' } : column;
-    if (!candidates.includes(column)) return column;
+    if (!candidates.includes(column) || !isShared(column)) return column;
     const isThings = hasOtherName ? holdsThings(column) : shareThat(column, namesAThing) > 0.6;
     if (!isThings && !(candidates.length === 1 && !column.topic && introducesThings(caption))) return column;
     // Sentences such as "Wear a hat" are parsed as notes are.

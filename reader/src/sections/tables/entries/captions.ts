@@ -49,6 +49,6 @@ export function withRestartsDoubted(entries: Entry[]): Entry[] {
 const withMonthDoubted = (entry: Entry): Entry => ({
   ...entry,
   values: entry.values.map((value) =>
-    value.use === 'date' ? { ...value, field: { ...value.field, doubt: 'month' } } : value,
+    grainOf(value.field) === 'day' ? { ...value, field: { ...value.field, doubt: 'month' } } : value,
   ),
 });

@@ -19,7 +19,7 @@ import {
 import { isBulleted, withoutBullet } from '../../../layout/markers.ts';
 import { runsOf } from '../../../layout/passage.ts';
 import type { TextRun } from '../../../text/types.ts';
-import { type Column, isHeaded, isShared } from '../columns/column.ts';
+import { type Column, isHeaded, isShared, shareThat } from '../columns/column.ts';
 import { asWeek, grainOf, isSpan, startsWithItsDay } from '../dates.ts';
 import { breaksBetween, type Field, fieldOf, partOf, wordCount } from '../fields.ts';
 import { type Entry, type Value, valuesFor } from './entry.ts';
@@ -98,7 +98,12 @@ export function perEvent(entry: Entry, columns: Column[]): Entry[] {
   const [what] = valuesFor(entry, 'what');
   if (!what) return [entry];
   const dates = valuesFor(entry, 'date').map(({ field }) => field);
-  const isUnderMonth = dates.every((date) => grainOf(date) === 'month');
+  const givesDays = columns.some(
+    (column) => column.use === 'what' && shareThat(column, startsWithDays) > 0.6,
+  );
+  const isUnderMonth = dates.every(
+    (date) => grainOf(date) === 'month' || (givesDays && grainOf(date) === 'weekday'),
+  );
   const isUnderWeek = !isUnderMonth && dates.every(isSpan) && columns.some(holdsWeeks);
   const isDiary = columns.every(
     (column) => ['date', 'what', 'unused'].includes(column.use) && isShared(column),

@@ -3,16 +3,21 @@ import { dayMovedTo, writeMove, writeWeekly } from '../../../language/tables/ind
 
 import { type Entry, type Value, valuesFor } from './entry.ts';
 import { datesStackedIn, grainOf } from '../dates.ts';
-import { type Field, wordCount } from '../fields.ts';
+import { type Field, isScanned, wordCount } from '../fields.ts';
 
 const LONGEST_NAME = 4;
 
 const textIn = (values: Value[]): string => values.map(({ field }) => field.text).join(' ');
 
 /** Puts one value, with new words, in the place of several. */
-function replacing(entry: Entry, several: Value[], text: string): Entry {
+function replacing(
+  entry: Entry,
+  several: Value[],
+  text: string,
+  doubt = several.find(({ field }) => field.doubt)?.field.doubt,
+): Entry {
   const first = several[0]!;
-  const joined = { ...first, field: { ...first.field, text } };
+  const joined = { ...first, field: { ...first.field, text, doubt } };
   return {
     ...entry,
     values: entry.values.flatMap((value) =>
@@ -67,7 +72,9 @@ function withDatesListed(entry: Entry): Entry {
   return valuesFor(entry, 'date').reduce((whole, value) => {
     const dates = datesStackedIn(value.field);
     const isList = dates.length > 1 && dates.every(isWhole);
-    return isList ? replacing(whole, [value], dates.map(({ text }) => text).join(', ')) : whole;
+    // A photo can lose the dash between the ends of a range.
+    const doubt = dates.length === 2 && isScanned(value.field) ? 'range' : undefined;
+    return isList ? replacing(whole, [value], dates.map(({ text }) => text).join(', '), doubt) : whole;
   }, entry);
 }
 

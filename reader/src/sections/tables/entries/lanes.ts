@@ -1,7 +1,7 @@
 import { textAt } from '../../../language/index.ts';
 import { changesTheDay, headsWeeks, isRoutine } from '../../../language/tables/index.ts';
 import { groupBy, neighbours, unique } from '../../../layout/collections.ts';
-import { type Column, isHeaded, type Use } from '../columns/column.ts';
+import { type Column, isHeaded, isShared, type Use } from '../columns/column.ts';
 import type { Entry, Value } from './entry.ts';
 import { asWeek, grainOf, isDayAfter } from '../dates.ts';
 import { type Field, isDate, isFilled } from '../fields.ts';
@@ -23,25 +23,35 @@ function nameOfLane({ said, topic }: Field): string {
   return topic && audience ? textAt(said.text, audience) : said.text;
 }
 
+/** A cell has its column's use, unless its own words show another. */
+function valueOf({ field, column }: Slot): Value | undefined {
+  const {
+    use,
+    headers: [label],
+  } = column;
+  if (use === 'unused') return undefined;
+  if (field.content === 'tick') {
+    // A tick says what its header says.
+    const text = label?.text.replace(/\s+/g, ' ').replace(/\?$/, '');
+    return text && isShared(column) && use !== 'what' ? { field: { ...field, text }, use } : undefined;
+  }
+  if (use === 'date' && isHeaded(column, headsWeeks)) return { field: asWeek(field), use, label };
+  // The "2nd" period is no day, and a "Packed lunch" is not served.
+  if (use === 'time' && field.point && field.said.times.length === 0 && /\p{L}/u.test(field.text))
+    return { field, use: 'note', label };
+  return { field, use: column.topic === 'meal' && field.topic === 'bring' ? 'bring' : use, label };
+}
+
 function valuesOf(slots: Slot[]): Value[] {
   const said = slots.filter(({ field }) => isFilled(field) && field.content !== 'cross');
-  return groupBy(said, ({ field }) => field).flatMap((covered): Value[] => {
-    const { field, column } = covered[0]!;
-    const [label] = column.headers;
+  return groupBy(said, ({ field }) => field).flatMap((covered): Value | Value[] => {
+    const { field } = covered[0]!;
     const covers = (use: Use): boolean =>
       covered.length > 1 && covered.some((slot) => slot.column.use === use);
     // A cell that is merged across columns is the date or the event, wherever it starts.
-    if (covers('date') && isDate(field)) return [{ field, use: 'date' }];
-    if ((covers('date') || covers('what')) && field.content === 'text') return [{ field, use: 'what' }];
-    if (column.use === 'unused') return [];
-    if (column.use === 'date' && isHeaded(column, headsWeeks))
-      return [{ field: asWeek(field), use: 'date', label }];
-    if (field.content !== 'tick') return [{ field, use: column.use, label }];
-    // A tick says what its header says.
-    const isAsked = label && column.qualifiers.length === 0 && column.use !== 'what';
-    return isAsked
-      ? [{ field: { ...field, text: label.text.replace(/\s+/g, ' ').replace(/\?$/, '') }, use: column.use }]
-      : [];
+    if (covers('date') && isDate(field)) return { field, use: 'date' };
+    if ((covers('date') || covers('what')) && field.content === 'text') return { field, use: 'what' };
+    return valueOf(covered[0]!) ?? [];
   });
 }
 
@@ -67,9 +77,9 @@ function withDaysAsRange(headers: Value[]): Value[] {
 /** An entry for each lane of the row that has something in it, or for the row if it has no lanes. */
 export function rowToEntries(row: Field[], columns: Column[], captions: Field[]): Entry[] {
   const slots = columns.map((column, index) => ({ column, field: row[index]! }));
-  const shared = valuesOf(slots.filter(({ column }) => column.qualifiers.length === 0));
+  const shared = valuesOf(slots.filter(({ column }) => isShared(column)));
   const lanes = groupBy(
-    slots.filter(({ column }) => column.qualifiers.length > 0),
+    slots.filter(({ column }) => !isShared(column)),
     ({ column }) => column.qualifiers.map(nameOfLane).join('\n'),
   );
   if (lanes.length === 0) return [{ values: shared, context: captions }];

@@ -65,6 +65,9 @@ const repeated = (upper: Field, { frame, doubt }: Field): Field => ({
 /** A photo can lose a lone digit, and then its row only looks as if it shared the day above. */
 const mayHaveLostDigit = (upper: Field): boolean => isBareNumber(upper) && isScanned(upper);
 
+/** In a column that shares its dates by merging cells, a blank is half of a merged cell that a fold has cut. */
+const mergesItsCells = ({ body }: Column): boolean => body.some(({ isMergedDown }) => isMergedDown);
+
 /** Fills each ditto mark from the row above, and each blank that stands for "the same". */
 export function filledFromAbove(row: Field[], above: Field[], columns: Column[]): Field[] {
   const says = (...uses: Use[]): boolean =>
@@ -79,7 +82,10 @@ export function filledFromAbove(row: Field[], above: Field[], columns: Column[])
 
     const leadsRow = !row.slice(0, index).some(isFilled);
     if (column.use === 'date' && (!says('date') || (leadsRow && grainOf(upper) === 'month'))) {
-      const isDoubtful = mayHaveLostDigit(upper) || hasUse(columns.slice(0, index), 'what');
+      const isDoubtful =
+        mayHaveLostDigit(upper) ||
+        hasUse(columns.slice(0, index), 'what') ||
+        (isScanned(upper) && mergesItsCells(column));
       return isDoubtful ? { ...upper, doubt: 'neighbour' } : upper;
     }
     if (leadsRow && (column.use === 'who' || column.use === 'what')) return upper;
