@@ -1,11 +1,14 @@
 // Serves the API on the local network and starts Expo with that address filled in.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { lanNetworkSync } from 'lan-network';
 import { ROOT } from '../prepared.mjs';
 import { exitOnFailure, MOBILE, run } from './shell.ts';
+
+// The package can be required, but not imported.
+const { lanNetworkSync } = createRequire(import.meta.url)('lan-network') as typeof import('lan-network');
 
 const server = spawn(process.execPath, [path.join(ROOT, 'dist/server/bin.js')], {
   env: { HOST: '0.0.0.0', ...process.env },
