@@ -48,6 +48,9 @@ export function splitBefore<T>(
   return groups;
 }
 
+export const inSetsOf = <T>(size: number, items: readonly T[]): T[][] =>
+  splitBefore(items, (_, __, set) => set.length === size);
+
 export function groupBy<T>(items: readonly T[], keyOf: (item: T) => unknown): T[][] {
   const groups = new Map<unknown, T[]>();
   for (const item of items) {

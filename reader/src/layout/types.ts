@@ -21,7 +21,7 @@ export interface Paragraph {
   passage: Passage;
 }
 
-export interface List {
+interface List {
   kind: 'list';
   /** Without their bullets. */
   items: Passage[];
@@ -30,7 +30,7 @@ export interface List {
 }
 
 /** A page number, or a running header or footer that is also printed elsewhere. */
-export interface Margin {
+interface Margin {
   kind: 'margin';
   passage: Passage;
 }

@@ -18,7 +18,7 @@ export const writeWeekly = (weekday: string, days: string): string => `every ${w
 export const saysNothingMore = (rest: string): boolean =>
   !/\p{L}{3}|\p{Lu}{2}/u.test(
     rest.replace(
-      /\b(?:weeks?|wk|day|term|from|until|till|the|and|only|all|approx|about|around|onwards?|morning|afternoon|evening|[ap]m|tb[acd])\b/gi,
+      /\b(?:weeks?|wk|day|term|from|until|till|the|and|only|all|approx|prompt|sharp|about|around|onwards?|morning|afternoon|evening|[ap]m|tb[acd])\b/gi,
       '',
     ),
   );

@@ -54,9 +54,13 @@ export function withoutSurroundings(grid: Grid, runs: readonly TextRun[], em: nu
   const inside = runsInside(grid, runs);
   const { left, right } = boxAround(inside);
   const dividers = grid.verticals.slice(1, -1).filter(({ at }) => at > left && at < right);
-  const horizontals = trim(grid.horizontals, (top, bottom) =>
-    dividers.every(({ pieces }) => coverage(pieces, top, bottom) < 0.5),
-  );
+  const isUndivided = (top: number, bottom: number): boolean =>
+    dividers.every(({ pieces }) => coverage(pieces, top, bottom) < 0.5);
+  const divided = trim(grid.horizontals, isUndivided);
+  // A band across the top is the table's own if it has more of them further down.
+  const band = grid.horizontals[grid.horizontals.indexOf(divided[0]!) - 1];
+  const hasBands = neighbours(divided).some(([top, bottom]) => isUndivided(top.at, bottom.at));
+  const horizontals = band && hasBands && divided[0]!.at - band.at < 3 * em ? [band, ...divided] : divided;
   const verticals = trim(
     grid.verticals,
     (from, to) =>

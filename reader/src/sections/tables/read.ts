@@ -13,7 +13,7 @@ import { upright } from './panels/upright.ts';
 
 import { isOfFigures, isProseRow, isSchedule } from './schedule.ts';
 
-export interface TableReading {
+interface TableReading {
   entries: Entry[];
   /** The cells that are part of no entry, and are to be read as prose. */
   prose: Field[];

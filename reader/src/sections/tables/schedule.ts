@@ -47,25 +47,22 @@ function listsDates({ body }: Panel, columns: Column[]): boolean {
 /** Several dated lines, or a paragraph: the contents of a box on the page, and not one value of a record. */
 const isPassage = ({ said, text }: Field): boolean => said.dates.length > 2 || wordCount(text) > LONGEST_CELL;
 
-/** Whether a panel tells of events: dates and what falls on them, or classes and what each needs. */
-export function isSchedule(panel: Panel, columns: Column[]): boolean {
-  const { head, body } = panel;
-  if (
-    areColumnsOfProse(panel) ||
-    isNewsUnderLabels(panel) ||
-    head.flat().some(({ text }) => headsAMemo(text))
-  )
-    return false;
-  if (hasUse(columns, 'date') || columns.some(({ qualifiers }) => qualifiers.some(isDate)))
-    return listsDates(panel, columns);
-  if (body.length < 2) return false;
+/** With no column of dates: classes and what each needs, or events whose own words give their days. */
+function listsUndated({ head, body }: Panel, columns: Column[]): boolean {
   if (hasUse(columns, 'who') && hasUse(columns, 'time', 'bring')) return true;
-  if (!hasUse(columns, 'what')) return false;
-  if (body.flat().some(isPassage)) return false;
-  if (head.length > 0 && hasUse(columns, 'bring')) return true;
-
+  if (!hasUse(columns, 'what') || body.flat().some(isPassage)) return false;
   const isDatedEvent = (field: Field): boolean => namesADay(field) && wordCount(field.text) < LONGEST_EVENT;
   const isDated = (row: Field[]): boolean =>
     head.length > 0 ? row.some(isDatedEvent) : row[0]!.said.dates[0]?.start === 0;
-  return hasUse(columns, 'time') || shareOf(body, isDated) > 0.6;
+  return (
+    hasUse(columns, 'time') || (head.length > 0 && hasUse(columns, 'bring')) || shareOf(body, isDated) > 0.6
+  );
+}
+
+/** Whether a panel tells of events, and does not merely arrange the page. */
+export function isSchedule(panel: Panel, columns: Column[]): boolean {
+  const isMemo = panel.head.flat().some(({ text }) => headsAMemo(text));
+  if (isMemo || areColumnsOfProse(panel) || isNewsUnderLabels(panel)) return false;
+  const hasDates = hasUse(columns, 'date') || columns.some(({ qualifiers }) => qualifiers.some(isDate));
+  return hasDates ? listsDates(panel, columns) : panel.body.length > 1 && listsUndated(panel, columns);
 }

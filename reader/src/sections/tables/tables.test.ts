@@ -112,3 +112,19 @@ test('hands a table that only arranges the page back as prose', () => {
     ],
   );
 });
+
+test('gives each date the name above it, in columns that end with a date', () => {
+  const table = ruled(
+    'Autumn | Spring',
+    'Term starts | Term starts',
+    '6 Sept | 4 Jan',
+    'Term ends | Term ends',
+    '17 Dec | 31 March',
+  );
+  assert.deepEqual(read(table), [
+    'what: Term starts; when: 6 Sept',
+    'what: Term ends; when: 17 Dec',
+    'what: Term starts; when: 4 Jan',
+    'what: Term ends; when: 31 March',
+  ]);
+});

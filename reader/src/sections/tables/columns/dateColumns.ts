@@ -38,15 +38,15 @@ export function withEndDates(columns: Column[]): Column[] {
     const earlier = columns.slice(column.topic === 'end' ? 0 : index - 1, index);
     const isEnd =
       (column.topic === 'end' || (column.headers.length === 0 && isPair)) &&
-      holdsFullDays(column) &&
-      earlier.some(holdsFullDays);
+      holdsDays(column) &&
+      earlier.some(holdsDays);
     return isEnd ? { ...column, use: 'end-date' } : column;
   });
 }
 
 /** A column of days is about what its header names, unless one is plainly the row's date. */
 export function withOtherDatesTold(columns: Column[]): Column[] {
-  const days = columns.filter((column) => holdsDays(column) && isShared(column) && !holdsNumbers(column));
+  const days = columns.filter((column) => holdsDays(column) && isShared(column));
   const main = days.find(
     (column) =>
       column.headers.length === 0 ||

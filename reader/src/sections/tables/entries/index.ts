@@ -1,6 +1,7 @@
 import { addsToEvent } from '../../../language/tables/index.ts';
+import { endsSentence } from '../../../layout/lines.ts';
 import type { Column } from '../columns/column.ts';
-import { type Field, isDate, loneFieldIn, type Matrix, namesADay } from '../fields.ts';
+import { type Field, isDate, loneFieldIn, type Matrix, namesADay, wordCount } from '../fields.ts';
 import { daysIn, filledFromAbove } from '../rows/blanks.ts';
 import { rowsAsMeant } from '../rows/index.ts';
 import { captionIn, under, withRestartsDoubted } from './captions.ts';
@@ -26,13 +27,17 @@ function withOtherEvents(entry: Entry): Entry[] {
 }
 
 /** The lone text of a row that goes on about the event above, as a value of that event. */
-function afterwordIn(row: Field[], columns: Column[]): Value | undefined {
+function afterwordIn(row: Field[], above: Field[], columns: Column[]): Value | undefined {
   const field = loneFieldIn(row);
   if (!field) return undefined;
   const { use, qualifiers } = columns[row.indexOf(field)]!;
   if (qualifiers.length > 0 || use === 'date') return undefined;
   if (use !== 'what') return { field, use };
-  return addsToEvent(field.text) || field.content === 'time' ? { field, use: 'note' } : undefined;
+  const isSentenceUnderName =
+    endsSentence(field.text) && wordCount(field.text) > 4 && !endsSentence(above[row.indexOf(field)]!.text);
+  return isSentenceUnderName || addsToEvent(field.text) || field.content === 'time'
+    ? { field, use: 'note' }
+    : undefined;
 }
 
 /** Reads down a panel's rows, carrying its captions and whatever each row leaves to the one above. */
@@ -43,7 +48,7 @@ export function rowsToEntries(body: Matrix, columns: Column[], titles: Field[]):
   const rows = rowsAsMeant(body, columns);
   rows.forEach((row, index) => {
     const caption = captionIn(row, columns);
-    const afterword = above && afterwordIn(row, columns);
+    const afterword = above && afterwordIn(row, above, columns);
     if (caption) {
       captions = under(caption, captions);
       above = undefined;

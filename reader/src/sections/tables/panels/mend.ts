@@ -1,9 +1,10 @@
 /** Repairs to a table's rows and columns that only their words can show the need of. */
-import { shareOf, splitBefore, unique } from '../../../layout/collections.ts';
+import { inSetsOf, shareOf, splitBefore, unique } from '../../../layout/collections.ts';
 import { runsOf } from '../../../layout/passage.ts';
 import {
   type Field,
   filledIn,
+  isDate,
   isEmpty,
   isLabel,
   linesIn,
@@ -41,10 +42,24 @@ function withLabelsParted(matrix: Matrix): Matrix {
     return labels.length > 1 && areLabels ? splitBeside(row, labels) : [row];
   });
   const firstLabel = rows.find(([label]) => isLabel(label!))?.[0]!.text;
+  if (firstLabel === undefined) return rows;
   return rows.map((row, index) => {
     const title = rows[index + 1]?.[0]!.text === firstLabel ? loneFieldIn(row) : undefined;
     return title ? [title, title] : row;
   });
+}
+
+/** Rewrites columns that each go name, date, name, date as one list, so that no date heads the name below it. */
+function withNamedDatesListed(matrix: Matrix): Matrix {
+  const top = matrix.length % 2;
+  const pairs = inSetsOf(2, matrix.slice(top));
+  const isNamedDates = ([names = [], dates = []]: Matrix): boolean =>
+    !names.some(namesADay) && dates.some(isDate) && filledIn(dates).every(namesADay);
+  if (pairs.length < 2 || !pairs.every(isNamedDates) || matrix[0]!.some(namesADay)) return matrix;
+  return transpose(matrix).flatMap((column) => [
+    ...column.slice(0, top).map((title) => [title, title]),
+    ...inSetsOf(2, column.slice(top)),
+  ]);
 }
 
 /** Parts the header from the first entry, where a photo has lost the ruling between them. */
@@ -58,4 +73,7 @@ function withHeaderParted(matrix: Matrix): Matrix {
 }
 
 export const mended = (matrix: Matrix): Matrix =>
-  withLabelsParted(withPairsStacked(withHeaderParted(withWrappedDatesJoined(matrix))));
+  [withWrappedDatesJoined, withHeaderParted, withNamedDatesListed, withPairsStacked, withLabelsParted].reduce(
+    (rows, mend) => mend(rows),
+    matrix,
+  );

@@ -1,4 +1,4 @@
-import { range, shareOf, splitBefore, unique } from '../../../layout/collections.ts';
+import { inSetsOf, range, shareOf, splitBefore, unique } from '../../../layout/collections.ts';
 import { grainOf } from '../dates.ts';
 import { type Field, filledIn, isDate, isFilled, isLabel, type Matrix, transpose } from '../fields.ts';
 import { isLabelRow } from './headers.ts';
@@ -70,7 +70,7 @@ function splitSideBySide(matrix: Matrix): Matrix[] {
     list.map((column) => [holdsDates(column), hasLabels && column[0]!.topic]).join();
 
   const lists = range(2, Math.floor(columns.length / 2) + 1)
-    .map((width) => splitBefore(columns, (_, __, list) => list.length === width))
+    .map((width) => inSetsOf(width, columns))
     .find(
       (parts) =>
         unique(parts.map(patternOf)).length === 1 &&
