@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { interpretPages } from './interpretPages.ts';
-import { typeset } from './sections/test/typeset.ts';
+import { typeset } from './test/typeset.ts';
 
 const read = (text, locale = 'en-GB') => interpretPages([typeset(text)], { today: '2026-10-05', locale });
 const datesOf = (text, locale) =>
@@ -160,6 +160,110 @@ describe('prose', () => {
   });
 });
 
+describe('an event that is named before its date', () => {
+  const titlesOf = (text) => read(text).sections.map(({ title }) => title);
+
+  for (const [text, ...expected] of [
+    ['We are off to the aquarium! The coach leaves on 20 October at 9am.', 'Trip to aquarium'],
+    ['We are planning a Pirate Day.\nIt will take place on 20 October.', 'Pirate Day'],
+    ['Thank you for your patience. Our Autumn Fair is almost here. It is on 20 October.', 'Autumn Fair'],
+    ['## Yearbooks\nThe last day to order is 20 October.', 'Yearbooks: last day to order'],
+    ['## Ski Day\nWe will be heading to the slopes on 20 October.', 'Ski Day'],
+    ['Nativity. It is on 8 December at 2pm and on 9 December at 9am.', 'Nativity', 'Nativity'],
+    ['## Choir\nPlease return the slip by 20 October.', 'Choir: slip due'],
+  ]) {
+    it(`is named in "${text}"`, () => assert.deepEqual(titlesOf(text), expected));
+  }
+
+  it('names a letter that has no title', () => {
+    assert.equal(
+      read('# Elm Primary School\nDear Parents,\nOur bake sale is on 20 October.').title,
+      'Bake sale',
+    );
+  });
+});
+
+describe('a day that is counted from another', () => {
+  for (const [text, ...expected] of [
+    [
+      'The disco is on Thursday 22 October. Tickets must be paid for by the Monday before.',
+      '2026-10-19',
+      '2026-10-22',
+    ],
+    [
+      'Book Week runs 19-23 October. On Tuesday we have an author visit.',
+      '2026-10-19..2026-10-23',
+      '2026-10-20',
+    ],
+    [
+      'Year 6 leave for camp on Monday 19 October and are back on Friday 23 October.',
+      '2026-10-19..2026-10-23',
+    ],
+    ['Tennis lessons start on 8 October and run for three weeks.', '2026-10-08', '2026-10-15', '2026-10-22'],
+    ['The quiz has been bumped from 13 October to 20 October.', '2026-10-20'],
+    [
+      'We have decided not to hold Sports Day on 9 October.\nIt will instead take place on 20 October.',
+      '2026-10-20',
+    ],
+    [
+      'From: office@example.org\nDate: Thu, 1 Oct 2026 at 14:12\nDear all,\nOur bake sale is next Tuesday.',
+      '2026-10-06',
+    ],
+  ]) {
+    it(`is placed in "${text}"`, () => assert.deepEqual(datesOf(text), expected));
+  }
+});
+
+describe('a weekly habit with no end', () => {
+  const { sections, unusedLines } = read(
+    'The fair is on 20 October.\nPE is every Tuesday. Children should wear trainers.',
+  );
+
+  it('is listed with its next day', () => {
+    assert.deepEqual(
+      unusedLines.map(({ date, text }) => [date, text]),
+      [['2026-10-06', 'PE is every Tuesday.']],
+    );
+  });
+
+  it('adds nothing to the events beside it', () =>
+    assert.deepEqual(
+      sections.map(({ items }) => items),
+      [[]],
+    ));
+});
+
+describe('confidence', () => {
+  const confidenceOf = (date) =>
+    read(`1 October 2026\nDear all,\nThe Autumn Disco is ${date}.`).sections[0].confidence;
+
+  it('falls with each step that was inferred', () => {
+    const steps = ['on Tuesday 20 October', 'on 20 October', 'on the 20th', 'next Tuesday'].map(confidenceOf);
+    assert.deepEqual(
+      steps,
+      [...new Set(steps)].sort((a, b) => b - a),
+    );
+    assert.ok(steps.at(-1) >= 0.7);
+  });
+
+  it('offers the range or either day when the dash is lost', () => {
+    assert.deepEqual(
+      doubtOf('Book fair 12 16 October').fixes.map(({ date, endDate }) => [date, endDate]),
+      [
+        ['2026-10-12', '2026-10-16'],
+        ['2026-10-12', null],
+        ['2026-10-16', null],
+      ],
+    );
+  });
+
+  it('takes morning or evening from the rest of the paragraph', () => {
+    assert.deepEqual(summaryOf('Our Star Breakfast is on 20 October. We meet on the field at 6.30.'), [
+      '2026-10-20 | 06:30 | Star Breakfast',
+    ]);
+  });
+});
+
 describe('a table and the prose around it', () => {
   const notice = `# Autumn dates
     |Date|Event|Time|Notes|
@@ -188,4 +292,10 @@ it('names a page that is not in English', () => {
     'Liebe Eltern, der Ausflug ist am 20.10.2026 und wir fahren mit dem Bus in den Zoo. Die Kinder brauchen für den Tag eine Jacke.',
   );
   assert.deepEqual([pages[0].problem, sections], ['not-english', []]);
+});
+
+it('reads the English half of a notice in two languages, once', () => {
+  const text = `The picnic is on October 20 at 11:00. Please bring a hat.
+    El almuerzo al aire libre será el martes 10/20 a las 11:00 en el parque. Por favor traigan un sombrero.`;
+  assert.deepEqual(summaryOf(text, 'en-US'), ['2026-10-20 | 11:00 | Picnic | hat']);
 });

@@ -1,54 +1,46 @@
-/** Small turns of phrase that tie a sentence to the ones around it. */
-
+/** Small turns of phrase that tie a sentence to the ones around it, or tell what job it does. */
 import { headOf, isFamily } from './grammar/phrases.ts';
 import type { Sentence } from './grammar/sentences.ts';
 
+const cue =
+  (pattern: RegExp) =>
+  (text: string): boolean =>
+    pattern.test(text);
+
+/** "For the concert, ..." says for itself which event it is about. */
+export const namesItsOccasion = cue(/^(?:for|at|during) (?:the|our)\b/i);
+export const goesOnAboutThem = cue(
+  /^(?:[\w']+,? ){0,8}(?:they|their|she|he|it)\b|^(?:this|these) (?:is|are|will|has|take)/i,
+);
+/** It is about "the" something, which has come up before. */
+export const isDefinite = cue(/^The (?!school|nursery|cent|last|first)[a-z]+ (?:is|will)\b/);
 export const speaksOfChildren = ({ clauses }: Sentence): boolean =>
   clauses.some(({ subject }) => isFamily(headOf(subject)));
-/** "For the concert, ..." says for itself which event it is about. */
-export const namesItsOccasion = (text: string): boolean => /^(?:for|at|during) (?:the|our)\b/i.test(text);
-export const goesOnAboutThem = (text: string): boolean =>
-  /^(?:[\w']+,? ){0,8}(?:they|their|she|he|it)\b|^(?:this|these) (?:is|are|will|has|take)/i.test(text);
-export const speaksOfThatDay = (text: string): boolean =>
-  /\b(?:on|for) th(?:at|e) day\b(?! of)|\bthat (?:day|morning)\b/i.test(text);
-export const speaksOfEachDay = (text: string): boolean =>
-  /\b(?:both|each)(?: of th\w+)? (?:day|morning|night|evening|date)/i.test(text);
-export const givesNewDate = (text: string): boolean =>
-  /\b(?:instead|now|new date|re-?(?:book|schedul|arrang)\w*|moved)\b/i.test(text);
-export const speaksOfDate = (text: string): boolean => /\b(?:date|day)\b/i.test(text);
-export const limitsAudience = (text: string): boolean =>
-  /\bonly\b|^for\b|\b(?:open|closed|offered) to\b|\b(?:is|are) for\b|\b(?:to|will) (?:attend|take part|be taking part)\b/i.test(
-    text,
-  );
-export const setsLimit = (text: string): boolean => /\b(?:by|before)\b/i.test(text);
-/** A list of things that says more than their names. */
-export const qualifiesThings = (text: string): boolean => /[(.]|\b(?:for|if|no|with)\b/i.test(text);
-export const spansTime = (printed: string): boolean => /\d.*(?:[-–~]|to).*\w/.test(printed);
-/** A heading that asks for something is a sentence in large print. */
-export const isRequest = (text: string): boolean =>
-  /^(?:.*[.!] )?(?:please )?(?:bring|wear)\b.{8}/i.test(text) && !/ (?:Day|Week)$/.test(text);
-export const isDateToCome = (text: string): boolean =>
-  /^(?:dates? )?\W*(?:tb[acd]|to be \w+)\W*$/i.test(text);
-export const mayHoldDate = (text: string): boolean => /\d|days?\b|tomorrow/i.test(text);
-export const numbersWeek = (text: string): boolean =>
-  /\bweek \d|^week (?:of|commencing|beginning)\b[^a-z]*(?:\w+\W+){0,5}\w*$/i.test(text);
+export const speaksOfThatDay = cue(/\b(?:on|for) th(?:at|e) day\b(?! of)|\bthat (?:day|morning)\b/i);
+export const speaksOfEachDay = cue(/\b(?:both|each)(?: of th\w+)? (?:day|morning|night|evening|date)/i);
+export const speaksOfDate = cue(/\b(?:date|day)\b/i);
+export const givesNewDate = cue(/\b(?:instead|now|new date|re-?(?:book|schedul|arrang)\w*|moved)\b/i);
 
-const BARE_DAY =
-  /^(?<day>\d\d?(?:st|nd|rd|th)?(?:\s?[-–&,]\s?\d\d?(?:st|nd|rd|th)?)*)(?:\s*[-–—:]\s*|\s+)(?<rest>\p{Lu}.*)$/u;
-
-/** "19th - Skate Night", as it stands under a month's name. */
-export function splitBareDay(text: string): { day: string; rest: string } | undefined {
-  const { day, rest } = BARE_DAY.exec(text)?.groups ?? {};
-  return day && rest ? { day, rest } : undefined;
-}
-export const endsInTurningPoint = (title: string): boolean => / (?:begin|start)s?$/.test(title);
-/** On such a day, the hour that matters is the one at which school ends. */
-export const namesShortDay = (text: string): boolean =>
-  /\b(?:(?:last|half|minimum|short)[- ]day|early (?:dismissal|release|finish|closure)|end of term|term ends|break up)\b/i.test(
-    text,
-  );
+export const limitsAudience = cue(
+  /\bonly\b|^for\b|\b(?:open|closed|offered) to\b|\b(?:is|are) for\b|\b(?:to|will) (?:attend|take part|be taking part)\b/i,
+);
+export const setsLimit = cue(/\b(?:by|before)\b/i);
 /** A deadline with nothing to hand in. */
-export const onlySignsUp = (text: string): boolean =>
-  /\b(?:sign[- ]up|register|rsvp|book(?:ing)?|let \w+ know)\b/i.test(text);
+export const onlySignsUp = cue(/\b(?:sign[- ]up|register|rsvp|book(?:ing)?|let (?:the )?\w+ know)\b/i);
+/** A list of things that says more than their names. */
+export const qualifiesThings = cue(/[(.]|\b(?:for|if|no|with)\b/i);
+/** A heading that asks for something is a sentence in large print. */
+export const isRequest = cue(/^(?!.* (?:Day|Week)$)(?:.*[.!] )?(?:please )?(?:bring|wear)\b.{8}/i);
 /** It speaks to the reader, where another sentence would only state a rule. */
-export const tellsReaderToBring = (text: string): boolean => /\b(?:please|bring|wear|send)\b/i.test(text);
+export const tellsReaderToBring = cue(/\b(?:please|bring|wear|send)\b/i);
+
+export const mayHoldDate = cue(/\d|days?\b|tomorrow/i);
+export const isDateToCome = cue(/^(?:dates? )?\W*(?:tb[acd]|to be \w+)\W*$/i);
+export const spansTime = cue(/(?:[-–~]|to|till?) ?\w/);
+/** "Week 3", "Week of October 11-15". */
+export const namesWeek = cue(/\bweek \d|^week (?:of|commencing|beginning) .{0,30}$/i);
+/** On such a day, the hour that matters is the one at which school ends. */
+export const namesShortDay = cue(
+  /\b(?:(?:last|half|minimum|short)[- ]day|early (?:dismissal|release|finish|closure)|end of term|term ends|break up)\b/i,
+);
+export const endsInTurningPoint = cue(/ (?:begin|start)s?$/);

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { runInNewContext } from 'node:vm';
+import { LIMITS } from '@newsletter/shared';
 import fc from 'fast-check';
 import { interpretPages } from '../interpretPages.ts';
-import { typeset } from '../sections/test/typeset.ts';
+import { typeset } from '../test/typeset.ts';
 import {
   itemsAskedIn,
   parse,
@@ -73,24 +75,23 @@ it('makes only real dates of any notice, with a doubt behind every low confidenc
   );
 });
 
-// A pattern that backtracks without bound would never return from these.
-it('gets through long runs of one piece', () => {
-  for (const repeated of [
-    '1-',
-    '1, ',
-    '1st ',
-    'Year 1 & ',
-    '3s ',
-    'Mondays and ',
-    '. ',
-    '(',
-    'a',
-    'Aa ',
-    'is ',
-    '9:30-',
-    'and bring ',
-  ]) {
-    assert.ok(parse(repeated.repeat(300)).tokens.length > 0);
-    assert.notEqual(recogniseWho(repeated.repeat(300)), undefined);
-  }
-});
+// Work that grows out of bounds would never finish these. A timer cannot stop a busy thread, so they run under vm's.
+const RUNAWAY_MS = 120_000;
+
+for (const repeated of [
+  ...['1-', '1, ', '1st ', '3 May, ', '9:30-', 'Year 1 & ', '3s ', 'Mondays and ', '. ', '(', 'a', 'Aa '],
+  ...['is ', 'very ', 'which ', 'and bring ', 'Oak School ', 'The fair is on 3 May. Bring a hat. '],
+  ...['## Fair\nOn 3 May.\n', '3 May\nFair\n', '- Every Monday from 6 October to 20 July\n'],
+]) {
+  it(`gets through a page of nothing but ${JSON.stringify(repeated)}`, () => {
+    const text = repeated.repeat(6000 / repeated.length);
+    const readAll = () => {
+      recogniseWho(text);
+      recogniseWhen(text);
+      return interpretPages([typeset(text)], { today: '2026-10-05', locale: 'en-GB' });
+    };
+    const { pages, sections } = runInNewContext('readAll()', { readAll }, { timeout: RUNAWAY_MS });
+    assert.equal(pages.length, 1);
+    assert.ok(sections.length <= LIMITS.entriesPerNotice);
+  });
+}

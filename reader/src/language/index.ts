@@ -1,5 +1,5 @@
 export { bandAt, classesIn } from './audiences/addressed.ts';
-export { recogniseWho, type AudienceMention } from './audiences/index.ts';
+export { recogniseWho } from './audiences/index.ts';
 export * from './cues.ts';
 export type { DateMention, DatePoint } from './dates/types.ts';
 export { isEnglish, isForeignSentence } from './english.ts';
@@ -15,14 +15,14 @@ export * from './labels.ts';
 export * from './letter.ts';
 export { mend } from './mend.ts';
 export { recognise, recogniseWhen, type Recognised } from './recognise.ts';
-export { textAt, textBefore, type Span } from './spans.ts';
+export { textAt, textBefore } from './spans.ts';
 export { namesDeadline } from './standing/deadlines.ts';
 export { standingOf } from './standing/index.ts';
 export { startTimesIn, tellsOfStart } from './starts.ts';
 export { settledBy, type ClockTime, type TimeMention } from './times.ts';
 export { gistOfSentence, titleOfAnnouncement, titleOfDeadline, titleOfSentence } from './titles/index.ts';
 export { isName } from './titles/lines.ts';
-export { firstPhraseOf, isWholeName, joinTitles, type Title } from './titles/title.ts';
+export { capitalise, firstPhraseOf, isWholeName, joinTitles, type Title } from './titles/title.ts';
 export {
   columnNamesEvent,
   eventInLabel,

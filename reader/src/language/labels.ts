@@ -111,3 +111,12 @@ export const labelsRemark = (label = ''): boolean =>
 /** Under "Time", a bare "930" or "2" is an hour. */
 export const asTime = (text: string, label?: string): string =>
   labelsTime(label) && /^\d\d?(?:[.:]?\d\d)?(?: ?[-–] ?\d\d?)?$/.test(text) ? `at ${text}` : text;
+
+const BARE_DAY =
+  /^(?<day>\d\d?(?:st|nd|rd|th)?(?:\s?[-–&,]\s?\d\d?(?:st|nd|rd|th)?)*)(?:\s*[-–—:]\s*|\s+)(?<rest>\p{Lu}.*)$/u;
+
+/** "19th - Skate Night", as it stands under a month's name. */
+export function splitBareDay(text: string): { day: string; rest: string } | undefined {
+  const { day, rest } = BARE_DAY.exec(text)?.groups ?? {};
+  return day && rest ? { day, rest } : undefined;
+}

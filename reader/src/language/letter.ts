@@ -1,12 +1,16 @@
 /** The furniture of a letter or newsletter, as against its news. */
 import { nouns } from './grammar/vocabulary.ts';
+import { anyOf } from './spans.ts';
 
 const SALUTATION =
   /^(?:\S+ \S+ \/ )?(?:dear|hi|hello|hey|howdy|greetings|good (?:morning|afternoon)|kia ora|t[eē]n[aā] koutou|to(?: the| all)? (?:parents|families)|to:|attention|attn)\b/i;
 const SIGN_OFF =
   /^(?:yours|sincerely|(?:kind|best|warm|warmest) (?:regards|wishes)|regards|warmly|cheers|many thanks|with (?:thanks|gratitude|best wishes)|thank you,|thanks,|ng[aā] mihi)\b[^.]{0,30}$/i;
-const FORM =
-  /_{3,}|\.{6,}|…{2,}|[☐□✂]|\( \)|^I (?:\/ ?we )?(?:do |do not |hereby )?(?:give|consent|enclose|agree|confirm|would like to (?:order|attend|book))\b|^(?!.*\?)(?:I\b.{0,60})?my (?:child|son|daughter)\b.{0,40}\b(?:may|can|will|has)\b/i;
+const FORM = anyOf(
+  /_{3,}|\.{6,}|…{2,}|[☐□✂]|\( \)/,
+  /^I (?:\/ ?we )?(?:do |do not |hereby )?(?:give|consent|enclose|agree|confirm|would like to (?:order|attend|book))\b/,
+  /^(?!.*\?)(?:I\b.{0,60})?my (?:child|son|daughter)\b.{0,40}\b(?:may|can|will|has)\b/,
+);
 const CONTACT = /\b(?:tel|phone|ph|fax)\b\W*\d|\w@\w|\bwww\.|\d{3,5}[- ]\d{3}[- ]?\d{3,4}\b/i;
 /** Capitalised words that end in a word for a school. "Mrs Lee's Kindergarten" is a class. */
 const SCHOOL_NAME =
@@ -15,12 +19,12 @@ const ISSUED = /\b(?:date|dated|issued|printed|sent(?: home)?|published|updated|
 const HEADING_FILLER =
   nouns(`a an the of for your our from to and & in at on this next is are s what what's whats up coming upcoming important key date diary
   calendar mark save event news note notice reminder remember information info detail other general
-  announcement update look looking ahead glance week month term year happening schedule newsletter bulletin letter
+  announcement update look looking ahead glance peek week month term year happening schedule newsletter bulletin letter
   please following few quick friendly thing more also finally lastly principal principal's head headteacher headteacher's director
   director's desk message office school class classroom home parent all everyone autumn fall winter spring summer weekly monthly don't forget
   family new one bit paperwork admin housekeeping re subject room holiday these guide attachment overview plan planner list sometime soon p.s ps nb n.b help wanted needed request big`);
 const NAMES_NEWSLETTER =
-  /\b(?:news|newsletter|bulletin|updates?|chronicle|gazette|round-?up|p[aā]nui|happenings|reminders|(?:note|message|word|letter) from|odds and ends|bits and)\b/i;
+  /\b(?:news|newsletter|bulletin|updates?|chronicle|gazette|round-?up|p[aā]nui|happenings|reminders|(?:note|message|word|letter) (?:from|for)|odds and ends|bits and)\b/i;
 
 export const isSalutation = (text: string): boolean => text.length < 90 && SALUTATION.test(text);
 export const isSignOff = (text: string): boolean => SIGN_OFF.test(text);
@@ -67,3 +71,12 @@ export const withoutMarker = (line: string): string =>
 /** The words before "teacher" in a signature such as "Miss Roe, Year 2 teacher". */
 export const classTaughtIn = (text: string): string =>
   /^(.{0,50}) (?:class )?(?:teachers?|team)$/i.exec(text)?.[1] ?? '';
+
+/** The year of "2028 Term Dates" or "School Calendar 2028". */
+export const yearOfCalendar = (text: string): number | undefined =>
+  Number(
+    /^(?=.*(?:term dates|(?:school|academic) calendar)\b)(?:(20\d\d) \D+|\D+ (20\d\d))$/i
+      .exec(text)
+      ?.slice(1)
+      .join(''),
+  ) || undefined;

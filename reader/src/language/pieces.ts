@@ -7,7 +7,7 @@ import { textAfter } from './spans.ts';
 import { standingOf } from './standing/index.ts';
 
 /** The part of a sentence that tells of one date. */
-export interface Piece {
+interface Piece {
   printed: string;
   /** With the subject that it shares with the piece before: "We reopen on 4 January". */
   text: string;
@@ -15,7 +15,7 @@ export interface Piece {
 
 const JOINT = /^(?:[,;(|•·]|and|or|but|then|with|while|followed|before)$/;
 const LEADING_JOINTS = /^(?:[\s,;(]|and\b|or\b|but\b|then\b|with\b|followed by\b)+/;
-const TRAILING_JOINTS = /(?<![\s,;(])(?:[\s,;(]|\band\b|\bbut\b){1,8}$/;
+const TRAILING_JOINTS = /(?<![\s,;(])(?:[\s,;(]|\b(?:and|but|so)\b){1,8}$/;
 
 /** Where the words about one date give way to those about the next; nowhere in a plain list of dates. */
 function cutBetween({ tokens, clauses }: Sentence, first: DateMention, second: DateMention): number[] {

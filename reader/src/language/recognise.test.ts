@@ -27,6 +27,9 @@ describe('dates', () => {
     ['March 5 - 6pm', 'days 5/3'],
     ['October 5, 20 children', 'days 5/10'],
     ['Room 12 March 4', 'days 4/3'],
+    ['No class 10/29', 'days 29/10'],
+    ['5 – 7 Apr (Mon – Wed)', 'range 5/4 7/4; range ?/? ?/?'],
+    ['220ct', 'days 22/10'],
     ['week commencing 17 May', 'week 17/5'],
     ['the 100th day, 3rd place, $3.10, open 24/7, a sun hat', ''],
   ]) {
@@ -70,6 +73,7 @@ describe('audiences', () => {
     ['P1–P3', '1', '2', '3'],
     ['first and second graders', '1', '2'],
     ['3rd & 4th Class', '3', '4'],
+    ['Classes III to V', '3', '4', '5'],
     ['Toddlers (2-3)', 'infant'],
     ['18 to 30 months', 'infant'],
     ['Year 3, 9 November', '3'],
@@ -106,6 +110,28 @@ describe('isEnglish', () => {
     'Queridas familias, la excursión de los niños es el viernes y deben traer una botella de agua para el camino.';
 
   it('tells another language from English', () => assert.equal(isEnglish(spanish), false));
+
+  for (const [language, text] of Object.entries({
+    French:
+      'Chers parents, la sortie au musée aura lieu le vendredi. Merci de prévoir un pique-nique et des chaussures confortables pour votre enfant.',
+    Dutch:
+      'Beste ouders, op vrijdag gaan we met de hele school naar het bos. Geef uw kind een regenjas en iets te drinken mee.',
+    Polish:
+      'Szanowni rodzice, w piątek odbędzie się wycieczka do muzeum. Prosimy o spakowanie drugiego śniadania oraz kurtki dla dziecka.',
+    'Vietnamese that lost its marks':
+      'Kinh gui quy phu huynh, nha truong se to chuc chuyen di tham quan cho cac em hoc sinh vao thu sau. Xin mang theo mu.',
+  })) {
+    it(`tells ${language} from English`, () => assert.equal(isEnglish(text), false));
+  }
+
+  it('accepts a calendar, which has no sentences', () => {
+    assert.equal(
+      isEnglish(
+        'October Monday Tuesday Wednesday Kapa haka Mufti day Swimming Assembly Photos Library Disco Matariki',
+      ),
+      true,
+    );
+  });
 
   it('accepts a page in both', () => {
     assert.equal(

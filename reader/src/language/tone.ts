@@ -1,8 +1,13 @@
 import { isPast } from './grammar/clauses.ts';
 import type { Sentence } from './grammar/sentences.ts';
 
-const NEWS =
-  /\b(?:will|going to|off to|planning|putting on|hosting|holding|having|booked|arranged|organi[sz]ed|offered|promised|agreed|coming|invited?|join us|look(?:ing)? forward|there is|time (?:for|to)|with an?|is our|our turn|(?:almost|nearly) here|is back|approaching|on (?:their|its) way|are \w+ing)\b|'ll\b|'re\b|!$/i;
+import { anyOf } from './spans.ts';
+
+const NEWS = anyOf(
+  /\b(?:will|going to|off to|are \w+ing|look(?:ing)? forward|invited?|join us|with an?)\b|'ll\b|'re\b|!$/,
+  /\b(?:planning|putting on|hosting|holding|having|booked|arranged|organi[sz]ed|offered|promised|agreed)\b/,
+  /\b(?:coming|approaching|(?:almost|nearly) here|on (?:their|its) way|is back|there is|time (?:for|to)|is our|our turn)\b/,
+);
 const PLEASANTRY =
   /\b(?:thank|congrat|well done|hope|hello|welcome back|happy new|apolog|sorry|believe|greetings)/i;
 

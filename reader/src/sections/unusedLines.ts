@@ -8,6 +8,7 @@ import {
   mayHoldDate,
   parse,
   splitSentences,
+  standingOf,
   type Sentence,
 } from '../language/index.ts';
 import { passagesOf, textOf, wordsOf } from '../layout/passage.ts';
@@ -33,7 +34,11 @@ function dayIn(read: Sentence, block: Block, { setting }: Notice): Day | null | 
   if (isHabit(read) && read.rest !== '' && weekdays.length > 0)
     return Math.min(...weekdays.map((weekday) => onOrAfter(setting.now + 1, weekday)));
   const mention = read.dates.find(isExact) ?? (block.kind === 'table' ? undefined : eventDatesIn(read)[0]);
-  return mention && (occurrencesOf(mention, { ...setting, looksBack: true })[0]?.day ?? null);
+  return (
+    mention &&
+    (occurrencesOf(mention, { ...setting, looksBack: isExact(mention) || standingOf(read).isPast })[0]?.day ??
+      null)
+  );
 }
 
 /** A cell that holds only a date is shown with the rest of its row. */

@@ -5,7 +5,7 @@ import type { AudienceMention } from './index.ts';
 
 const SPEAKS_OF_SCHOOL =
   /^ (?:is |will be |will )?(?:closed?|shut|re-?opens?|closes)|^ (?:nursery|school|academy|cent)/i;
-const LEAVES_OUT = /\b(?:by|except(?: for)?|apart from|not|than|at|into|help of) (?:the |our )?$/i;
+const LEAVES_OUT = /\b(?:by|except(?: for)?|apart from|not|than|at|into|help of|incoming) (?:the |our )?$/i;
 const OWNS_SOMETHING =
   /^ (?:playground|gate|entrance|door|teachers?|staff|building|hall|corridor|buddies|classroom|places?\b)/i;
 

@@ -24,4 +24,4 @@ export const yearOf = (text: string | undefined): number | undefined =>
 
 /** A word that owns the number after it, as in "Room 12" or "Week 3". */
 export const NUMBERED_THING =
-  /\b(?:room|rm|week|wk|term|class|level|session|page|pages|pp?|no|issue|vol|unit|chapter|group|team|phase|stage|part|paper|size|sizes|ext)\.?\s*$/i;
+  /\b(?:room|rm|week|wk|term|(?<!\bno\s)class|level|session|page|pages|pp?|no|issue|vol|unit|chapter|group|team|phase|stage|part|paper|size|sizes|ext)\.?\s*$/i;

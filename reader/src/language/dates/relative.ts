@@ -43,7 +43,7 @@ export const dayAfter: Recogniser<Candidate> = {
 
 /** "the same evening". */
 export const sameDay: Recogniser<Candidate> = {
-  pattern: pattern`\b(?:th(?:e|at)\ssame|later\sthat)\s(?:day|afternoon|evening|night)\b`,
+  pattern: pattern`\b(?:th(?:e|at)\ssame|later\sthat)\s(?:day|afternoon|evening|night)\b|\bthat\s(?:evening|night)\b`,
   read: () => ({ relative: { unit: 'same-day' } }),
 };
 

@@ -1,4 +1,4 @@
-export type Vocabulary = ReadonlySet<string>;
+type Vocabulary = ReadonlySet<string>;
 
 export const words = (list: string): Vocabulary => new Set(list.trim().split(/\s+/));
 

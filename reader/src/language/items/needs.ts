@@ -2,20 +2,46 @@ import { isPast, type Clause } from '../grammar/clauses.ts';
 import { is, isNoun, phraseAt, says, tokensAfter, wordsOf } from '../grammar/phrases.ts';
 import type { Token } from '../grammar/tokens.ts';
 import { NEGATIONS } from '../grammar/vocabulary.ts';
+import { anyOf } from '../spans.ts';
 import { implied, plain, type Request } from './request.ts';
 import { labelOf, thingsFrom } from './things.ts';
 
-const HEDGES = String.raw`(?:(?:is|are|will|would|'ll|might|may|be|also|all|very|much|most|the|only things?|still|now|always|both|therefore|\w+ly) )*`;
-const IS_NEEDED = new RegExp(
-  String.raw`^${HEDGES}(?:required|needed|wanted|necessary|essential|compulsory|mandatory|non-negotiable|vital|a must|\w+ to (?:wear|bring)|recommended|advis(?:ed|able)|requested|at the ready|due(?! to)|payable|outstanding|(?:\w+ ){1,2}needs?$)`,
+const HEDGES =
+  /^(?:(?:is|are|will|would|'ll|might|may|be|also|all|very|much|most|the|only things?|still|now|always|both|therefore|\w+ly) ){0,6}/;
+const MOOD =
+  /^(?:(?:should|must|needs?|has|have|is|are|can|could|may|to|also|all) ){1,5}(?:be )?(?:(?:\w+ ){1,3}and )?/;
+
+/** Any of the wordings, straight after the lead. */
+const after = (lead: RegExp, ...wordings: RegExp[]): RegExp =>
+  new RegExp(`${lead.source}(?:${anyOf(...wordings).source})`);
+
+const IS_NEEDED = after(
+  HEDGES,
+  /required|needed|wanted|necessary|essential|compulsory|mandatory|non-negotiable|vital|a must|at the ready/,
+  /recommended|advis(?:ed|able)|requested|\w+ to (?:wear|bring)|(?:\w+ ){1,2}needs?$/,
+  /due(?! to)|payable|outstanding/,
 );
-const IS_WELCOME = new RegExp(
-  String.raw`^${HEDGES}(?:appreciated|(?<=(?:very|most|would be|ly) )welcomed?(?! to)|the dress code|(?:keep|save|protect) (?:them|their)|encouraged|useful|helpful|handy|best|ideal|perfect|a good idea|a help|sensible|wise|great|lovely|wonderful|the order of the day|the (?:way to )?go|suggested|preferred|received|come in (?:handy|useful))\b`,
+const IS_WELCOME = after(
+  HEDGES,
+  /(?:appreciated|encouraged|suggested|preferred|received|(?<=(?:very|most|would be|ly) )welcomed?(?! to))\b/,
+  /(?:useful|helpful|handy|best|ideal|perfect|plenty|sensible|wise|great|lovely|wonderful)\b/,
+  /(?:a (?:good|sensible) idea|a help|the dress code|the order of the day|the (?:way to )?go|come in (?:handy|useful))\b/,
+  /(?:keep|save|protect) (?:them|their)\b/,
 );
-const IS_HANDED_OVER =
-  /^(?:(?:should|must|needs?|has|have|is|are|can|could|may|to|also|all) )+(?:be )?(?:(?:\w+ ){1,3}and )?(?:worn|brought|packed|sent(?! home| out)|returned|submitted|handed(?! out)|(?:turned|checked) in|paid|deposited|transferred|completed|signed|posted in|dropped|left(?= (?:at|in) (?!home))|delivered|arrive(?= that| in a)|reach|come (?:back|in|to school)|(?<=be )(?:back|in|with|received|on file))\b|^needs? (?:returning|handing|paying)|^(?:falls?|becomes?) due|^(?:come|go)e?s? (?:back|to school)\b|^to be (?:returned|paid|handed|worn)/;
-const SAYS_WHAT_TO_BRING =
-  /^(?:all|what) (?:\S+ ){1,5}(?:needs?|requires?|bring)(?: from \w+)?$|\b(?:attire|belongings|supplies|materials|preparations|things to bring|dress code|dress|uniform|outfit|kit|admission|entry|entry fee|price of \w+|only thing(?: \w+){1,4})$/;
+const IS_HANDED_OVER = anyOf(
+  after(
+    MOOD,
+    /(?:worn|brought|packed|sent(?! home| out)|dropped|left(?= (?:at|in) (?!home))|delivered)\b/,
+    /(?:returned|submitted|handed(?! out)|(?:turned|checked|posted) in|paid|deposited|transferred|completed|signed)\b/,
+    /(?:arrive(?= that| in a)|reach|come (?:back|in|to school)|(?<=be )(?:back|in|with|received|on file))\b/,
+  ),
+  /^(?:needs? (?:returning|handing|paying)|(?:falls?|becomes?) due|(?:come|go)e?s? (?:back|to school)\b)/,
+);
+const SAYS_WHAT_TO_BRING = anyOf(
+  /^(?:all|what) (?:\S+ ){1,5}(?:needs?|requires?|bring)(?: from \w+)?$|\bonly thing(?: \w+){1,4}$/,
+  /\b(?:attire|belongings|supplies|materials|preparations|things to bring|dress code|dress|uniform|outfit|kit)$/,
+  /\b(?:admission|entry|entry fee|price of \w+)$/,
+);
 
 /** "All they need is a pencil", "Admission is $2". */
 function complementIn({ tokens }: Clause): string[] {

@@ -12,6 +12,7 @@ import {
 } from '../grammar/phrases.ts';
 import type { Token } from '../grammar/tokens.ts';
 import { verbs } from '../grammar/vocabulary.ts';
+import { anyOf } from '../spans.ts';
 import { isAsked, isFamilyDoing, isNegated } from './doers.ts';
 import { implied, NOTHING, plain, type Request } from './request.ts';
 import { thingsFrom, thingsWornAndCarried } from './things.ts';
@@ -34,8 +35,13 @@ const HANDS_NOTHING =
 const TURNS_UP = verbs(
   'come arrive dress turn send sent put bundle wrap equip arm outfit kit provide entrust return attend be meet report show',
 );
-const SCHOOL_WANTS =
-  /(?:^| )(?:needs?|wants?|requires?|recommend|suggest|advise|(?:would|'d) (?:\w+ )?(?:love|like|appreciate|welcome)|(?:ask|asking|appealing|grateful|glad|hoping) (?:for|of)|(?:are|'re) after|to borrow|request(?:ing)?|collect(?:ing)?|accepting|short of|(?:must|have to|need to|like to|grateful to) (?:have|receive))$/;
+const SCHOOL_WANTS = anyOf(
+  /\b(?:needs?|wants?|requires?|recommend|suggest|advise|request(?:ing)?|collect(?:ing)?|accepting)$/,
+  /(?:\bwould|'d) (?:\w+ )?(?:love|like|appreciate|welcome)$/,
+  /\b(?:ask|asking|appealing|grateful|glad|hoping|short) (?:for|of)$/,
+  /(?:\bare after|'re after|\bto borrow|\bcould use)$/,
+  /\b(?:must|have to|need to|like to|grateful to) (?:have|receive)$/,
+);
 const IS_INDEFINITE = /^(?:an?|some|something|\d+|one|two|three|four|five|six)$/;
 const GOES_HOME = /(?<!from )\bhome\b(?! baking| reader| learning)/;
 const AT_SCHOOL =

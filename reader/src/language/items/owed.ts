@@ -29,11 +29,13 @@ function thingReferredTo(
   const own = itemsAskedIn(sentence);
   const isNew = (thing: string): boolean => !own.some((other) => other.includes(thing));
   const asked = before.flatMap(itemsAskedIn).filter(isNew);
-  const mentioned = [{ ...sentence, tokens: sentence.tokens.slice(0, Math.max(0, pronoun)) }, ...before]
-    .flatMap(mentionedIn)
-    .filter(isNew);
+  const beside = mentionedIn({ ...sentence, tokens: sentence.tokens.slice(0, Math.max(0, pronoun)) }).filter(
+    isNew,
+  );
+  const mentioned = [...beside, ...before.flatMap(mentionedIn).filter(isNew)];
   return (
-    [...asked, ...mentioned].find(isPaperwork) ?? [...asked, ...before.flatMap(subjectOf), ...mentioned][0]
+    [...asked, ...mentioned].find(isPaperwork) ??
+    [...asked, ...beside, ...before.flatMap(subjectOf), ...mentioned][0]
   );
 }
 
@@ -54,7 +56,7 @@ export function itemsOwedIn(sentence: Sentence, before: readonly Sentence[]): st
   const pronoun = tokens.findIndex(
     (token, index) => says(token, STANDS_FOR_THING) && !is(tokens[index + 1], 'NOUN', 'PROPN', 'ADJ', 'DATE'),
   );
-  if (asksByName && pronoun !== 0) return [];
+  if ((asksByName && pronoun !== 0) || /\blet (?:the )?\w+ know\b/.test(text)) return [];
   const thing = (pronoun >= 0 || NAMES_NO_THING.test(text)) && thingReferredTo(sentence, pronoun, before);
   return thing ? [thing] : asksByName ? [] : openingThings(sentence);
 }

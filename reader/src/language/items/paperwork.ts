@@ -20,6 +20,10 @@ export const isPlainPaperwork = (item: string): boolean =>
     .split(/ +/)
     .every((word) => PLAIN_PAPERWORK.has(word));
 
+/** "The cost is €22": what is owed is the sum. */
+export const withSumFrom = (text: string, item: string): string =>
+  (/^(?:cost|price)$/.test(item) && SUM.exec(text)?.[0]) || item;
+
 /** "Payment" says nothing more where another item gives the sum. */
 export function withoutRepeatedPayment(items: string[]): string[] {
   const hasSum = items.some((item) => SUM.test(item));

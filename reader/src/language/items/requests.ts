@@ -18,7 +18,9 @@ const HINTS = [
 const ASKS_FOR_NOTHING = /\b(?:in|on) (?:your|the) (?:diar|calendar)|\b(?:provided|supplied) by\b|^thank/;
 
 function isOnlySupposed(clause: Clause): boolean {
-  const isOffer = /\b(?:could|can|would)\b|you (?:supply|provide|bring)$/.test(leadUpTo(clause, clause.verb));
+  const isOffer =
+    /\b(?:could|can|would)\b|you (?:supply|provide|bring)$/.test(leadUpTo(clause, clause.verb)) &&
+    !/would like (?!to)/.test(wordsOf(clause.tokens));
   return (
     /^(?:unless|because|although|who|when|whether)$/.test(clause.link) || (clause.link === 'if' && !isOffer)
   );

@@ -138,7 +138,8 @@ export function thingsFrom(tokens: readonly Token[], allowsPeople = false): stri
       !isNothing(phrase.at(-1)) &&
       says(head, /^(?:plenty|lots?|items?|one|\d+)$/);
     const isDescribed =
-      says(head, /^(?:items?|things?)$/) && phrase.some((token) => is(token, 'NUM')) && phrase.length > 2;
+      (says(head, /^(?:items?|things?)$/) && phrase.some((token) => is(token, 'NUM')) && phrase.length > 2) ||
+      phrase.some((token) => says(token, /^(?:signed|written)$/));
     const isRemark =
       things.length > 0 && (says(phrase[0], /^any$/) || (phrase.length === 1 && says(head, /ed$/)));
     if (phrase.length > 0 && !isRemark && (isQuantity || isDescribed || allowsPeople || !isNothing(head)))

@@ -3,7 +3,7 @@ import { anyOf, textBefore } from '../spans.ts';
 
 const SETS_LIMIT = anyOf(
   /\b(?:by|until|up to|(?<!\b(?:day|night|week) )before|not? later than|due(?: back| in)?(?: on)?)\W*$/,
-  /\b(?:deadline\b[^.]{0,25}|(?:closing|last) date\b[^.]{0,38}|(?:dropped|left|accepted|brought)\b.{0,30}through)\W*$/,
+  /\b(?:deadline\b[^.]{0,25}|(?:closing|last) date\b[^.]{0,38}|(?:dropped|left|accepted|brought)\b.{0,30}(?:through|after))\W*$/,
 );
 /** As in "by noon on the 5th". */
 const HOUR_OF_LIMIT =

@@ -20,7 +20,7 @@ interface Standing {
 }
 
 const BACKGROUND = anyOf(
-  /\b(?:since|after|ahead of|as (?:of|at)|born(?: on)?(?: or \w+)?(?: between)?):? $/,
+  /\b(?:since|(?<!(?:not|n't) be \w+ )after|ahead of|as (?:of|at)|born(?: on)?(?: or \w+)?(?: between)?):? $/,
   /\b(?:dated|printed|issued|updated|revised|reviewed|review date|valid until|letter of):? $/,
 );
 const THANKS = /^(?:a (?:big|huge) )?(?:thank|well done|congrat)/i;

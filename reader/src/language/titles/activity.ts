@@ -2,19 +2,17 @@ import { mainVerbOf, type Clause } from '../grammar/clauses.ts';
 import {
   endOfNounPhrase,
   is,
-  isCapitalised,
   isFamily,
-  isNamedPerson,
-  isNoun,
-  phraseAt,
   isSchool,
   isVerb,
+  phraseAt,
   says,
   takeUntil,
 } from '../grammar/phrases.ts';
 import type { Token } from '../grammar/tokens.ts';
-import { BE, nouns, TIME_NOUNS, verbs } from '../grammar/vocabulary.ts';
+import { BE, verbs } from '../grammar/vocabulary.ts';
 import { withoutWhen } from './lines.ts';
+import { couldNameEvent, isEventLike, stretchFrom } from './phrases.ts';
 import { isWholeName, titleFrom, type Title } from './title.ts';
 
 /** The object of these is the event. */
@@ -32,177 +30,105 @@ const GOES = verbs(
   'go head travel walk wander leave depart ride return visit join gather meet come be off back invite',
 );
 const DELIVERS = verbs('bring send');
-const NO_EVENT =
-  nouns(`part place forward calendar diary pleasure opportunity chance turn reminder note help rest detail information luck way lot fun
-  treat arrangement bus coach date home school advance thing end beginning decision weather result news email e-mail letter`);
-const STOPS =
-  /^(?:[,;:!.?]|[-–—]|so|as|because|when|where|which|who|that|if|starting|setting|beginning|leaving|departing|led|run|followed|instead|again|together|from|please|since|whatever|sometime)$/;
-const JOINS_NAME = /^(?:of|and|&|the|with|in|for|or|to|a)$/;
+const LONG_STRETCH = 11;
 
-/** "A Baby Signs class" is an event, where "our class" is people. */
-const namesLesson = (phrase: readonly Token[]): boolean =>
-  says(phrase.at(-1), /^(?:class|school)$/) && phrase.length > 2 && says(phrase[0], /^an?$/);
-export const isPeople = (phrase: readonly Token[]): boolean =>
-  (isNamedPerson(phrase) && !phrase.some((token) => says(token, /'s$/))) ||
-  ((isFamily(phrase.at(-1)) || isSchool(phrase.at(-1))) && !namesLesson(phrase));
-/** As an object, "Forest School" is somewhere to go. */
-const isNamedPlace = (phrase: readonly Token[]): boolean =>
-  phrase.length > 1 && phrase.slice(-2).every(isCapitalised) && isSchool(phrase.at(-1));
-
-function isEventLike(phrase: readonly Token[]): boolean {
-  const head = phrase.at(-1);
-  const content = phrase.filter(
-    (token) =>
-      !is(token, 'DET', 'NUM', 'MONEY') && !says(token, /^(?:last|first|next|same|whole|long|busy)$/),
-  );
-  const isPeriod =
-    (TIME_NOUNS.has(head?.text ?? '') || says(head, /\wdays$/)) && content.length < 2 && !says(head, /^holi/);
-  return (
-    content.some((token) => isNoun(token) || says(token, /ing$/)) &&
-    (isNamedPlace(phrase) || !(isPeople(phrase) || NO_EVENT.has(head?.word ?? ''))) &&
-    !isPeriod &&
-    !phrase.some((token) => is(token, 'MONEY'))
-  );
-}
-
-/** The words from `start` for as long as they describe one thing. */
-function stretchFrom(tokens: readonly Token[], start: number): Token[] {
-  const stretch = takeUntil(tokens.slice(start), (token, index) => {
-    const after = tokens[start + index + 1];
-    const next = phraseAt(tokens, start + index + 1);
-    const turnsAside = says(token, /^(?:with|for|by)$/) && (isPeople(next) || is(after, 'PRON'));
-    const isPlace =
-      says(token, /^(?:in|on|at|around)$/) &&
-      index > 1 &&
-      says(next[0], /^(?:the|our|school)$/) &&
-      !next.some(isCapitalised);
-    const isHowLong = says(token, /^(?:all|every|each|this|next|any)$/) && TIME_NOUNS.has(after?.word ?? '');
-    const isCause = says(token, /^in$/) && says(after, /^(?:aid|honou?r|support|exchange|order)$/);
-    const listsVerbs = token.word === ',' && says(after, /ing$/) && says(tokens[start + index - 1], /ing$/);
-    const bringsGuest =
-      token.word === 'from' &&
-      is(after, 'DET', 'PROPN') &&
-      (index === 1 || says(tokens[start + index - 1], /^visit$/));
-    return (
-      index > 0 &&
-      !listsVerbs &&
-      !bringsGuest &&
-      (says(token, STOPS) ||
-        is(token, 'DATE', 'TIME', 'AUX') ||
-        turnsAside ||
-        isPlace ||
-        isHowLong ||
-        isCause)
-    );
-  });
-  return stretch.filter((token) => !says(token, /^(?:us|them|you|also|own|very)$/));
-}
-
-/** A run of capitals that is no person and no place: "Historical Halloween", "Day of Peace". */
-export function properNameIn(tokens: readonly Token[], mayBePlace = false): Title | null {
-  for (let start = 0; start < tokens.length; start++) {
-    const isPart = (token: Token | undefined): boolean =>
-      isCapitalised(token) && is(token, 'PROPN', 'NOUN', 'ADJ');
-    if (!isPart(tokens[start])) continue;
-    const run = takeUntil(
-      tokens.slice(start),
-      (token, index) => !isPart(token) && !(says(token, JOINS_NAME) && isPart(tokens[start + index + 1])),
-    );
-    const lead = tokens
-      .slice(0, start)
-      .findLast((token) => !is(token, 'ADJ', 'NUM', 'WHO') && token.text !== '"');
-    const isIntroduced =
-      (mayBePlace && start > 0) ||
-      says(lead, /^(?:our|an?|is|be|for)$/) ||
-      (says(lead, /^the$/) &&
-        says(tokens[tokens.indexOf(lead as Token) - 1], /^(?:for|is|be|hold\w*|host\w*)$/));
-    const whole = tokens.slice(start, Math.max(start + run.length, endOfNounPhrase(tokens, start)));
-    if (run.length > 1 && isIntroduced && !isPeople(whole)) return titleFrom(whole, 'name');
-    start += run.length;
-  }
-  return null;
-}
-
-/** "... for a fossil hunt", "... on our stroller parade": the occasion that people gather or travel for. */
-function occasionAfter(tokens: readonly Token[], start: number): number {
-  return tokens.findIndex((token, index) => {
+/** "... for a fossil hunt", "... on our stroller parade": where the occasion that people gather or travel for begins. */
+function occasionAfter(tokens: readonly Token[], verb: number): number | undefined {
+  if (
+    !GOES.has(tokens[verb]?.word ?? '') ||
+    is(tokens[verb], 'NOUN', 'PROPN', 'AUX') ||
+    isVerb(tokens[verb + 2])
+  )
+    return undefined;
+  const link = tokens.findIndex(({ word }, index) => {
     const phrase = phraseAt(tokens, index + 1);
     const isOwn = says(phrase[0], /^(?:an?|our|their)$/);
     const introduces =
-      (token.word === 'for' && !says(tokens[index - 1], /^(?:look|search|hunt|exchange|ready)/)) ||
-      (/^(?:on|to)$/.test(token.word) && isOwn && (token.word === 'on' || says(tokens[start], /^invit/)));
-    return index > start && introduces && isEventLike(phrase);
+      (word === 'for' && !says(tokens[index - 1], /^(?:look|search|hunt|exchange|ready)/)) ||
+      (isOwn && (word === 'on' || (word === 'to' && says(tokens[verb], /^invit/))));
+    return index > verb && introduces && isEventLike(phrase);
   });
+  return link < 0 ? undefined : link + 1;
 }
 
-/** What the people in a clause will do, as a title. */
-export function activityIn({ tokens, verb, subject }: Clause): Title | null {
-  const hasDate = tokens.some((token) => is(token, 'DATE'));
+/** The verb says nothing of its own about the event. What a visitor brings is the attraction, and not the bringing. */
+function isLight({ tokens, subject }: Clause, index: number): boolean {
+  const word = tokens[index]?.word ?? '';
+  const isVisitor = subject.length > 0 && !isFamily(subject.at(-1)) && !isSchool(subject.at(-1));
+  const callsIn = /^(?:drop|stop|pop)/.test(word) && says(tokens[index + 1], /^(?:by|in)$/);
+  return (
+    BE.has(word) || HOSTS.has(word) || LEADS_UP.has(word) || (DELIVERS.has(word) && isVisitor) || callsIn
+  );
+}
+
+/** "Making pancakes". */
+function titleOfAction(tokens: readonly Token[], verb: number): Title | null {
+  const stretch = stretchFrom(tokens, verb);
+  const means = tokens.findIndex(
+    ({ word }, at) => at > verb && word === 'with' && isEventLike(phraseAt(tokens, at + 1)),
+  );
+  const purpose = tokens.findIndex(
+    ({ word }, at) => at > verb + 2 && word === 'to' && is(tokens[at + 1], 'VERB'),
+  );
+  // "We will walk to the stream to plant trees": the purpose says more than the way there.
+  if (GOES.has(tokens[verb]?.word ?? '') && purpose > 0 && stretch.length > LONG_STRETCH)
+    return titleFrom(stretchFrom(tokens, Math.max(means, purpose) + 1), 'activity');
+  if (says(tokens[verb + 1], /^it$/))
+    return means > 0 ? titleFrom(stretchFrom(tokens, means + 1), 'name') : null;
+  // "We have added an extra drama session": the object is a name by itself.
+  const object = titleFrom(stretch.slice(1 + Number(is(stretch[1], 'ADP'))), 'name');
+  return object && isWholeName(object) ? object : titleFrom(stretch, 'activity');
+}
+
+/** "In the hall" says where, but "at our concert" and "take part in the parade" say what. */
+function saysWhere(tokens: readonly Token[], start: number, verb: string): boolean {
+  const [link, first] = [tokens[start - 1], tokens[start]];
+  if (/^(?:part|participat|embark)/.test(verb)) return false;
+  if (says(link, /^on$/)) return says(first, /^the$/);
+  const isInvitation = verb === 'join' && !tokens.some((token) => is(token, 'DATE'));
+  return says(link, /^at$/)
+    ? !says(first, /^(?:an?|our|their)$/) && !isInvitation
+    : says(link, /^(?:in|by|from|of)$/);
+}
+
+/** The object of a light verb: "our spring concert", "Trip to the zoo". */
+function titleOfObject(tokens: readonly Token[], start: number, verb: string): Title | null {
+  const stretch = stretchFrom(tokens, start);
+  const route = `${verb} ${tokens[start - 1]?.word}`;
+  if (/^(?:(?:go|head|travel)\w* to|off to|(?:set|leav|depart)\w* for)$/.test(route))
+    return titleFrom(stretch, 'activity', 'Trip to');
+  // "We start the week with a parade": the object only says when.
+  const means = stretch.findIndex(({ word }) => word === 'with');
+  const isOpening =
+    means > 0 &&
+    /^(?:begin|start|launch|finish|end|kick|round|wrap|celebrat|conclud|mark)/.test(verb) &&
+    says(stretch[means + 1], /^(?:an?|our)$/);
+  const isNamed = HOSTS.has(verb) || BE.has(verb) || /^(?:part|put)/.test(verb);
+  return titleFrom(isOpening ? stretch.slice(means + 1) : stretch, isNamed ? 'name' : 'activity');
+}
+
+/** What the people in a clause will do: the first verb or object after its own verb that says anything. */
+export function activityIn(clause: Clause): Title | null {
+  const tokens = takeUntil(
+    clause.tokens,
+    ({ word }, index) => word === 'in' && says(clause.tokens[index + 1], /^time$/),
+  );
   let lastVerb = '';
-  for (let index = Math.max(0, verb); index < tokens.length; index++) {
+  for (let index = Math.max(0, clause.verb); index < tokens.length; index++) {
     const token = tokens[index] as Token;
-    const follows = says(token, /^(?:after|before|during)$/) ? endOfNounPhrase(tokens, index + 1) : index;
-    index = Math.max(index, follows - 1);
-    if (tokens[index] !== token) continue;
-    const occasion =
-      GOES.has(token.word) && !is(token, 'NOUN', 'PROPN', 'AUX') && !isVerb(tokens[index + 2])
-        ? occasionAfter(tokens, index)
-        : -1;
-    if (says(token, /^in$/) && says(tokens[index + 1], /^time$/)) break;
-    if (occasion > 0) return titleFrom(stretchFrom(tokens, occasion + 1), 'name');
-    // What a visitor brings is the attraction; what the family brings is an item.
-    const isShown =
-      DELIVERS.has(token.word) &&
-      subject.length > 0 &&
-      !isFamily(subject.at(-1)) &&
-      !isSchool(subject.at(-1));
-    const callsIn = /^(?:drop|stop|pop)/.test(token.word) && says(tokens[index + 1], /^(?:by|in)$/);
-    const isLight =
-      BE.has(token.word) || HOSTS.has(token.word) || LEADS_UP.has(token.word) || isShown || callsIn;
-    if (is(token, 'VERB') && !isLight) {
-      const stretch = stretchFrom(tokens, index);
-      const means = tokens.findIndex(
-        (word, at) => at > index && word.word === 'with' && isEventLike(phraseAt(tokens, at + 1)),
-      );
-      // "We will walk to the stream to plant trees": the purpose says more than the way there.
-      const purpose = GOES.has(token.word)
-        ? tokens.findIndex((word, at) => at > index + 2 && word.word === 'to' && is(tokens[at + 1], 'VERB'))
-        : -1;
-      if (purpose > 0 && stretch.length > 11)
-        return titleFrom(stretchFrom(tokens, means > purpose ? means + 1 : purpose + 1), 'activity');
-      if (says(tokens[index + 1], /^it$/))
-        return means > 0 ? titleFrom(stretchFrom(tokens, means + 1), 'name') : null;
-      // "We have added an extra drama session": the object is a name by itself.
-      const object = titleFrom(stretch.slice(1 + Number(is(stretch[1], 'ADP'))), 'name');
-      return object && isWholeName(object) ? object : titleFrom(stretch, 'activity');
-    }
+    const occasion = occasionAfter(tokens, index);
+    if (occasion) return titleFrom(stretchFrom(tokens, occasion), 'name');
+    if (is(token, 'VERB') && !isLight(clause, index)) return titleOfAction(tokens, index);
     if (isVerb(token) || token.word === 'part' || (token.word === 'off' && BE.has(lastVerb)))
       lastVerb = token.word;
     const phrase = isVerb(token) ? [] : phraseAt(tokens, index);
-    const before = tokens[index - 1];
-    const isPlace =
-      says(before, /^(?:in|at|by|from|on|of)$/) &&
-      !/^(?:part|participat|embark)/.test(lastVerb) &&
-      !(before?.word === 'on' && !says(token, /^the$/)) &&
-      !(before?.word === 'at' && (says(token, /^(?:an?|our|their)$/) || (lastVerb === 'join' && !hasDate)));
-    if (isEventLike(phrase) && !isPlace) {
-      const stretch = stretchFrom(tokens, index);
-      if (
-        /^(?:go|head|travel|off$)/.test(lastVerb)
-          ? says(before, /^to$/)
-          : /^(?:set|leav|depart)/.test(lastVerb) && says(before, /^for$/)
-      )
-        return titleFrom(stretch, 'activity', 'Trip to');
-      // "We start the week with a parade": the object only says when.
-      const means = stretch.findIndex(({ word }) => word === 'with');
-      const isOpening =
-        means > 0 &&
-        /^(?:begin|start|launch|finish|end|kick|round|wrap|celebrat|conclud|mark)/.test(lastVerb) &&
-        says(stretch[means + 1], /^(?:an?|our)$/);
-      const isNamed = HOSTS.has(lastVerb) || /^(?:part|put)/.test(lastVerb) || BE.has(lastVerb);
-      return titleFrom(isOpening ? stretch.slice(means + 1) : stretch, isNamed ? 'name' : 'activity');
-    }
-    index += Math.max(0, phrase.length - 1);
+    if (isEventLike(phrase) && !saysWhere(tokens, index, lastVerb))
+      return titleOfObject(tokens, index, lastVerb);
+    // "After lunch" is not the event.
+    const end = says(token, /^(?:after|before|during)$/)
+      ? endOfNounPhrase(tokens, index + 1)
+      : index + phrase.length;
+    index = Math.max(index, end - 1);
   }
   return null;
 }
@@ -211,9 +137,10 @@ export function activityIn({ tokens, verb, subject }: Clause): Title | null {
 export function gistOf(clause: Clause): Title | null {
   const action = mainVerbOf(clause);
   if (!action || !is(action, 'VERB')) return null;
-  const stretch = stretchFrom(withoutWhen(clause.tokens.slice(clause.tokens.indexOf(action))), 0);
-  const isLight = [LEADS_UP, HOSTS, GOES].some((light) => light.has(action.word));
-  return isLight && !stretch.some((_, index) => isEventLike(phraseAt(stretch, index)) && index > 0)
-    ? null
-    : titleFrom(stretch, 'vague');
+  const verb = clause.tokens.indexOf(action);
+  const stretch = withoutWhen(
+    takeUntil(clause.tokens.slice(verb), (token) => is(token, 'PUNCT', 'CCONJ', 'SCONJ')),
+  );
+  const saysSomething = stretch.some(couldNameEvent) || !(isLight(clause, verb) || GOES.has(action.word));
+  return saysSomething ? titleFrom(stretch, 'vague') : null;
 }

@@ -13,8 +13,9 @@ import {
 } from '../grammar/phrases.ts';
 import type { Token } from '../grammar/tokens.ts';
 import { BE, verbs } from '../grammar/vocabulary.ts';
-import { activityIn, isPeople, properNameIn } from './activity.ts';
+import { activityIn } from './activity.ts';
 import { withoutWhen } from './lines.ts';
+import { isPeople, properNameIn } from './phrases.ts';
 import { joinTitles, titleFrom, type Title } from './title.ts';
 
 /** Verbs whose subject is the event itself. */
@@ -54,7 +55,7 @@ function nameOfSubject(subject: Token[]): Title | null {
   const apposed = subject[length]?.word === ',' ? subject.slice(length + 1) : [];
   const plain = titleFrom(takeUntil(subject, ends), 'name');
   const second =
-    apposed.some(isCapitalised) && !isNamedPerson(apposed)
+    apposed.some((token) => isCapitalised(token) && !is(token, 'DATE')) && !isNamedPerson(apposed)
       ? titleFrom(takeUntil(apposed, ends), 'name')
       : null;
   return (plain && second && joinTitles(plain, second)) ?? second ?? plain;
@@ -96,32 +97,33 @@ function hasEmptySubject(clause: Clause): boolean {
   return arePeople && !isVisitor && !isLesson && !isOwnName;
 }
 
-/** All that the clause says of its subject is that it takes place, or that something is done with it. */
-function isOnlyStated(clause: Clause): boolean {
-  const { tokens, verb } = clause;
+function isPassive(clause: Clause): boolean {
   const action = mainVerbOf(clause);
-  const word = action?.word ?? '';
-  const isPassive =
-    !/ing$/.test(word) &&
-    tokens.slice(verb, action && tokens.indexOf(action)).some((token) => BE.has(token.word));
-  const hasObject =
-    word.endsWith('ing') && /^(?:runn|tak)/.test(word) && !wordsOf(tokens).includes('taking place');
-  // "The nurse will be in school to check hearing": the subject is who comes, and the rest is why.
-  const hasPurpose = tokens.some(
-    (token, index) =>
+  const helpers = clause.tokens.slice(clause.verb, action && clause.tokens.indexOf(action));
+  return !says(action, /ing$/) && helpers.some(({ word }) => BE.has(word));
+}
+
+/** "The nurse will be in school to check hearing": the subject is who comes, and the rest is why. */
+const hasPurpose = ({ tokens, verb }: Clause): boolean =>
+  tokens.some((token, index) => {
+    const [action, object] = [tokens[index + 1], tokens[index + 2]];
+    const hasObject = is(object, 'DET', 'ADJ', 'NOUN') && !says(object, /^place$/);
+    return (
       index > verb + 1 &&
       token.word === 'to' &&
-      is(tokens[index + 1], 'VERB') &&
-      (!HAPPENS.has(tokens[index + 1]?.word ?? '') ||
-        (says(tokens[index + 1], /^(?:take|run|meet)$/) &&
-          is(tokens[index + 2], 'DET', 'ADJ', 'NOUN') &&
-          !says(tokens[index + 2], /^place$/))),
-  );
-  const stands = is(action, 'AUX') || (HAPPENS.has(word) && !hasObject && word !== 'coming');
-  return (
-    (isPassive && !/^(?:due|go|schedul|book)/.test(word) && (!hasPurpose || /^h/.test(word))) ||
-    ((stands || isPassive) && !hasPurpose)
-  );
+      is(action, 'VERB') &&
+      (hasObject || !HAPPENS.has(action?.word ?? ''))
+    );
+  });
+
+/** All that the clause says of its subject is that it takes place, or that something is done with it. */
+function isOnlyStated(clause: Clause): boolean {
+  const action = mainVerbOf(clause);
+  if (says(action, /^(?:held|hosted)$/)) return true;
+  const isDoing =
+    says(action, /^(?:running|taking|coming)$/) && !wordsOf(clause.tokens).includes('taking place');
+  const happens = is(action, 'AUX') || isPassive(clause) || (HAPPENS.has(action?.word ?? '') && !isDoing);
+  return happens && !hasPurpose(clause);
 }
 
 /** What one clause says is happening: its subject if that is an event, and otherwise what its subject does. */
@@ -129,7 +131,10 @@ export function titleOfClause(clause: Clause): Title | null {
   const { tokens, subject, verb, link } = clause;
   if (verb < 0) {
     const words = withoutWhen(tokens);
-    const isAdverbial = is(words[0], 'ADP', 'PART', 'ADV', 'SCONJ') || link === '(';
+    const isAdverbial =
+      is(words[0], 'ADP', 'PART', 'ADV', 'SCONJ') ||
+      link === '(' ||
+      words.every((token) => is(token, 'VERB', 'PUNCT') && !says(token, /ing$/));
     return isAdverbial ? properNameIn(tokens) : titleFrom(words, 'name');
   }
   const fronted = takeUntil(tokens, (token, index) => token === subject[0] || index === verb);
@@ -138,6 +143,8 @@ export function titleOfClause(clause: Clause): Title | null {
   const guest =
     isNamedPerson(subject) && VISITS.test(wordsOf(tokens)) && titleFrom(phraseAt(subject, 0), 'name');
   if (guest) return { ...((told && joinTitles(guest, told)) ?? told ?? visitOf(guest)), kind: 'activity' };
+  // "It will be collected on Friday" leaves the naming to an earlier sentence.
+  if (says(head, /^(?:it|this|these)$/) && isPassive(clause) && told?.kind !== 'name') return null;
   if (hasEmptySubject(clause) || (says(head, POINTS_AHEAD) && told)) return told;
   if (says(head, ONLY_SAYS_WHEN)) return told?.kind === 'name' ? told : null;
 

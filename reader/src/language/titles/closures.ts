@@ -1,27 +1,38 @@
 import { headOf, is, isFamily, says, takeUntil, wordsOf } from '../grammar/phrases.ts';
 import type { Sentence } from '../grammar/sentences.ts';
 import type { Token } from '../grammar/tokens.ts';
+import { anyOf } from '../spans.ts';
 import { capitalise, joinTitles, titleFrom, type Title } from './title.ts';
+
+const schoolThen = ({ source }: RegExp): RegExp =>
+  new RegExp(
+    String.raw`\b(?:we|school|nursery|cent(?:re|er)|pre-?school|kindergarten) (?:will (?:be )?)?${source}`,
+    'i',
+  );
 
 /** The ways of saying that school is off, or on again, and what a parent would write for each. */
 const WORDINGS: [RegExp, string][] = [
   [
-    /\bno (?:school|class(?:es)?)\b(?! (?:bus|lunch|dinner|meal|uniform|bag))|\bnot (?:be )?in session\b|\b(?:do|will) not (?:attend|come to|have) school/i,
+    anyOf(
+      /\bno (?:school|class(?:es)?)\b(?! (?:bus|lunch|dinner|meal|uniform|bag))/,
+      /\bnot (?:be )?in session\b|\b(?:do|will) not (?:attend|come to|have) school/,
+    ),
     'No school',
   ],
   [/\b(?:is|are|be|remains?|stays?) (?:\w+ )?(?:closed|shut)\b|\bnot be open\b|\bshuts? down\b/i, '_ closed'],
   [/\b(?:clos|finish|end)(?:e|es|s|ing)? early\b/i, '_ closes early'],
   [/\b(?:be dismissed|dismiss(?:es)?|be released) (?:early|at)\b/i, 'Early dismissal'],
+  [schoolThen(/(?:clos(?:e|es|ing)|finish(?:es)?(?= (?:at|on|for|up))|breaks? up)\b/), '_ closes'],
   [
-    /\b(?:we|school|nursery|cent(?:re|er)|pre-?school|kindergarten) (?:will |will be )?(?:clos(?:e|es|ing)|finish(?:es)?(?= (?:at|on|for|up))|breaks? up)\b/i,
-    '_ closes',
-  ],
-  [
-    /^re-?opens?\b|\b(?:we|school|nursery|cent(?:re|er)|pre-?school|kindergarten|and) (?:will )?(?:re-?opens?|opens? again)\b/i,
+    anyOf(/(?:^|\band )re-?open(?:s|ing)?\b/, schoolThen(/(?:re-?opens?|(?:open|start)s? again)\b/)),
     '_ reopens',
   ],
   [
-    /\b(?:return|returns|(?:come|be|are) back) to (?:school|class|nursery) (?:on|from)\b|\b(?:see|welcom)\w* (?:you|everyone|(?:the |our )?(?:children|students|pupils))(?: all)? (?:back|again)\b|\bback in session\b|^(?:the |all )?(?:children|students|pupils|we)(?: will|'ll)?(?: return|(?: come| be| are|'re) back) on\b/i,
+    anyOf(
+      /\b(?:returns?|(?:come|be|are) back) to (?:school|class|nursery) (?:on|from)\b|\bback in session\b/,
+      /\b(?:see|welcom)\w* (?:you|everyone|(?:the |our )?(?:children|students|pupils))(?: all)? (?:back|again)\b/,
+      /^(?:the |all )?(?:children|students|pupils|we)(?: will|'ll)?(?: return|(?: come| be| are|'re) back) on\b/,
+    ),
     'Back to school',
   ],
 ];

@@ -1,7 +1,7 @@
 import { recognise } from '../recognise.ts';
 import { is } from '../grammar/phrases.ts';
 import { parse, type Sentence } from '../grammar/sentences.ts';
-import { isContactLine, isGenericHeading, withoutMarker } from '../letter.ts';
+import { isContactLine, isGenericHeading, isSchoolName, withoutMarker } from '../letter.ts';
 import { mend } from '../mend.ts';
 import { titleOfSentence } from './index.ts';
 import { isName, titleOfLine } from './lines.ts';
@@ -17,7 +17,10 @@ const LONGEST_CELL_NAME = 14;
 export function titleOfHeading(heading: string, letterhead: string): Title | null {
   const read = parse(withoutMarker(mend(heading)).replace(LEAD_IN, '').replace(KIND_OF_PAGE, ''));
   const isLetterhead =
-    /[|·•♥★]/.test(read.text) || letterhead.includes(read.text.toLowerCase()) || isContactLine(heading);
+    /[|·•♥★]/.test(read.text) ||
+    letterhead.includes(read.text.toLowerCase()) ||
+    isContactLine(heading) ||
+    isSchoolName(heading);
   const namesClass =
     read.audiences.length > 0 &&
     (/^\W*(?:\w+ )?(?:room|class)\W*$/i.test(read.rest) || /^\w+s \(.*(?:years|months)\)$/.test(read.text));

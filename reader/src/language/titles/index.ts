@@ -3,10 +3,11 @@ import { is, says } from '../grammar/phrases.ts';
 import type { Sentence } from '../grammar/sentences.ts';
 import { requestsIn } from '../items/requests.ts';
 import { remembered } from '../remembered.ts';
-import { gistOf, properNameIn } from './activity.ts';
+import { gistOf } from './activity.ts';
 import { titleOfClause } from './clause.ts';
 import { closureIn } from './closures.ts';
 import { isName, titleOfLine } from './lines.ts';
+import { properNameIn } from './phrases.ts';
 import { capitalise, isWholeName, joinTitles, type Title } from './title.ts';
 
 const MOST_OWED_WORDS = 7;
@@ -47,7 +48,14 @@ export const titleOfSentence = remembered((sentence: Sentence): Title | null => 
   }
   if (own?.kind === 'vague' && subject.length > 0)
     return before.find(isTelling) ?? properNameIn(sentence.tokens) ?? own;
-  const nearestFirst = [own, ...before, ...titles.slice(dated + 1)];
+  // "..., and reports go home" is other news.
+  const isOtherNews = ({ link, continues, subject: next }: Clause): boolean =>
+    link === 'and' && !continues && next.length > 0 && subject.length > 0;
+  const after = titles.slice(
+    dated + 1,
+    clauses.slice(dated + 1).some(isOtherNews) && gistOfSentence(sentence) ? dated + 1 : undefined,
+  );
+  const nearestFirst = [own, ...before, ...after];
   return nearestFirst.find(isTelling) ?? nearestFirst.find(Boolean) ?? null;
 });
 

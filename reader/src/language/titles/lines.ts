@@ -31,7 +31,7 @@ export function titleOfLine({ tokens }: Sentence): Title | null {
   );
   // "Next up, a leaf walk"
   const aside = all.findIndex(
-    ({ word }, index) => word === ',' && is(all[index + 1], 'DET') && !all.slice(0, index).some(isNoun),
+    ({ word }, index) => word === ',' && index > 0 && !is(all[0], 'WHO') && !all.slice(0, index).some(isNoun),
   );
   const words = trim(
     all.slice(aside + 1),
@@ -74,6 +74,9 @@ export function isName({ text, tokens, clauses, rest }: Sentence): boolean {
       withoutWhen(tokens).find((token) => !is(token, 'PUNCT')),
       /^(?:on|in|at|by|from|for|to|also|as)$/,
     ) &&
-    (!/\.$/.test(text) || (main.verb < 0 && !isFamily(main.tokens[endOfNounPhrase(main.tokens, 0) - 1])))
+    (!/\.$/.test(text) ||
+      (main.verb < 0 &&
+        main.tokens.some(isNoun) &&
+        !isFamily(main.tokens[endOfNounPhrase(main.tokens, 0) - 1])))
   );
 }

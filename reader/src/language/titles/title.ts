@@ -19,11 +19,14 @@ const STANDS_FOR_EVENT =
 const SAYS_NOTHING =
   nouns(`date time timing programme program fun one class deadline door gate coach bus link next final
   first last new big special main actual whole exact second third following detail thing reminder arrangement start
-  showtime curtain pick-up pickup drop-off cut-off kick-off departure arrival return call period`);
+  showtime curtain pick-up pickup drop-off cut-off kick-off departure arrival return call period year`);
 
 const isLeadingFiller = (token: Token): boolean =>
   (is(token, 'PUNCT', 'CCONJ') && token.text !== '"') ||
-  says(token, /^(?:the|an?|our|their|your|its|this|year's|term's|on|at|from|for|is|by|also|lastly|finally)$/);
+  says(
+    token,
+    /^(?:the|an?|our|their|your|its|his|her|this|year's|term's|on|at|from|for|is|by|also|lastly|finally)$/,
+  );
 const isTrailingFiller = (token: Token): boolean =>
   (is(token, 'PUNCT', 'CCONJ', 'DET', 'AUX') && !says(token, /^[")']$/)) ||
   says(
@@ -38,7 +41,12 @@ export function isWholeName({ text, kind }: Title): boolean {
     .replace(/ \d{4}$/, '')
     .split(' ')
     .reverse();
-  return kind === 'name' && before.length > 0 && STANDS_FOR_EVENT.has(head);
+  return (
+    kind === 'name' &&
+    before.length > 0 &&
+    STANDS_FOR_EVENT.has(head) &&
+    !/^(?:events|activities)$/.test(head)
+  );
 }
 
 /** Capitals throughout are for posters; a calendar reads better without them. Short words may be initials. */
@@ -98,7 +106,8 @@ export function titleFrom(tokens: readonly Token[], kind: Title['kind'], lead = 
     isPerson(token);
   const isOwnName =
     (kept.length > 2 || STANDS_FOR_EVENT.has(kept[1]?.word ?? '')) && kept.filter(isCapitalised).length > 1;
-  const isVague = kept.every(isGeneric) && !isOwnName && !/^(?:first|last) day\b/i.test(text);
+  const isCompound = kept.length === 2 && kept.every(({ word }) => STANDS_FOR_EVENT.has(word));
+  const isVague = !isCompound && kept.every(isGeneric) && !isOwnName && !/^(?:first|last) day\b/i.test(text);
   return {
     text: capitalise(calm(`${lead} ${text}`.trim())),
     kind: isVague ? 'vague' : kind,

@@ -26,7 +26,7 @@ interface Printed {
   isBroken?: boolean;
 }
 
-export interface Dating {
+interface Dating {
   /** Empty where the statement says nothing of when. */
   occurrences: Occurrence[];
   movedFrom: Day | null;

@@ -1,4 +1,4 @@
-import { labelsRemark, qualifiesThings, spansTime, textAt } from '../../language/index.ts';
+import { capitalise, labelsRemark, qualifiesThings, spansTime, textAt } from '../../language/index.ts';
 import type { Said } from './said.ts';
 
 const wordsIn = (text: string): string[] => text.toLowerCase().match(/[\p{L}\d]{3,}/gu) ?? [];
@@ -21,5 +21,5 @@ export const detailsOf = (said: Said[], title: string): string[] =>
     .map(({ part, read, isFirst }) =>
       isFirst && part.role !== 'what' && !labelsRemark(part.label)
         ? `${part.label?.replace(/:$/, '')}: ${read.text}`
-        : read.text,
+        : capitalise(read.text),
     );

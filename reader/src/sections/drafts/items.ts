@@ -12,6 +12,7 @@ import {
   parse,
   standingOf,
   withoutSum,
+  withSumFrom,
 } from '../../language/index.ts';
 import { isFaint } from '../doubts.ts';
 import type { Notice } from '../notice/index.ts';
@@ -64,7 +65,9 @@ export function itemsOfDeadline(said: Said[], statement: Statement, notice: Noti
       .slice(0, said.indexOf(main))
       .map(({ read }) => read)
       .reverse();
-  const owed = [...itemsOwedIn(main.read, before), ...itemsIn(main, isProse, notice)];
+  const owed = [...itemsOwedIn(main.read, before), ...itemsIn(main, isProse, notice)].map((item) =>
+    withSumFrom(main.read.text, item),
+  );
   return owed.length > 0
     ? [...new Set([...owed, ...all.filter(isPaperwork)])]
     : all.filter((item) => isPaperwork(item) || !onlySignsUp(main.read.text));

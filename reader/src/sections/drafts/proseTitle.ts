@@ -65,6 +65,9 @@ function under(context: Title | undefined, title: Title): Title {
   return joinTitles(context, shorter) ?? (isWholeName(context) || !saysWhat(title) ? context : title);
 }
 
+const hasOwnEntry = (read: Sentence): boolean =>
+  eventDatesIn(read).length > 0 && !standingOf(read).isCancelled;
+
 /** What the sentences before the dated one announce: "We are off to the farm! The bus leaves on Friday." */
 function announcedIn(before: Sentence[], echo: string, least: number): Title | undefined {
   const candidates = before.flatMap((read, distance) => {
@@ -78,8 +81,7 @@ function announcedIn(before: Sentence[], echo: string, least: number): Title | u
       overlap(title.text, echo) ? 1.5 : 0,
       isChat(read) && !isWholeName(title) && !standing.former ? -2 : 0,
       asksPlainly(read) || standing.isDeadline ? -2 : 0,
-      // It has had its own entry, and is only a last resort for this one.
-      eventDatesIn(read).length > 0 && !standing.isCancelled ? -1.5 : 0,
+      hasOwnEntry(read) ? -1 : 0,
       -0.4 * distance,
     ]);
     return fit >= least ? [{ title, fit }] : [];
@@ -97,7 +99,7 @@ const nameWithTime = (later: Sentence[]): Title | undefined =>
 /** "Permission slip due" gains from being told for what. */
 function titleOfOwed(owed: string[], { topic, section }: Surroundings): Title {
   const due = titleOfDeadline(owed);
-  const occasion = [topic, section].find((title) => title?.kind === 'name');
+  const occasion = [topic, section].find((title) => title && title.kind !== 'activity');
   const isPlain = occasion && owed.every(isPlainPaperwork) && !overlap(occasion.text, due.text);
   return (isPlain && joinTitles(occasion, due)) || due;
 }
@@ -105,13 +107,19 @@ function titleOfOwed(owed: string[], { topic, section }: Surroundings): Title {
 /** A sentence that names something keeps that name, with its heading in front unless the name is plainly its own. */
 function titleInContext(own: Title, echo: string, { topic, section, before }: Surroundings): Title {
   const isPlainlyOwn =
-    own.kind === 'name' && (hasCapitals(own) || (isWholeName(own) && !leansOnContext(own)));
+    own.kind === 'name' &&
+    (hasCapitals(own) || own.text.includes(':') || (isWholeName(own) && !leansOnContext(own)));
   if (isPlainlyOwn || (!topic && !leansOnContext(own))) return own;
-  if (topic && isWholeName(topic) && own.kind !== 'name') return topic;
+  const isEnough = topic && (isWholeName(topic) || (hasCapitals(topic) && !own.text.includes(' ')));
+  if (isEnough && own.kind !== 'name') return topic;
   if (topic?.kind === 'name' && !overlap(topic.text, own.text))
     return joinTitles(topic, own) ?? joinTitles(topic, firstPhraseOf(own)) ?? own;
   if (!leansOnContext(own)) return own;
-  const announced = announcedIn(before, echo, FITS_WELL);
+  const announced = announcedIn(
+    before.filter((read) => !hasOwnEntry(read)),
+    echo,
+    FITS_WELL,
+  );
   return under([topic, announced, section].find((title) => title?.kind === 'name') ?? announced, own);
 }
 
@@ -123,20 +131,23 @@ function titleFromContext(
   around: Surroundings,
 ): Title | undefined {
   const { topic, section, above, before } = around;
-  const own = titleOfSentence(read);
-  const gist = own ? null : gistOfSentence(read);
-  const announced = announcedIn(before, echo, (topic ?? gist) ? FITS_WELL : FITS_FOR_WANT_OF_BETTER);
+  const gist = gistOfSentence(read);
+  const own = titleOfSentence(read) ?? gist;
+  const candidate = announcedIn(before, echo, (topic ?? gist) ? FITS_WELL : FITS_FOR_WANT_OF_BETTER);
+  const isOutranked =
+    topic && hasCapitals(topic) && candidate?.kind === 'activity' && !candidate.text.includes(' ');
+  const announced = isOutranked ? undefined : candidate;
   const context =
     announced && !isWholeName(announced) ? under(topic, announced) : (announced ?? topic ?? section);
-  if (context) return own && !isWholeName(context) ? under(context, own) : context;
-  if (own && above) return under(above, own);
+  if (context) return own && (context === section || !isWholeName(context)) ? under(context, own) : context;
   const explained = later
     .slice(0, 1)
     .filter((next) => itemsAskedIn(next).length === 0)
     .map(titleOfSentence);
-  // A far heading alone is only a guess at what the sentence is about.
-  const guess = above && { ...(gist ? under(above, gist) : above), kind: 'vague' as const };
-  return own ?? guess ?? gist ?? explained.find((title): title is Title => title?.kind === 'name');
+  // A far heading is only a guess at what the sentence is about, unless it is the name of an event.
+  const guess = above && (own ? under(above, own) : above);
+  if (guess) return own && isWholeName(above) ? guess : { ...guess, kind: 'vague' };
+  return own ?? explained.find((title): title is Title => title?.kind === 'name');
 }
 
 /** From the dated sentence where it names something, or else from its heading and the sentences around it. */

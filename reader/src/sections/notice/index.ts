@@ -2,7 +2,7 @@ import type { Band } from '@newsletter/shared';
 import {
   isGenericHeading,
   mend,
-  numbersWeek,
+  namesWeek,
   opensWithTimestamp,
   putsItemsInBrackets,
   schoolNamesIn,
@@ -40,7 +40,7 @@ const namesOnlyPeriod = ({ text, dates, rest, audiences, block }: Printed): bool
   (dates[0]?.form === 'week' &&
     (rest === '' || block.kind === 'heading' || audiences.length > 0 || /[|·•]/.test(text))) ||
   (rest !== '' && isGenericHeading(rest)) ||
-  numbersWeek(text) ||
+  namesWeek(text) ||
   (audiences.length > 0 && /[|·•]/.test(text));
 
 export function describeNotice(blocks: Block[], today: Day, locale: string): Notice {

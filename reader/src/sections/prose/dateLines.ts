@@ -25,6 +25,18 @@ const namesEvent = (line: Line | undefined): line is Line =>
   !isGenericHeading(line.read.rest) &&
   !isContactLine(line.text);
 
+/** A class over a time is one line: "Years 3 to 6, 6pm". */
+function withClassesTimed(lines: Line[]): Line[] {
+  return lines.map((line, index) => {
+    const above = lines[index - 1]?.read;
+    const isClass = above?.rest === '' && above.audiences.length > 0 && above.times.length === 0;
+    const text = `${above?.text}, ${line.text}`;
+    return isClass && line.read.times.length > 0 && line.read.audiences.length === 0
+      ? { ...line, text, read: parse(text) }
+      : line;
+  });
+}
+
 /** On a poster every line stands out, but only the largest is a heading: the rest tell of its one event. */
 function asPoster(lines: Line[]): Line[] | undefined {
   const dates = lines.filter(({ kind }) => kind === 'date');
@@ -42,7 +54,10 @@ function asPoster(lines: Line[]): Line[] | undefined {
     level: PLAIN_LEVEL,
     ...(line.kind === 'date' && AS_DATE),
   });
-  return [{ ...title, kind: 'heading' }, ...lines.filter((line) => line !== title).map(asText)];
+  return [
+    { ...title, kind: 'heading' },
+    ...withClassesTimed(lines.filter((line) => line !== title)).map(asText),
+  ];
 }
 
 /** "Fees" over a paragraph with dates of its own is a heading, and not a label of the event before. */

@@ -1,9 +1,12 @@
 import {
   goesOnAboutThem,
+  isDefinite,
   isExact,
   isGenericHeading,
+  isWholeName,
   recogniseWho,
   textAt,
+  titleOfHeading,
   titleOfSentence,
 } from '../../language/index.ts';
 import { textOf } from '../../layout/passage.ts';
@@ -20,10 +23,20 @@ const LEAD_UP = 4;
 
 const isEvent = ({ isDeadline, isHistory }: Remark): boolean => !isDeadline && !isHistory;
 
-/** The opener that the heading is about. The title of a letter with several events in it is the name of none of them. */
-function headedOpener(openers: Remark[], isNoticeTitle: boolean): Remark | undefined {
+/** The opener that the heading is about. A letter's title is that of none of its events, unless it is a name that they lack. */
+function headedOpener(openers: Remark[], heading: string, notice: Notice): Remark | undefined {
   const events = openers.filter(isEvent);
-  return events.length > 1 && isNoticeTitle ? undefined : (events[0] ?? openers[0]);
+  const name = titleOfHeading(heading, notice.letterhead);
+  const namesFirst =
+    name && isWholeName(name) && events[0] && titleOfSentence(events[0].read)?.kind !== 'name';
+  return events.length > 1 && notice.isTitle(heading) && !namesFirst ? undefined : (events[0] ?? openers[0]);
+}
+
+/** The nearest heading, unless that says nothing and the one over it is the name of an event. */
+function headingOver(inherited: Passage[], notice: Notice): string | undefined {
+  const [nearest, outer] = inherited.map(textOf);
+  const name = nearest && outer && isGenericHeading(nearest) && titleOfHeading(outer, notice.letterhead);
+  return name && isWholeName(name) ? outer : nearest;
 }
 
 /** The earlier sentences of its paragraph. One that opens a paragraph with no name of its own goes on from the last. */
@@ -40,7 +53,12 @@ function leadUpTo(opener: Remark, earlier: Remark[]): Remark[] {
 function predecessorOf(opener: Remark, openers: Remark[], isHeaded: boolean): Remark | undefined {
   const before = openers.slice(0, openers.indexOf(opener)).findLast(({ isHistory }) => !isHistory);
   if (before?.line === opener.line)
-    return opener.isDeadline || opener.topic || goesOnAboutThem(opener.read.text) ? before : undefined;
+    return opener.isDeadline ||
+      opener.topic ||
+      goesOnAboutThem(opener.read.text) ||
+      (isHeaded && isDefinite(opener.read.text))
+      ? before
+      : undefined;
   const [only, ...others] = openers.filter(isEvent);
   return opener.isDeadline && isHeaded && others.length === 0 && before && only ? before : undefined;
 }
@@ -77,10 +95,9 @@ export function proseStatements(
   settleOpeners(remarks, notice.setting, weekdaysAbove);
 
   const openers = remarks.filter(({ opens }) => opens);
-  const heading = inherited[0] && textOf(inherited[0]);
+  const heading = headingOver(inherited, notice);
   const owners = ownersOf(remarks, heading);
-  const isNoticeTitle = heading !== undefined && notice.isTitle(heading);
-  const headed = headedOpener(openers, isNoticeTitle);
+  const headed = headedOpener(openers, heading ?? '', notice);
 
   const dated = new Map<Remark | undefined, Statement>();
   for (const opener of openers) {

@@ -1,4 +1,10 @@
-import { isExact, recognise, type DateMention, type DatePoint } from '../../language/index.ts';
+import {
+  isExact,
+  recognise,
+  yearOfCalendar,
+  type DateMention,
+  type DatePoint,
+} from '../../language/index.ts';
 import { sum } from '../../layout/collections.ts';
 import { rolledDay, weekdayOf, type Day } from './days.ts';
 import { occurrencesOf } from './occurrences.ts';
@@ -45,13 +51,13 @@ export function yearByWeekdays(points: readonly DatePoint[], setting: Setting): 
   return shifted ?? setting.now;
 }
 
-/** The school year in a title such as "Calendar 2026-27". */
+/** The school year in a title such as "Calendar 2026-27" or, where that is the calendar's, "2028 Term Dates". */
 export function schoolYearIn(text: string): Setting['span'] {
   const [, first, second] = /\b(20\d\d)\s?[-–/]\s?(?:20)?(\d\d)\b(?![-/.]\d)/.exec(text) ?? [];
-  const year = Number(first);
-  return Number(second) === (year + 1) % 100
-    ? { from: rolledDay(year, 7, 1), to: rolledDay(year + 1, 8, 31) }
-    : undefined;
+  const [year, whole] = [Number(first), yearOfCalendar(text)];
+  if (Number(second) === (year + 1) % 100)
+    return { from: rolledDay(year, 7, 1), to: rolledDay(year + 1, 8, 31) };
+  return whole ? { from: rolledDay(whole, 1, 1), to: rolledDay(whole, 12, 31) } : undefined;
 }
 
 /** The first day of the week that a mention such as "w/c 17 May" or "October 26 – 30" covers. */

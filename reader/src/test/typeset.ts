@@ -1,5 +1,5 @@
-import { enclose } from '../../geometry.ts';
-import type { PageText, TextRun } from '../../text/types.ts';
+import { enclose } from '../geometry.ts';
+import type { PageText, TextRun } from '../text/types.ts';
 
 const EM = 20;
 const MARGIN = 100;
