@@ -36,11 +36,11 @@ export const addsToEvent = (text: string): boolean =>
   ) &&
     text.split(' ').length <= 3);
 
-/** A title over days on which a family has nothing to do. */
-export const listsNoEvents = (title: string): boolean =>
-  /\bmenus?\b|\b(?:lunch|meal|dinner)s? (?:plan|calendar|choices)\b|\bbirthdays\b|\bhappy birthday\b/i.test(
-    title,
-  );
+export const namesAMenu = (title: string): boolean =>
+  /\bmenus?\b|\b(?:lunch|meal|dinner)s? (?:plan|calendar|choices)\b/i.test(title);
+
+export const listsBirthdays = (title: string): boolean =>
+  /^(?:\S+ )?birthdays(?: (?!and|&)\S+){0,2}$/i.test(title);
 
 export const shutsSchool = (text: string): boolean => /\b(?:no school|closed)\b/i.test(text);
 
@@ -56,6 +56,8 @@ export const isInitialOf = (text: string, weekday: number): boolean =>
 
 export const isPartOfDay = (text: string): boolean =>
   /^(?:morning|afternoon|evening|all day|[ap]\.?m\.?)$/i.test(text);
+
+export const isPrice = (text: string): boolean => /^[$£€] ?[\d,.]+$/.test(text);
 
 export const isAmount = (text: string): boolean => /^[\d,.]+ ?%$|^(?:\d{3,}|\d+,\d{3})$/.test(text);
 

@@ -1,4 +1,4 @@
-import { headsAMemo, isAmount } from '../../language/tables/index.ts';
+import { headsAMemo, isAmount, isPrice } from '../../language/tables/index.ts';
 import { shareOf } from '../../layout/collections.ts';
 import { type Column, hasUse } from './columns/column.ts';
 import { grainOf } from './dates.ts';
@@ -25,9 +25,12 @@ function areColumnsOfProse({ head, body, isTurned }: Panel): boolean {
   return isTurned && head.length === 0 && shareOf(body, (column) => column.slice(0, 2).some(isDay)) < 0.5;
 }
 
-/** Attendance, scores or prices: beside its first column, the table holds amounts. */
+/** Attendance, scores or prices: beside its first column, the table holds amounts. One column of prices may be sums owed. */
 export const isOfFigures = ({ body }: Panel): boolean =>
-  shareOf(filledIn(body.flatMap((row) => row.slice(1))), ({ text }) => isAmount(text)) > 0.8;
+  shareOf(
+    filledIn(body.flatMap((row) => row.slice(1))),
+    ({ text }) => isAmount(text) || (body[0]!.length > 2 && isPrice(text)),
+  ) > 0.8;
 
 /** A form tells of one event; where several of its values have dated sentences, its labels are only headings. */
 const isNewsUnderLabels = ({ body, isTurned }: Panel): boolean =>
@@ -64,5 +67,6 @@ export function isSchedule(panel: Panel, columns: Column[]): boolean {
   const isMemo = panel.head.flat().some(({ text }) => headsAMemo(text));
   if (isMemo || areColumnsOfProse(panel) || isNewsUnderLabels(panel)) return false;
   const hasDates = hasUse(columns, 'date') || columns.some(({ qualifiers }) => qualifiers.some(isDate));
-  return hasDates ? listsDates(panel, columns) : panel.body.length > 1 && listsUndated(panel, columns);
+  if (hasDates) return listsDates(panel, columns);
+  return (panel.body.length > 1 || hasUse(columns, 'time')) && listsUndated(panel, columns);
 }

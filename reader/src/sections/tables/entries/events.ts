@@ -9,6 +9,7 @@ import {
 } from '../../../language/tables/index.ts';
 import { neighbours, shareOf, splitBefore } from '../../../layout/collections.ts';
 import {
+  areLevel,
   emOf,
   endsSentence,
   gapBetween,
@@ -17,7 +18,7 @@ import {
   startsInLowerCase,
 } from '../../../layout/lines.ts';
 import { isBulleted, withoutBullet } from '../../../layout/markers.ts';
-import { runsOf } from '../../../layout/passage.ts';
+import { runsOf, wordsOf } from '../../../layout/passage.ts';
 import type { TextRun } from '../../../text/types.ts';
 import { type Column, isHeaded, isShared, shareThat } from '../columns/column.ts';
 import { asWeek, grainOf, isSpan, startsWithItsDay } from '../dates.ts';
@@ -93,6 +94,16 @@ function withLeadingDaysApart(what: Value): Value[] {
   ];
 }
 
+/** A time or a thing that starts level with the second of two events is not the first's. */
+function isBesideSecond({ field, use }: Value, events: Field[]): boolean {
+  const [own, second] = [field, events.at(-1)!].map(({ passage }) => wordsOf(passage)[0]);
+  const isOwnLine =
+    events.length === 2 &&
+    field.passage.lines.length === 1 &&
+    events[0]!.passage.lines.length >= events[1]!.passage.lines.length;
+  return (use === 'time' || use === 'bring') && isOwnLine && areLevel(own!.box, second!.box);
+}
+
 /** One entry for each event that its cell names. Under a month or a week, an event may bring its own day. */
 export function perEvent(entry: Entry, columns: Column[]): Entry[] {
   const [what] = valuesFor(entry, 'what');
@@ -108,13 +119,16 @@ export function perEvent(entry: Entry, columns: Column[]): Entry[] {
   const isDiary = columns.every(
     (column) => ['date', 'what', 'unused'].includes(column.use) && isShared(column),
   );
-  return splitEvents(what.field, isUnderMonth || isUnderWeek)
-    .flatMap((field) => (isDiary ? splitLines(field) : field))
+  const events = splitEvents(what.field, isUnderMonth || isUnderWeek).flatMap((field) =>
+    isDiary ? splitLines(field) : field,
+  );
+  return events
     .filter(({ text }) => !isRoutine(text))
     .map((field) => {
       const values = entry.values.flatMap((value) => {
         if (value === what)
           return isUnderMonth ? withLeadingDaysApart({ ...what, field }) : { ...what, field };
+        if (field === events[0] && isBesideSecond(value, events)) return [];
         const isWeek = isUnderWeek && value.use === 'date' && startsWithItsDay(field.text);
         return isWeek ? { ...value, field: asWeek(value.field) } : value;
       });

@@ -1,6 +1,6 @@
 /** A dated cell is not always an event: tables also hold meals, rotas, timetables and opening hours. */
 import { recognise } from '../../../language/index.ts';
-import { changesTheDay, listsNoEvents } from '../../../language/tables/index.ts';
+import { changesTheDay, listsBirthdays, namesAMenu } from '../../../language/tables/index.ts';
 import { unique } from '../../../layout/collections.ts';
 import { grainOf } from '../dates.ts';
 import { type Entry, type Value, valuesFor } from './entry.ts';
@@ -31,7 +31,7 @@ function isStanding(entries: Entry[], headings: string[]): boolean {
 
 /** The entries that belong in a family's calendar. `headings` is the nearest ones over the table. */
 export function eventsAmong(entries: Entry[], headings: string[]): Entry[] {
-  const isTimetable = isStanding(entries, headings);
+  const isRoutine = isStanding(entries, headings) || listsBirthdays(headings[0] ?? '');
   const areNamed = entries.some(isNamed);
   // Dates and nothing else are the days of what their heading names.
   const areBare = entries.every((entry) => saidIn(entry).length === 0);
@@ -40,7 +40,7 @@ export function eventsAmong(entries: Entry[], headings: string[]): Entry[] {
     const titles = [...entry.context.map(({ text }) => text), ...headings];
     const isMeal = !isNamed(entry) && valuesFor(entry, 'meal').length > 0;
     const isIdle = areNamed && said.every(isAside);
-    if (isTimetable || isMeal || isIdle || titles.some(listsNoEvents))
+    if (isRoutine || isMeal || isIdle || titles.some(namesAMenu))
       return said.some(({ field }) => changesTheDay(field.text));
     return areBare || said.length > 0;
   });

@@ -34,7 +34,9 @@ export function upright(matrix: Matrix): Panel {
     matrix.findIndex((row) => unique(row).length > 1),
   );
   const printed = matrix.slice(top);
-  const isTurned = fitAsList(transpose(printed)) > fitAsList(printed);
+  // A band across the table says nothing of which way it runs.
+  const divided = printed.filter((row) => unique(row).length > 1);
+  const isTurned = fitAsList(transpose(divided)) > fitAsList(divided);
   const rows = isTurned ? transpose(printed) : printed;
   const depth = headerDepth(rows);
   const head = rows.slice(0, depth);

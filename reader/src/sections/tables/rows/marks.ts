@@ -21,12 +21,12 @@ function withCrosses(rows: Matrix): Matrix {
   );
 }
 
-/** In a photo, a ditto mark with no fellows may be a dash, and a blank among them a lost one. */
+/** In a photo, one or two ditto marks may be dashes, and a blank among many a lost one. */
 function withDittos(rows: Matrix): Matrix {
   const marks = rows.flat().filter((field) => isDitto(field) && field.text.length <= 2 && isScanned(field));
-  if (marks.length < 2)
+  if (marks.length < 3)
     return rows.map((row) =>
-      row.map((field) => (field === marks[0] ? { ...field, doubt: 'neighbour' } : field)),
+      row.map((field) => (marks.includes(field) ? { ...field, doubt: 'neighbour' } : field)),
     );
   return rows.map((row, y) =>
     row.map((field, x): Field => {

@@ -1,10 +1,10 @@
 import { centreY, heightOf, overlapY } from '../../../geometry.ts';
 import { linksDates } from '../../../language/tables/index.ts';
-import { splitBefore } from '../../../layout/collections.ts';
+import { best, splitBefore } from '../../../layout/collections.ts';
 import { areLevel, startsInLowerCase } from '../../../layout/lines.ts';
 import { runsOf } from '../../../layout/passage.ts';
 import type { TextRun } from '../../../text/types.ts';
-import type { Column } from '../columns/column.ts';
+import { type Column, isShared } from '../columns/column.ts';
 import { datesStackedIn } from '../dates.ts';
 import { type Field, linesIn, mergeFields, partOf } from '../fields.ts';
 
@@ -43,7 +43,8 @@ export function splitBeside(row: Field[], keys: Field[]): Field[][] {
 
 /** Parts a row that holds several entries, one under another, with no ruling between them. */
 export function splitStackedEntries(printed: Field[], columns: Column[]): Field[][] {
-  const event = printed[columns.findIndex(({ use }) => use === 'what')];
+  const names = printed.filter((_, index) => columns[index]!.use === 'what' && isShared(columns[index]!));
+  const event = best(names, ({ passage }) => passage.lines.length);
   if (!event) return [printed];
   const row = printed.map((field, index) => ownPartOf(field, columns[index]!, event));
   const stacks = row.map((field, index) => stackedIn(field, columns[index]!));
@@ -54,7 +55,9 @@ export function splitStackedEntries(printed: Field[], columns: Column[]): Field[
   if (!keys) return [row];
 
   const isCommon = (index: number): boolean =>
-    ['date', 'who'].includes(columns[index]!.use) && stacks[index]!.length === 1;
+    columns[index]!.use === 'what'
+      ? row[index]!.passage.lines.length === 1
+      : ['date', 'who'].includes(columns[index]!.use) && stacks[index]!.length === 1;
   return splitBeside(row, keys).map((part) =>
     part.map((own, index) => (isCommon(index) ? row[index]! : own)),
   );
