@@ -1,4 +1,4 @@
-import { transposed, type Point } from './points.ts';
+import type { Point } from './points.ts';
 import type { Raster } from './raster.ts';
 import { median } from './statistics.ts';
 
@@ -27,13 +27,14 @@ const REACH = 6;
 
 /** The mean brightness across one strip, at each position. */
 function profileOf(
-  { data, width, height }: Raster,
+  { data, width }: Raster,
   direction: Direction,
   strip: number,
   profile: Float32Array,
 ): void {
-  const [along, across, length] = direction === 'horizontal' ? [1, width, height] : [width, 1, width];
-  for (let position = 0; position < length; position++) {
+  const along = direction === 'horizontal' ? 1 : width;
+  const across = direction === 'horizontal' ? width : 1;
+  for (let position = 0; position < profile.length; position++) {
     const start = position * across + strip * STRIP * along;
     let total = 0;
     for (let step = 0; step < STRIP; step++) total += data[start + step * along]!;
@@ -54,15 +55,19 @@ function grainOf(picture: Raster, direction: Direction, strips: number, profile:
   return median(steps) || 0;
 }
 
-/** The sharp steps in a profile. The wide term cancels slow changes, such as the rim of a shadow. */
+/** The wide term cancels slow changes, such as the rim of a shadow. */
+function isSharp(profile: Float32Array, y: number, step: number, faintest: number): boolean {
+  const left = step - ((profile[y + REACH]! - profile[y - REACH]!) * 1.5) / REACH;
+  return step * left > 0 && Math.abs(left) > 0.7 * faintest;
+}
+
+/** The sharp steps in a profile. */
 function stepsIn(profile: Float32Array, x: number, faintest: number): EdgePoint[] {
   const steps: EdgePoint[] = [];
   let [before, here] = [0, 0];
   for (let y = REACH; y < profile.length - REACH; y++) {
     const narrow = stepAt(profile, y);
-    const sharp = narrow - ((profile[y + REACH]! - profile[y - REACH]!) * 1.5) / REACH;
-    const after =
-      narrow * sharp > 0 && Math.abs(narrow) > faintest && Math.abs(sharp) > 0.7 * faintest ? narrow : 0;
+    const after = Math.abs(narrow) > faintest && isSharp(profile, y, narrow, faintest) ? narrow : 0;
     if (here > 0 ? here >= before && here > after : here < 0 && here <= before && here < after) {
       const peak = y - 0.5 + (before - after) / (2 * (before - 2 * here + after));
       steps.push({ x, y: peak, contrast: here / Math.max(profile[y - 3]!, profile[y + 1]!, 40) });
@@ -102,6 +107,6 @@ export function traceEdges(picture: Raster, direction: Direction): Edge[] {
   }
   return chains.map((points) => ({
     direction,
-    points: horizontal ? points : points.map((point) => ({ ...point, ...transposed(point) })),
+    points: horizontal ? points : points.map(({ x, y, contrast }) => ({ x: y, y: x, contrast })),
   }));
 }

@@ -7,8 +7,16 @@ export interface Point {
 
 export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 
-export const boxAround = (points: readonly Point[]): Box =>
-  enclose(points.map(({ x, y }) => ({ left: x, top: y, right: x, bottom: y })));
+export function boxAround(points: readonly Point[]): Box {
+  const box = enclose([]);
+  for (const { x, y } of points) {
+    box.left = Math.min(box.left, x);
+    box.top = Math.min(box.top, y);
+    box.right = Math.max(box.right, x);
+    box.bottom = Math.max(box.bottom, y);
+  }
+  return box;
+}
 
 export const covers = (box: Box, { x, y }: Point): boolean =>
   x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;

@@ -1,4 +1,8 @@
-export const sum = (values: readonly number[]): number => values.reduce((total, value) => total + value, 0);
+export function sum(values: ArrayLike<number>): number {
+  let total = 0;
+  for (let index = 0; index < values.length; index++) total += values[index]!;
+  return total;
+}
 
 export const mean = (values: readonly number[]): number => sum(values) / values.length;
 

@@ -1,8 +1,9 @@
 import { enclose, heightOf, widthOf, type Box } from '../../geometry.ts';
 import { boxAround, covers, grown, middleOf, turning, type Mapping, type Point } from '../points.ts';
-import { frameOf, resized, scaledSize, scaleToArea, warped, type Raster, type Size } from '../raster.ts';
+import { frameOf, resized, scaledSize, scaleToArea, type Raster, type Size } from '../raster.ts';
 import { clamp } from '../statistics.ts';
 import { boxOf, mappedLine, type TextLine } from '../textLine.ts';
+import { warped } from '../warp.ts';
 import { guidesIn } from './guides.ts';
 import { MESH_STEP, weaveMesh } from './mesh.ts';
 import { findPaper, type Paper } from './paper.ts';

@@ -1,5 +1,14 @@
 import { covers, type Point } from '../points.ts';
-import { frameOf, resized, scaledSize, scaleToArea, toRaster, toSharp, type Raster } from '../raster.ts';
+import {
+  frameOf,
+  resized,
+  scaledSize,
+  scaleToArea,
+  toRaster,
+  toSharp,
+  type Raster,
+  type Size,
+} from '../raster.ts';
 import { flood } from '../regions.ts';
 import { lengthOf, type TextLine } from '../textLine.ts';
 
@@ -13,7 +22,7 @@ const edgeStep = (brightness: number): number => 4 + 0.015 * brightness;
 function blankPixels({ data, width, height }: Raster): Uint8Array {
   const blank = new Uint8Array(data.length);
   const change = (at: number, by: number): number =>
-    (data[at + by] ?? data[at]!) - (data[at - by] ?? data[at]!);
+    data[at + by < data.length ? at + by : at]! - data[at >= by ? at - by : at]!;
   // The wider change cancels the slope at the rim of a shadow.
   const step = (at: number, by: number): number =>
     Math.min(Math.abs(change(at, by)), 1.5 * Math.abs(change(at, by) - change(at, 3 * by) / 3));
@@ -21,6 +30,17 @@ function blankPixels({ data, width, height }: Raster): Uint8Array {
     for (let at = y * width + 1; at < (y + 1) * width - 1; at++)
       blank[at] = Number(step(at, 1) + step(at, width) < edgeStep(data[at]!));
   return blank;
+}
+
+function extentsByRow(pixels: number[], { width, height }: Size): Record<'lefts' | 'rights', number[]> {
+  const lefts = new Array<number>(height).fill(Infinity);
+  const rights = new Array<number>(height).fill(-Infinity);
+  for (const index of pixels) {
+    const y = Math.floor(index / width);
+    lefts[y] = Math.min(lefts[y]!, index % width);
+    rights[y] = Math.max(rights[y]!, index % width);
+  }
+  return { lefts, rights };
 }
 
 /** Spreads over blank paper from around the print, until it meets the sheet's edge. */
@@ -37,15 +57,7 @@ export async function findPaper(photo: Raster, lines: TextLine[]): Promise<Paper
         [-em, 0, em].flatMap((offset) => [indexOf({ x: x + offset, y }), indexOf({ x, y: y + offset })]),
       ),
     );
-  const [lefts, rights] = [
-    new Array<number>(height).fill(Infinity),
-    new Array<number>(height).fill(-Infinity),
-  ];
-  for (const index of flood(blankPixels(thumbnail), width, seeds)) {
-    const y = Math.floor(index / width);
-    lefts[y] = Math.min(lefts[y]!, index % width);
-    rights[y] = Math.max(rights[y]!, index % width);
-  }
+  const { lefts, rights } = extentsByRow(flood(blankPixels(thumbnail), width, seeds), thumbnail);
   const rows = lefts.flatMap((left, y) => (left < Infinity ? [y] : []));
   if (rows.length < height / 5) return (point) => covers(frameOf(photo), point);
   const leftEdge = hullSide(rows.map((y) => ({ x: lefts[y]!, y })));

@@ -73,8 +73,9 @@ function bendAt(point: Point, leftovers: Sample[]): number {
   for (const { x, y, slope, weight } of leftovers) {
     const nearness = 1 - ((x - point.x) ** 2 * 2 + (y - point.y) ** 2 * 0.5) / BEND_REACH ** 2;
     if (nearness <= 0) continue;
-    total += weight * nearness ** 3 * slope;
-    weights += weight * nearness ** 3;
+    const say = weight * nearness * nearness * nearness;
+    total += say * slope;
+    weights += say;
   }
   return total / weights;
 }

@@ -8,13 +8,16 @@ message Graph {
   repeated Node nodes = 1; optional string name = 2; repeated Tensor initializers = 5;
   repeated Port inputs = 11; repeated Port outputs = 12;
 }
-message Node { repeated string inputs = 1; repeated string outputs = 2; optional string op = 4; repeated Attribute attributes = 5; }
+message Node {
+  repeated string inputs = 1; repeated string outputs = 2; optional string op = 4; repeated Attribute attributes = 5;
+  optional string domain = 7;
+}
 message Attribute {
   optional string name = 1; optional float float = 2; optional int64 int = 3; optional bytes text = 4;
   optional Tensor tensor = 5; repeated float floats = 7; repeated int64 ints = 8; optional int32 type = 20;
 }
 message Tensor {
-  repeated int64 dims = 1; optional int32 type = 2; repeated float floats = 4 [packed = true];
+  repeated int64 dims = 1; optional int32 type = 2; optional bytes floats = 4;
   repeated int32 int32s = 5 [packed = true]; repeated int64 int64s = 7 [packed = true];
   optional string name = 8; optional bytes raw = 9;
 }
@@ -23,13 +26,14 @@ message PortType { optional TensorType tensor = 1; }
 message TensorType { optional int32 elementType = 1; }`;
 
 const ModelMessage = protobuf.parse(SCHEMA).root.lookupType('Model');
-const FLOAT_TENSOR = 1;
+const [FLOAT_TENSOR, INT8_TENSOR] = [1, 3];
 
 interface Tensor {
   name?: string;
   dims: number[];
   type: number;
-  floats?: number[];
+  /** A packed list of floats, which has the same bytes as `raw` would. */
+  floats?: Uint8Array;
   raw?: Uint8Array;
 }
 
@@ -47,6 +51,7 @@ export interface Node {
   inputs: string[];
   outputs: string[];
   attributes: Attribute[];
+  domain?: string;
 }
 
 export interface Weights {
@@ -76,16 +81,15 @@ export class Graph {
   weights(name: string | undefined): Weights | undefined {
     const tensor = this.constants.get(name ?? '');
     if (tensor?.type !== FLOAT_TENSOR) return undefined;
-    const values = tensor.raw?.length
-      ? new Float32Array(new Uint8Array(tensor.raw).buffer)
-      : Float32Array.from(tensor.floats ?? []);
-    return { dims: tensor.dims.map(Number), values };
+    const bytes = new Uint8Array(tensor.raw?.length ? tensor.raw : (tensor.floats ?? []));
+    return { dims: tensor.dims.map(Number), values: new Float32Array(bytes.buffer) };
   }
 
   /** Returns the new constant's name. */
-  store({ dims, values }: Weights): string {
+  store({ dims, values }: { dims: number[]; values: Float32Array | Int8Array }): string {
     const name = `constant-${this.constants.size}`;
-    this.constants.set(name, { dims, type: FLOAT_TENSOR, raw: new Uint8Array(values.buffer) });
+    const type = values instanceof Int8Array ? INT8_TENSOR : FLOAT_TENSOR;
+    this.constants.set(name, { dims, type, raw: new Uint8Array(values.buffer) });
     return name;
   }
 

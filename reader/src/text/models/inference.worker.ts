@@ -9,13 +9,19 @@ const sessions = new Map<NetworkName, InferenceSession>();
 const OPTIONS = {
   intraOpNumThreads: 1,
   enableMemPattern: false,
-  enableCpuMemArena: false,
   logSeverityLevel: 3,
 } as const;
 
-async function infer({ network, pixels, width, height }: Job, file?: Uint8Array): Promise<void> {
+function toTensor({ greys, width, height, middle, reach }: Job): Tensor {
+  const values = new Float32Array(greys.length);
+  for (let index = 0; index < greys.length; index++) values[index] = (greys[index]! - middle) / reach;
+  return new Tensor(values, [1, 1, height, width]);
+}
+
+async function infer(job: Job, file?: Uint8Array): Promise<void> {
+  const { network } = job;
   if (file) sessions.set(network, await InferenceSession.create(file, OPTIONS));
-  const outputs = await sessions.get(network)!.run({ x: new Tensor(pixels, [1, 1, height, width]) });
+  const outputs = await sessions.get(network)!.run({ x: toTensor(job) });
   parentPort!.postMessage(Object.values(outputs)[0]!.data);
 }
 

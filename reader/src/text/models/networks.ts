@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { Graph, intsAttribute } from './graph.ts';
+import { quantise } from './quantise.ts';
 import { keepClasses, streamline, takeGrey } from './streamline.ts';
 
 export type NetworkName = 'detector' | 'recogniser';
@@ -70,6 +71,7 @@ export function prepareNetworks(): Record<NetworkName, Uint8Array> {
     recogniser: prepare('ch_PP-OCRv4_rec_infer.onnx', (graph) => {
       keepClasses(graph, KEPT_CLASSES);
       acceptAnyHeight(graph);
+      quantise(graph);
     }),
   };
 }

@@ -3,6 +3,7 @@
  * and each one forcing onnxruntime out of its blocked memory layout. These rewrites compute the same values
  * with convolutions and activations alone.
  */
+import { sum } from '../../pages/statistics.ts';
 import { floatAttribute, intAttribute, type Graph, type Node, type Weights } from './graph.ts';
 
 /** y = scale * x + shift */
@@ -12,8 +13,6 @@ interface Affine {
   shift: number;
   nodes: [Node, Node];
 }
-
-const sum = (values: Float32Array): number => values.reduce((total, value) => total + value, 0);
 
 function scalarIn(graph: Graph, node: Node | undefined, op: string): number | undefined {
   if (node?.op !== op) return undefined;

@@ -4,9 +4,12 @@ import { prepareNetworks, type NetworkName } from './networks.ts';
 
 export interface Job {
   network: NetworkName;
-  pixels: Float32Array<ArrayBuffer>;
+  greys: Uint8Array;
   width: number;
   height: number;
+  /** The grey that the network takes for 0, and the difference from it that it takes for 1. */
+  middle: number;
+  reach: number;
 }
 
 interface Waiting {
@@ -73,7 +76,7 @@ function threadFor({ network }: Job): Thread | undefined {
 function send({ worker, loaded }: Thread, job: Job): void {
   const file = loaded.has(job.network) ? undefined : (networks ??= prepareNetworks())[job.network];
   loaded.add(job.network);
-  worker.postMessage({ job, file }, [job.pixels.buffer]);
+  worker.postMessage({ job, file });
 }
 
 function dispatch(): void {

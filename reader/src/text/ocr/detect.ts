@@ -22,6 +22,7 @@ const GRID = 32;
 /** It runs on bands of about this many pixels, which keeps its feature maps small. */
 const BAND_PIXELS = 160_000;
 const BAND_OVERLAP = 16;
+const TRAINED_GREYS = { middle: 114.5, reach: 57.6 };
 
 async function likelihoods({ data, width, height }: Raster): Promise<Float32Array> {
   const count = Math.min(Math.ceil((width * height) / BAND_PIXELS), Math.ceil(height / (4 * GRID)));
@@ -31,10 +32,8 @@ async function likelihoods({ data, width, height }: Raster): Promise<Float32Arra
   );
   const bands = await Promise.all(
     tops.map((top) => {
-      const pixels = new Float32Array(rows * width);
-      for (let index = 0; index < pixels.length; index++)
-        pixels[index] = (data[top * width + index]! - 114.5) / 57.6;
-      return infer({ network: 'detector', pixels, width, height: rows });
+      const greys = data.slice(top * width, (top + rows) * width);
+      return infer({ network: 'detector', greys, width, height: rows, ...TRAINED_GREYS });
     }),
   );
   const whole = new Float32Array(width * height);
@@ -43,6 +42,12 @@ async function likelihoods({ data, width, height }: Raster): Promise<Float32Arra
     whole.set(bands[band]!.subarray(skipped * width), (top + skipped) * width);
   });
   return whole;
+}
+
+function markedIn(scores: Float32Array): Uint8Array {
+  const marked = new Uint8Array(scores.length);
+  for (let index = 0; index < scores.length; index++) if (scores[index]! > MARKED) marked[index] = 1;
+  return marked;
 }
 
 function toCore(points: Point[]): Core {
@@ -110,15 +115,12 @@ export async function detectLines(
   const onGrid = (side: number): number => Math.max(1, Math.round((side * scale) / GRID)) * GRID;
   const [width, height] = [onGrid(picture.width), onGrid(picture.height)];
   const scores = await likelihoods(await resized(picture, { width, height }));
-  const marked = new Uint8Array(scores.length);
-  for (let index = 0; index < scores.length; index++) if (scores[index]! > MARKED) marked[index] = 1;
-
   const [stepX, stepY] = [picture.width / width, picture.height / height];
   const toPoint = (index: number): Point => ({
     x: ((index % width) + 0.5) * stepX,
     y: (Math.floor(index / width) + 0.5) * stepY,
   });
-  const cores = regionsOf(marked, width)
+  const cores = regionsOf(markedIn(scores), width)
     .filter(
       (region) =>
         region.length >= FEWEST_PIXELS && mean(region.map((index) => scores[index]!)) >= LEAST_MEAN_SCORE,

@@ -1,19 +1,22 @@
 import { heightOf, type Box } from '../../geometry.ts';
 import { coverageOf } from '../../pages/coverage.ts';
 import { traceEdges } from '../../pages/edges.ts';
-import { grown, middleOf } from '../../pages/points.ts';
-import { scaleToArea, toGrey, warped, type Raster } from '../../pages/raster.ts';
+import { areaOf, commonPart, grown, middleOf } from '../../pages/points.ts';
+import { scaleToArea, toGrey, type Raster } from '../../pages/raster.ts';
 import { clamp, median, quantile } from '../../pages/statistics.ts';
 import { straighten, unchanged, type FlatView } from '../../pages/straighten/index.ts';
 import { stretchesOf } from '../../pages/textLine.ts';
+import { warped } from '../../pages/warp.ts';
 import type { SheetText } from '../sheetText.ts';
+import type { Ruling, Word } from '../types.ts';
+import { breakAtPrint, splitAtRulings } from './crossings.ts';
 import { detectLines } from './detect.ts';
 import { edgesToRulings } from './edgesToRulings.ts';
 import { problemWith } from './legibility.ts';
 import { findBlots } from './looseInk.ts';
-import { marksAmong, readBlots } from './readBlots.ts';
+import { isMisreadMark, marksAmong } from './marks.ts';
+import { readBlots } from './readBlots.ts';
 import { readLines } from './readLine.ts';
-import { splitAtRulings } from './splitLines.ts';
 import { survey } from './survey.ts';
 import { styleWords } from './typeStyles.ts';
 
@@ -27,6 +30,14 @@ const SMALL_PRINT = 24;
 /** A line that reads worse than this is a drawing or a smudge. */
 const LEAST_SCORE = 0.55;
 
+/** A strip's margins can catch part of a word that another strip holds whole. */
+function withoutScraps(words: Word[]): Word[] {
+  const kept: Word[] = [];
+  for (const word of words.toSorted((a, b) => b.text.length - a.text.length || b.score - a.score))
+    if (!kept.some(({ box }) => areaOf(commonPart(box, word.box)) > 0.6 * areaOf(word.box))) kept.push(word);
+  return kept;
+}
+
 async function readFlat(photo: Raster, view: FlatView, smallEm: number, known: Box[]): Promise<Findings> {
   const source = { photo, toPhoto: view.toPhoto };
   const flat = warped(photo, view, view.toPhoto);
@@ -36,7 +47,9 @@ async function readFlat(photo: Raster, view: FlatView, smallEm: number, known: B
     clamp(DETECTED_EM / smallEm, scaleToArea(flat, least), scaleToArea(flat, most)),
   );
   const edges = [...traceEdges(flat, 'horizontal'), ...traceEdges(flat, 'vertical')];
-  const firstRulings = edgesToRulings(edges, lines.flatMap(stretchesOf), smallEm, view);
+  const rulingsAround = (text: Box[], em: number): Ruling[] =>
+    breakAtPrint(edgesToRulings(edges, text, em, view), lines, flat);
+  const firstRulings = rulingsAround(lines.flatMap(stretchesOf), smallEm);
   const isKnown = coverageOf(
     known.map((box) => grown(box, heightOf(box) / 3, 0)),
     view,
@@ -46,7 +59,7 @@ async function readFlat(photo: Raster, view: FlatView, smallEm: number, known: B
     .filter((line) => !stretchesOf(line).map(middleOf).every(isKnown));
   const read = await readLines(source, pieces);
 
-  const legible = read.filter(({ score }) => score >= LEAST_SCORE);
+  const legible = read.filter(({ score, words }) => score >= LEAST_SCORE && !isMisreadMark(words));
   const boxes = styleWords(legible.map(({ words }) => words)).map(({ box }) => box);
   const em = median(boxes.map(heightOf)) || smallEm;
   const blots = (await findBlots(flat, [...boxes, ...known], firstRulings, em)).filter(
@@ -61,12 +74,12 @@ async function readFlat(photo: Raster, view: FlatView, smallEm: number, known: B
     blots.filter(({ box }) => !inLines(middleOf(box))),
     em,
   );
-  const words = styleWords([...legible, ...skipped].map((line) => line.words));
+  const words = withoutScraps(styleWords([...legible, ...skipped].map((line) => line.words)));
   return {
     words: [...words, ...marksAmong(blots, words, firstRulings, em)].filter(
       ({ box }) => !isKnown(middleOf(box)),
     ),
-    rulings: edgesToRulings(edges, [...words.map(({ box }) => box), ...known], em, view),
+    rulings: rulingsAround([...words.map(({ box }) => box), ...known], em),
     problem: problemWith(read),
   };
 }

@@ -1,4 +1,5 @@
-import type { Strip } from './strip.ts';
+import { mean, quantile } from '../../pages/statistics.ts';
+import type { Span, Strip } from './strip.ts';
 
 /** How much ink each pixel of a strip holds, from 0 to 1, whatever the shade and whether it is dark or light. */
 export interface Ink {
@@ -11,22 +12,22 @@ export interface Ink {
   columns: Float32Array;
 }
 
-const INKED = 0.42;
+export const INKED = 0.42;
 
 /** Ink is the rarer of a strip's two tones, so it skews the greys its own way. */
 function isLightOnDark({ data, width }: Strip, top: number, bottom: number): boolean {
   let skew = 0;
   for (let left = 0; left < width; left += 64) {
     let [count, first, second, third] = [0, 0, 0, 0];
-    for (let y = top; y < bottom; y++)
-      for (let x = left; x < Math.min(width, left + 64); x++) {
+    for (let y = top; y < bottom; y += 2)
+      for (let x = left; x < Math.min(width, left + 64); x += 2) {
         const value = data[y * width + x]!;
         count++;
         first += value;
         second += value * value;
         third += value * value * value;
       }
-    skew += third - (3 * first * second) / count + (2 * first ** 3) / count ** 2;
+    skew += third - (3 * first * second) / count + (2 * first * first * first) / (count * count);
   }
   return skew > 0;
 }
@@ -36,32 +37,35 @@ export function inkOf(strip: Strip): Ink {
   const top = Math.max(0, Math.round(height / 2 - 0.42 * emHeight));
   const bottom = height - top;
   const inversion = isLightOnDark(strip, top >> 1, height - (top >> 1)) ? 255 : 0;
-  const lightest = new Uint8Array(width);
+  const [lightest, darkest] = [new Uint8Array(width), new Uint8Array(width).fill(255)];
   for (let y = top; y < bottom; y++)
-    for (let x = 0; x < width; x++) lightest[x] = Math.max(lightest[x]!, data[y * width + x]! ^ inversion);
+    for (let x = 0; x < width; x++) {
+      const grey = data[y * width + x]! ^ inversion;
+      if (grey > lightest[x]!) lightest[x] = grey;
+      if (grey < darkest[x]!) darkest[x] = grey;
+    }
 
-  const amounts = new Float32Array(data.length);
-  const columns = new Float32Array(width);
+  const [grounds, columns] = [new Float32Array(width), new Float32Array(width)];
   const reach = Math.ceil(emWidth / 2);
   let contrast = 0.05;
   for (let x = 0; x < width; x++) {
     let ground = 1;
-    for (let near = Math.max(0, x - reach); near < Math.min(width, x + reach); near++)
-      ground = Math.max(ground, lightest[near]!);
-    for (let y = 0; y < height; y++) {
-      const amount = Math.max(0, 1 - (data[y * width + x]! ^ inversion) / ground);
-      amounts[y * width + x] = amount;
-      if (y >= top && y < bottom && amount > columns[x]!) columns[x] = amount;
-    }
+    const end = Math.min(width, x + reach);
+    for (let near = Math.max(0, x - reach); near < end; near++)
+      if (lightest[near]! > ground) ground = lightest[near]!;
+    grounds[x] = ground;
+    columns[x] = 1 - darkest[x]! / ground;
     contrast = Math.max(contrast, columns[x]!);
   }
-  for (let index = 0; index < amounts.length; index++) amounts[index]! /= contrast;
-  return { amounts, width, height, contrast, columns: columns.map((amount) => amount / contrast) };
-}
 
-export interface Span {
-  from: number;
-  to: number;
+  const amounts = new Float32Array(data.length);
+  const gains = grounds.map((ground) => 1 / (ground * contrast));
+  for (let y = 0; y < height; y++)
+    for (let x = 0; x < width; x++) {
+      const depth = grounds[x]! - (data[y * width + x]! ^ inversion);
+      if (depth > 0) amounts[y * width + x] = depth * gains[x]!;
+    }
+  return { amounts, width, height, contrast, columns: columns.map((amount) => amount / contrast) };
 }
 
 /** The widest stretch without ink that reaches in between two positions; an empty one if there is none. */
@@ -81,8 +85,12 @@ export function widestGap({ columns }: Ink, after: number, before: number): Span
 /** The rows that a word's ink fills, followed outwards from the middle so as to miss neighbouring lines. */
 export function inkedRows({ amounts, width, height }: Ink, { from, to }: Span): Span {
   const rows = new Float32Array(height);
-  for (let y = 0; y < height; y++)
-    for (let x = from; x < to; x++) rows[y] = Math.max(rows[y]!, amounts[y * width + x]!);
+  for (let y = 0; y < height; y++) {
+    let most = 0;
+    for (let at = y * width + from; at < y * width + Math.min(to, width); at += 2)
+      if (amounts[at]! > most) most = amounts[at]!;
+    rows[y] = most;
+  }
   const threshold = INKED * Math.max(...rows);
   let [top, bottom] = [height >> 1, height >> 1];
   while (rows[top - 1]! > threshold) top--;
@@ -95,22 +103,33 @@ export function inkedRows({ amounts, width, height }: Ink, { from, to }: Span): 
   };
 }
 
+export function meanInk({ amounts, width }: Ink, columns: Span, rows: Span): number {
+  const values: number[] = [];
+  for (let y = Math.round(rows.from); y < Math.round(rows.to); y++)
+    values.push(
+      ...amounts.subarray(y * width + Math.round(columns.from), y * width + Math.round(columns.to)),
+    );
+  return mean(values) || 0;
+}
+
 /** The mean ink in one crossing of a stroke, in pixels of full black. Blur spreads a stroke but keeps its ink. */
 export function strokeWidth({ amounts, width, contrast }: Ink, columns: Span, rows: Span): number {
   const crossings: number[] = [];
-  for (let y = Math.ceil(rows.from + 1); y < rows.to - 1; y++) {
-    let [total, peak] = [0, 0];
-    for (let x = Math.max(1, columns.from - 2); x < Math.min(width - 1, columns.to + 3); x++) {
+  const end = Math.min(width - 1, columns.to + 3);
+  for (let y = Math.ceil(rows.from + 1); y < rows.to - 1; y += 2) {
+    let total = 0;
+    let peak = 0;
+    for (let x = Math.max(1, columns.from - 2); x < end; x++) {
       const amount = amounts[y * width + x]!;
-      total += Math.max(0, amount - 0.08);
-      peak = Math.max(peak, amount);
+      if (amount > 0.08) total += amount - 0.08;
+      if (amount > peak) peak = amount;
       if (amount < amounts[y * width + x + 1]! && amount < 0.7 * peak) {
         if (peak > INKED) crossings.push(total);
         total = peak = 0;
       }
     }
   }
-  return contrast * (crossings.sort((a, b) => a - b)[Math.floor(crossings.length * 0.4)] ?? 0);
+  return contrast * (quantile(crossings, 0.4) || 0);
 }
 
 /** How many ems it takes to get from the strip's lightest grey to its darkest, where that is steepest. */

@@ -1,5 +1,6 @@
+import { mean, sum } from '../../pages/statistics.ts';
 import { ALPHABET } from '../models/networks.ts';
-import { infer } from '../models/threads.ts';
+import { infer, type Job } from '../models/threads.ts';
 import { STEP, type Strip } from './strip.ts';
 
 export interface Character {
@@ -9,26 +10,39 @@ export interface Character {
   x: number;
   /** How likely a space before it is. */
   space: number;
+  /** How likely it is that a comma or a dash after it was passed over. */
+  lostMark: number;
   /** The likeliest currency sign at it or just before it. The recogniser seldom ranks one first. */
   sign: { text: string; score: number };
 }
 
+/** The score of a character that is a guess. */
+export const GUESSED = 0.5;
+
 const NOTHING = 0;
 const NO_SIGN = { text: '', score: 0 };
 const SIGNS = ['$', '£'].map((sign) => ALPHABET.indexOf(sign));
+const MARKS = ALPHABET.flatMap((text, index) => (/^[,.:;~-]$/.test(text) ? [index] : []));
 const SPACE = ALPHABET.indexOf(' ');
 
-/** Stretches the strip's greys over the full range, so that shade and pale ink read like black on white. */
-function normalised({ data }: Strip): Float32Array<ArrayBuffer> {
-  let [darkest, lightest] = [255, 0];
-  for (const value of data) {
-    if (value < darkest) darkest = value;
-    if (value > lightest) lightest = value;
+export const guessed = (character: Character): Character => ({
+  ...character,
+  score: Math.min(character.score, GUESSED),
+});
+
+export const meanScore = (characters: Character[]): number => mean(characters.map(({ score }) => score)) || 0;
+
+export const textOf = (characters: Character[]): string => characters.map(({ text }) => text).join('');
+
+/** The strip's greys are stretched over the full range, so that shade and pale ink read like black on white. */
+function rangeOf(greys: Uint8Array): Pick<Job, 'middle' | 'reach'> {
+  let darkest = 255;
+  let lightest = 0;
+  for (let index = 0; index < greys.length; index++) {
+    darkest = Math.min(darkest, greys[index]!);
+    lightest = Math.max(lightest, greys[index]!);
   }
-  const [middle, reach] = [(darkest + lightest) / 2, Math.max(20, (lightest - darkest) / 2)];
-  const pixels = new Float32Array(data.length);
-  for (let index = 0; index < data.length; index++) pixels[index] = (data[index]! - middle) / reach;
-  return pixels;
+  return { middle: (darkest + lightest) / 2, reach: Math.max(20, (lightest - darkest) / 2) };
 }
 
 /** Takes the likeliest class at each step, and collapses repeats (CTC decoding). */
@@ -43,12 +57,14 @@ export function decode(likelihoods: Float32Array): Character[] {
       if (classes[index]! > sign.score) sign = { text: ALPHABET[index]!, score: classes[index]! };
     const text = ALPHABET[best]!;
     const last = characters.at(-1);
-    if (best === NOTHING || best === SPACE) space = Math.max(space, classes[SPACE]!);
-    else if (text === previous && last) {
+    if (best === NOTHING || best === SPACE) {
+      space = Math.max(space, classes[SPACE]!);
+      if (last) last.lostMark = Math.max(last.lostMark, sum(MARKS.map((mark) => classes[mark]!)));
+    } else if (text === previous && last) {
       last.score = Math.max(last.score, classes[best]!);
       last.x += STEP / 2;
     } else {
-      characters.push({ text, score: classes[best]!, x: (step + 0.5) * STEP, space, sign });
+      characters.push({ text, score: classes[best]!, x: (step + 0.5) * STEP, space, lostMark: 0, sign });
       [space, sign] = [0, NO_SIGN];
     }
     previous = text;
@@ -56,7 +72,6 @@ export function decode(likelihoods: Float32Array): Character[] {
   return characters;
 }
 
-export async function recognise(strip: Strip): Promise<Character[]> {
-  const { width, height } = strip;
-  return decode(await infer({ network: 'recogniser', pixels: normalised(strip), width, height }));
+export async function recognise({ data: greys, width, height }: Strip): Promise<Character[]> {
+  return decode(await infer({ network: 'recogniser', greys, width, height, ...rangeOf(greys) }));
 }
