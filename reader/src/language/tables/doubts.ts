@@ -4,6 +4,7 @@ export const TABLE_DOUBTS = {
   split: 'This may be part of the entry before it.',
   range: 'These may be two days, or the first and last of several.',
   ticks: 'A tick in this row may have been missed, so check who this is for.',
+  header: 'The class or day that this comes under could not be read.',
   month: 'The heading of this month could not be read.',
 };
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { passagesOf, textOf } from '../../layout/passage.ts';
-import { blocksOf, read, ruled, statementsOf } from '../../test/drawnTable.ts';
+import { blocksOf, read, readPhoto, ruled, statementsOf } from '../../test/drawnTable.ts';
 
 test('reads dates across the top, and labels with their values', () => {
   assert.deepEqual(read(ruled(' | Mon 3 May | Tue 4 May', 'Activity | Hike | Swim', 'Bring | Hat | Towel')), [
@@ -127,4 +127,28 @@ test('gives each date the name above it, in columns that end with a date', () =>
     'what: Term starts; when: 4 Jan',
     'what: Term ends; when: 31 March',
   ]);
+});
+
+test('takes the bare numbers under "Grade" for classes, and not for days', () => {
+  assert.deepEqual(
+    read(
+      ruled('Grade | Hike | Awards | Picnic', 'K | May 18 | June 1 | June 3', '1 | May 20 | June 2 | June 4'),
+    ).slice(3),
+    [
+      'who: 1; when: May 20; what: Hike',
+      'who: 1; when: June 2; what: Awards',
+      'who: 1; when: June 4; what: Picnic',
+    ],
+  );
+});
+
+test('keeps and doubts the column under a header that a photo has misread', () => {
+  assert.deepEqual(
+    readPhoto(ruled(' | Year 1 | Year z | Year 3', 'May 3 | Hike | Swim | ', 'May 4 | | | Fair')),
+    [
+      'when: May 3; what: Hike; who: Year 1',
+      'when: May 3; what: Swim; who: Year z (doubted)',
+      'when: May 4; what: Fair; who: Year 3',
+    ],
+  );
 });

@@ -13,7 +13,7 @@ interface Slot {
 
 /** What a qualifying header says of the cells under it, if it says who or when. */
 function useOfHeader({ content, said }: Field): Use | undefined {
-  if (content === 'date' || content === 'time') return content;
+  if (content === 'date' || content === 'time' || content === 'who') return content;
   return said.audiences.length > 0 ? 'who' : undefined;
 }
 

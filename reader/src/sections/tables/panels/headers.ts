@@ -1,6 +1,16 @@
 import { best, groupBy, range, shareOf, unique } from '../../../layout/collections.ts';
 import { grainOf } from '../dates.ts';
-import { type Field, filledIn, isDate, isLabel, type Matrix, transpose, valuesIn } from '../fields.ts';
+import {
+  type Field,
+  filledIn,
+  isDate,
+  isLabel,
+  isScanned,
+  type Matrix,
+  transpose,
+  valuesIn,
+  wordCount,
+} from '../fields.ts';
 
 const MOST_HEADER_ROWS = 3;
 
@@ -47,4 +57,19 @@ export function headerDepth(rows: Matrix): number {
     return (isUnderTier || hasDates) && (sharesCell || (labels > 0.5 && !isLikeBody));
   }
   return range(0, rows.length).find((index) => !isHeader(index)) ?? 0;
+}
+
+/** In a photo, a header that looks like its fellows, as "Year l" does, is a misread class or day like them. */
+export function withMisreadingsDoubted(row: Field[]): Field[] {
+  const fellows = filledIn(row).filter(({ content }) => content === 'who' || content === 'date');
+  if (fellows.length < Math.max(2, filledIn(row).length / 2)) return row;
+  const startOf = ({ text }: Field): string => text.slice(0, 3);
+  return row.map((header, index) => {
+    const isAlike = /\d/.test(header.text) || fellows.some((fellow) => startOf(fellow) === startOf(header));
+    const isUnread =
+      header.content === 'text' && header.said.audiences.length === 0 && wordCount(header.text) <= 3;
+    return index > 0 && isAlike && isUnread && isScanned(header)
+      ? { ...header, content: fellows[0]!.content, doubt: 'header' }
+      : header;
+  });
 }

@@ -1,4 +1,4 @@
-/** Repairs to a table's rows and columns that only their words can show the need of. */
+/** Repairs to a table's cells, rows and columns that only their words can show the need of. */
 import { inSetsOf, shareOf, splitBefore, unique } from '../../../layout/collections.ts';
 import { runsOf } from '../../../layout/passage.ts';
 import {
@@ -31,6 +31,19 @@ function withPairsStacked(matrix: Matrix): Matrix {
   if (labelled.length !== 4 || labelled.some((isLabels, index) => isLabels !== (index % 2 === 0)))
     return matrix;
   return matrix.flatMap((row) => (row[2] === row[1] ? [row.slice(0, 2)] : [row.slice(0, 2), row.slice(2)]));
+}
+
+/** After a header such as "Grade", a bare "2" or "K-1" is a class, and no day. */
+function withClassesKnown(matrix: Matrix): Matrix {
+  const isCode = ({ text }: Field): boolean => /^(?:K|\d{1,2})(?: ?[,&–-] ?\d{1,2})*$/.test(text);
+  const classes = new Map(
+    [...matrix.slice(0, 2), ...transpose(matrix)]
+      .map(filledIn)
+      .filter(([label, ...values]) => label?.topic === 'who' && shareOf(values, isCode) > 0.7)
+      .flatMap((line) => line.filter(isCode))
+      .map((field): [Field, Field] => [field, { ...field, content: 'who', point: undefined }]),
+  );
+  return matrix.map((row) => row.map((field) => classes.get(field) ?? field));
 }
 
 /** Gives each label of a form its own row, and lets a title that is centred over the values span its row. */
@@ -73,7 +86,11 @@ function withHeaderParted(matrix: Matrix): Matrix {
 }
 
 export const mended = (matrix: Matrix): Matrix =>
-  [withWrappedDatesJoined, withHeaderParted, withNamedDatesListed, withPairsStacked, withLabelsParted].reduce(
-    (rows, mend) => mend(rows),
-    matrix,
-  );
+  [
+    withClassesKnown,
+    withWrappedDatesJoined,
+    withHeaderParted,
+    withNamedDatesListed,
+    withPairsStacked,
+    withLabelsParted,
+  ].reduce((rows, mend) => mend(rows), matrix);

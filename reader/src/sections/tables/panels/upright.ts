@@ -1,6 +1,6 @@
 import { unique } from '../../../layout/collections.ts';
 import { blankAt, type Field, filledIn, isDate, isLabel, type Matrix, transpose } from '../fields.ts';
-import { headerDepth } from './headers.ts';
+import { headerDepth, withMisreadingsDoubted } from './headers.ts';
 
 /** A part of a table with one set of headers, which run across it while its dates run down. */
 export interface Panel {
@@ -25,7 +25,12 @@ const bestShare = (lines: Matrix, passes: (field: Field) => boolean): number =>
 function fitAsList(rows: Matrix): number {
   const columns = transpose(rows);
   const classes = bestShare(columns, ({ content }) => content === 'who');
-  return 1.5 * bestShare(columns, isDate) + bestShare(rows.slice(0, 2), isLabel) + 0.4 * classes;
+  const areLabelled = rows[0]?.[0]?.topic === 'who' && rows[1]?.[0]?.content === 'who';
+  return (
+    1.5 * bestShare(columns, isDate) +
+    bestShare(rows.slice(0, 2), isLabel) +
+    (areLabelled ? 1 : 0.4) * classes
+  );
 }
 
 export function upright(matrix: Matrix): Panel {
@@ -44,5 +49,10 @@ export function upright(matrix: Matrix): Panel {
   const body = rows
     .slice(depth)
     .map((row) => row.map((field, column) => (field === head.at(-1)?.[column] ? blankAt(field) : field)));
-  return { titles: filledIn(matrix.slice(0, top).flat()), head, body, isTurned };
+  return {
+    titles: filledIn(matrix.slice(0, top).flat()),
+    head: head.map(withMisreadingsDoubted),
+    body,
+    isTurned,
+  };
 }
