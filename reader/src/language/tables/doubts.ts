@@ -5,6 +5,7 @@ export const TABLE_DOUBTS = {
   range: 'These may be two days, or the first and last of several.',
   ticks: 'A tick in this row may have been missed, so check who this is for.',
   header: 'The class or day that this comes under could not be read.',
+  ruling: 'Some lines of the table did not show, so this may belong to another row.',
   month: 'The heading of this month could not be read.',
 };
 

@@ -135,8 +135,10 @@ function writtenText(passage: Passage, frame: Box): string {
 }
 
 /** A field made of some of another's lines. */
-export const partOf = ({ passage, frame }: Field, lines: TextRun[]): Field =>
-  fieldOf(lines.length > 0 ? passageOf(lines, passage.page) : { ...passage, lines: [] }, frame);
+export const partOf = ({ passage, frame, doubt }: Field, lines: TextRun[]): Field => ({
+  ...fieldOf(lines.length > 0 ? passageOf(lines, passage.page) : { ...passage, lines: [] }, frame),
+  ...(doubt && { doubt }),
+});
 
 export const blankAt = (field: Field): Field => partOf(field, []);
 

@@ -112,3 +112,20 @@ test('lists the dates of one event that are one under another', () => {
     'what: Fair; when: 9 Oct',
   ]);
 });
+
+test('doubts the rows of a photo whose merged cells are staggered', () => {
+  const page = `
+    +-------+-------+
+    | 3 May | Choir |
+    |       +-------+
+    |       |       |
+    +-------+ Hike  |
+    | 9 May |       |
+    +-------+-------+
+    | 12 May| Fair  |
+    +-------+-------+`;
+  assert.deepEqual(
+    readPhoto(page).filter((entry) => entry.includes('doubted')),
+    ['when: 3 May; what: Hike (doubted)'],
+  );
+});
