@@ -80,7 +80,15 @@ const RUNAWAY_MS = 120_000;
 
 for (const repeated of [
   ...['1-', '1, ', '1st ', '3 May, ', '9:30-', 'Year 1 & ', '3s ', 'Mondays and ', '. ', '(', 'a', 'Aa '],
-  ...['is ', 'very ', 'which ', 'and bring ', 'Oak School ', 'The fair is on 3 May. Bring a hat. '],
+  ...[
+    'is ',
+    'very ',
+    'which ',
+    'and bring ',
+    'Oak School ',
+    'sixth,twenty ',
+    'The fair is on 3 May. Bring a hat. ',
+  ],
   ...['## Fair\nOn 3 May.\n', '3 May\nFair\n', '- Every Monday from 6 October to 20 July\n'],
 ]) {
   it(`gets through a page of nothing but ${JSON.stringify(repeated)}`, () => {

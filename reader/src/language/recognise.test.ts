@@ -29,6 +29,8 @@ describe('dates', () => {
     ['Room 12 March 4', 'days 4/3'],
     ['No class 10/29', 'days 29/10'],
     ['5 – 7 Apr (Mon – Wed)', 'range 5/4 7/4; range ?/? ?/?'],
+    ['We close on Christmas Eve at noon', 'days 24/12'],
+    ['closed on Christmas Eve, 24 December', 'days 24/12'],
     ['220ct', 'days 22/10'],
     ['week commencing 17 May', 'week 17/5'],
     ['the 100th day, 3rd place, $3.10, open 24/7, a sun hat', ''],
@@ -73,6 +75,7 @@ describe('audiences', () => {
     ['P1–P3', '1', '2', '3'],
     ['first and second graders', '1', '2'],
     ['3rd & 4th Class', '3', '4'],
+    ['3/4B', '3', '4'],
     ['Classes III to V', '3', '4', '5'],
     ['Toddlers (2-3)', 'infant'],
     ['18 to 30 months', 'infant'],
@@ -96,8 +99,19 @@ describe('mend', () => {
     assert.equal(mend('2ist May, l st June, March ll and I/i2'), '21st May, 1st June, March 11 and 1/12');
   });
 
+  it('restores the dash between two times', () => {
+    assert.equal(mend('Zth May, 3.305.00pm or 1.45.3.15pm'), '7th May, 3.30-5.00pm or 1.45-3.15pm');
+  });
+
   it('closes up a broken name, and restores a comma', () => {
     assert.equal(mend('Friday. Apri l 9'), 'Friday, April 9');
+  });
+
+  it('restores a comma before a small word, unless the word before is shortened', () => {
+    assert.equal(
+      mend('Year l need togs. a towel on Mon. and Wed.'),
+      'Year 1 need togs, a towel on Mon. and Wed.',
+    );
   });
 
   it('leaves other words alone', () => {

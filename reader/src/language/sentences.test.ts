@@ -63,6 +63,7 @@ describe('things asked for', () => {
       '20p',
     ]);
     assert.deepEqual(itemsListedIn('Nothing needed'), []);
+    assert.deepEqual(itemsListedIn('Raincoat. Bus goes at 8.40am'), ['raincoat']);
   });
 });
 

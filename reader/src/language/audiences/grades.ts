@@ -49,6 +49,15 @@ export const romanClass: Recogniser<Levels> = {
   }),
 };
 
+/** "3/4B", a class of two years. */
+export const compositeClass: Recogniser<Levels> = {
+  pattern: /(?<![\d/])\b(?<list>[1-5]\/[2-6])[A-Z]{1,2}\b/g,
+  read: ({ list = '' }) => {
+    const [younger = 0, older] = gradesIn(list);
+    return older === younger + 1 ? { levels: [younger, older] } : null;
+  },
+};
+
 /** "K-2", "TK–5th". */
 export const fromKindergarten: Recogniser<Levels> = {
   pattern: pattern`\b(?<list>(?:pre-?k|[jstp]?k)\s?(?:[-–~/]|to|through)\s?(?:1[0-2]|[1-9])${ORDINAL_ENDING}?)\b(?![:.]\d|\s?[ap]\.?m\b)`,

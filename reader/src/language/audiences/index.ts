@@ -3,6 +3,7 @@ import { countFrom } from '../numbers.ts';
 import { findAll, type Span } from '../spans.ts';
 import { agedList, agesIn, monthsOld, pluralAges, underAge, yearsOld } from './ages.ts';
 import {
+  compositeClass,
   fromKindergarten,
   gradesIn,
   keyStage,
@@ -27,6 +28,7 @@ const RECOGNISERS = [
   agedList,
   wordThenNumber,
   romanClass,
+  compositeClass,
   fromKindergarten,
   yearsOld,
   underAge,

@@ -41,3 +41,20 @@ export const monthAlone: Recogniser<Candidate> = {
     return (isWord && !year) || isName ? null : { month: monthOf(month), year: yearOf(year ?? shortYear) };
   },
 };
+
+const FIXED_FEASTS: Record<string, Candidate> = {
+  'christmas eve': { day: 24, month: 12 },
+  'christmas day': { day: 25, month: 12 },
+  'boxing day': { day: 26, month: 12 },
+  "new year's eve": { day: 31, month: 12 },
+  "new year's day": { day: 1, month: 1 },
+};
+
+/** "on Christmas Eve", where its date is not printed beside it. */
+export const fixedFeast: Recogniser<Candidate> = {
+  pattern: new RegExp(`(?<=\\b(?:on|until) )(?<name>${Object.keys(FIXED_FEASTS).join('|')})`, 'gi'),
+  read: ({ name = '' }, { after }) =>
+    /^[ ,(]*(?:\w+,? ){0,2}\d/.test(after.replace(/^ (?:at|and) .*/, ''))
+      ? null
+      : (FIXED_FEASTS[name.toLowerCase()] ?? null),
+};

@@ -1,6 +1,6 @@
 import { findAll, type Span } from '../spans.ts';
 import { dayAlone } from './dayAlone.ts';
-import { dayThenMonth, monthAlone, monthThenDay } from './namedMonth.ts';
+import { dayThenMonth, fixedFeast, monthAlone, monthThenDay } from './namedMonth.ts';
 import { dottedOrDashed, slashed, yearFirst, yearLast } from './numeric.ts';
 import { dayAfter, daysAhead, nearDay, placeInMonth, sameDay, weekday, wholeWeek } from './relative.ts';
 import type { Candidate } from './types.ts';
@@ -9,7 +9,16 @@ export type PlacedPoint = Candidate & Span;
 
 /** Days with their months. These are found before times, which would take the 5 of "March 5 - 6pm". */
 export const findFullDates = (text: string): PlacedPoint[] =>
-  findAll(text, [yearFirst, yearLast, placeInMonth, dayThenMonth, monthThenDay, slashed, dottedOrDashed]);
+  findAll(text, [
+    yearFirst,
+    yearLast,
+    placeInMonth,
+    dayThenMonth,
+    monthThenDay,
+    slashed,
+    dottedOrDashed,
+    fixedFeast,
+  ]);
 
 /** These are found after times, so that the 6 of "Friday 6-8pm" is no day. */
 export const findDateParts = (text: string): PlacedPoint[] =>

@@ -48,7 +48,9 @@ function startsWithSubject(tokens: readonly Token[], start: number): boolean {
   let index = Math.max(start + Number(isOneWord), endOfNounPhrase(tokens, start));
   if (index === start) return false;
   const further = phraseAt(tokens, index + 1).length;
-  if (says(tokens[index], /^(?:and|of|for|from)$/) && further > 0) index += further + 1;
+  const joinsName =
+    says(tokens[index], /^to$/) && is(tokens[index - 1], 'PROPN') && is(tokens[index + 1], 'PROPN');
+  if ((joinsName || says(tokens[index], /^(?:and|of|for|from)$/)) && further > 0) index += further + 1;
   while (is(tokens[index], 'ADV')) index++;
   return isFinite(tokens, index) && (is(tokens[index], 'AUX') || index + 1 < tokens.length - 1);
 }

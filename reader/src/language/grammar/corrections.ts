@@ -1,18 +1,14 @@
 import { is, isCapitalised } from './phrases.ts';
+import { tagOfSmallWord } from './smallWords.ts';
 import type { Tag, Token } from './tokens.ts';
-import { BE, FAMILY, MODALS, POSSESSIVES, words } from './vocabulary.ts';
+import { BE, COURTESIES, FAMILY, MODALS, words } from './vocabulary.ts';
 
 const OPEN_CLASS: Tag[] = ['NOUN', 'PROPN', 'VERB', 'ADJ', 'X', 'INTJ'];
 const SUBJECTS = words('we i they he she ye');
 const OBJECTS = words('us them it me him something');
-const COURTESIES = words('please kindly');
 const COMMANDS = words('bring wear send remember submit byo');
 /** Nouns as often as verbs, so they are commands only where a clause begins. */
 const LIKELY_COMMANDS = words('pack return pay come join meet arrive');
-const TRUE_ADVERBS =
-  words(`also now then again still just back home here there too so as only always never often soon already together
-  instead well very ahead away outside inside below above later earlier along afterwards first once twice even most more sharp overnight though yet
-  however therefore when where how why otherwise beforehand around about out up down off over in on no not much rather quite`);
 /** People, but more often the first half of a compound such as "class photo". */
 const COLLECTIVES = words('class family team group baby choir');
 const PARTICLES = words('in up off out along back as');
@@ -184,51 +180,6 @@ const RULES: [Tag, (place: Place) => boolean][] = [
   ['NOUN', ({ token }) => token.tag === 'X' || token.tag === 'INTJ'],
 ];
 
-function tagOfSmallWord(
-  { word, tag, text }: Token,
-  previous: Token | undefined,
-  next: Token | undefined,
-): Tag {
-  // "the August survey", "March Break"
-  if (tag === 'DATE' && /^(?:their|your)$/.test(previous?.word ?? '') && !/\d/.test(text)) return 'PROPN';
-  if (tag === 'DATE')
-    return /^\p{L}+$/u.test(text) &&
-      !/^to[dmn]/.test(word) &&
-      is(next, 'NOUN', 'PROPN') &&
-      !/^(?:morning|afternoon|evening|night|children|students|pupils)$/.test(next?.word ?? '') &&
-      !is(previous, 'ADP')
-      ? 'PROPN'
-      : tag;
-  if (tag === 'TIME' || tag === 'WHO' || tag === 'MONEY') return tag;
-  if (COURTESIES.has(word) || (/^(?:online|daily)$/.test(word) && !is(next, 'NOUN'))) return 'ADV';
-  if (word === 'online') return 'ADJ';
-  if (
-    POSSESSIVES.has(word) ||
-    /^(?:an?|the|some|any|every)$/.test(word) ||
-    (word === 'half' && /^an?$/.test(next?.word ?? ''))
-  )
-    return 'DET';
-  if (
-    MODALS.has(word) &&
-    /^(?:an?|\d+|one|tin|empty|watering)$/.test(previous?.word ?? '') &&
-    !/^(?:be|have)$/.test(next?.word ?? '')
-  )
-    return 'NOUN';
-  if (MODALS.has(word) && /^(?:be|have)$/.test(next?.word ?? '')) return 'AUX';
-  if (/\w's$|s'$/.test(word)) return 'NOUN';
-  if (word === 'due' && next?.word === 'to' && !previous) return 'ADP';
-  if (word === 'due' || (!previous && /\w{3}ed$/.test(word) && is(next, 'NOUN'))) return 'ADJ';
-  if (tag === 'ADV' && is(previous, 'DET') && is(next, 'NOUN', 'VERB') && !/ed$/.test(next?.word ?? ''))
-    return 'NOUN';
-  // "a plain white top"
-  if (tag === 'ADV' && is(previous, 'DET') && is(next, 'ADJ', 'PROPN') && !/ly$|^(?:very|most)$/.test(word))
-    return 'ADJ';
-  if (/^\p{L}-\p{L}/u.test(word)) return 'NOUN';
-  // "the book fair opens"
-  if (tag === 'ADV' && is(previous, 'NOUN') && !/ly$/.test(word) && !TRUE_ADVERBS.has(word)) return 'NOUN';
-  return tag === 'SYM' ? 'PUNCT' : tag;
-}
-
 function continuesList(tokens: readonly Token[], index: number): boolean {
   const joint = index - (tokens[index - 2]?.word === ',' ? 2 : 1);
   const before = tokens.slice(Math.max(0, joint - 4), Math.max(0, joint));
@@ -246,7 +197,11 @@ function lengthOfOpeningName(tokens: readonly Token[]): number {
 
 /** Notices are full of commands and compound nouns, which a tagger trained on ordinary prose often mistakes. */
 export function correctTags(tokens: Token[]): Token[] {
-  tokens.forEach((token, index) => (token.tag = tagOfSmallWord(token, tokens[index - 1], tokens[index + 1])));
+  tokens.forEach((token, index) => {
+    // "Back to School Night"
+    const opensName = token.text === 'Back' && isCapitalised(tokens[index + 2]);
+    token.tag = opensName ? 'PROPN' : tagOfSmallWord(token, tokens[index - 1], tokens[index + 1]);
+  });
   const lacksVerb = /\.$/.test(tokens.at(-1)?.text ?? '') && !tokens.some(({ tag }) => tag === 'AUX');
   const nameLength = lengthOfOpeningName(tokens);
   let previous: Token | undefined;
@@ -265,10 +220,7 @@ export function correctTags(tokens: Token[]): Token[] {
       isInName: index < nameLength,
       isInList: continuesList(tokens, index),
     };
-    if (
-      (OPEN_CLASS.includes(token.tag) && word !== 'due') ||
-      (place.isInName && index === 0 && /^(?:back|out|up)$/.test(word))
-    )
+    if (OPEN_CLASS.includes(token.tag) && word !== 'due')
       token.tag = RULES.find(([, applies]) => applies(place))?.[0] ?? token.tag;
     if (token.tag !== 'ADV' || COURTESIES.has(word)) previous = token;
     hasVerb =

@@ -23,6 +23,7 @@ export const verbs = (list: string): Vocabulary =>
 export const BE = words("be is are am was were been being 's 're 'm");
 export const MODALS = words("will 'll shall should must can could may might would 'd ought wo ca");
 export const NEGATIONS = words("not n't never no cannot nothing nobody none neither nor");
+export const COURTESIES = words('please kindly');
 export const POSSESSIVES = words('my your his her its our their');
 
 /** The readers and their children. */

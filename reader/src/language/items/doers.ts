@@ -32,7 +32,8 @@ export function isNegated(clause: Clause, verb: number): boolean {
 /** Whether the family does the verb: they are the last people named before it, or its subject, or it is a command. */
 export function isFamilyDoing({ tokens, subject, verb: finite }: Clause, verb: number): boolean {
   const head = headOf(subject);
-  if (says(tokens[verb - 1], /^(?:we|i)$/)) return false;
+  const isVisitor = says(head, /^s?he$/) && says(tokens[verb], /ing$/);
+  if (isVisitor || says(tokens[verb - 1], /^(?:we|i)$/)) return false;
   if (subject.length === 0 || tokens.slice(Math.max(finite, 0), verb).some(isFamily)) return true;
   if (isSchool(head)) return false;
   return (

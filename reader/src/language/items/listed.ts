@@ -1,6 +1,7 @@
 import { is, says, takeUntil } from '../grammar/phrases.ts';
 import { parse, splitSentences, type Sentence } from '../grammar/sentences.ts';
 import type { Token } from '../grammar/tokens.ts';
+import { tellsOfStart } from '../starts.ts';
 import { itemsAskedIn } from './asked.ts';
 import { labelOf, thingsFrom } from './things.ts';
 
@@ -49,9 +50,11 @@ function itemsInListing(sentence: Sentence): string[] {
   const {
     text,
     tokens,
+    times,
     clauses: [main],
   } = sentence;
-  if (!main || NOT_A_LIST.test(text)) return [];
+  const givesHour = times.length > 0 && tellsOfStart(text) && splitList(tokens).length === 1;
+  if (!main || NOT_A_LIST.test(text) || (givesHour && !OPENS_WITH_REQUEST.test(text))) return [];
   if (says(tokens[0], /^something$/)) return listedThing(tokens, 0);
   const asked = itemsAskedIn(sentence);
   const isProse =

@@ -113,7 +113,7 @@ export function needIn(clause: Clause, isDenied: boolean): Request[] {
   // "An old towel would save the car seats": a thing that is only supposed is a thing to bring.
   const isSupposed =
     says(named[0], /^(?:an?|some)$/) &&
-    /^(?:would|might|will (?:help|make|keep|do|come|save)|makes|helps|keeps|works)\b/.test(predicate);
+    /^(?:would|might|will (?:help|make|keep|do|come in|save)|makes|helps|keeps|works)\b/.test(predicate);
   const isThing = phraseAt(named, 0).some(isNoun) && !says(named[0], /-made$/);
   return isThing && (isSupposed || IS_WELCOME.test(predicate)) ? [implied(things)] : [];
 }

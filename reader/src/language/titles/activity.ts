@@ -84,6 +84,8 @@ function titleOfAction(tokens: readonly Token[], verb: number): Title | null {
 function saysWhere(tokens: readonly Token[], start: number, verb: string): boolean {
   const [link, first] = [tokens[start - 1], tokens[start]];
   if (/^(?:part|participat|embark)/.test(verb)) return false;
+  // "..., with cookies to follow"
+  if (says(link, /^with$/)) return says(tokens[start - 2], /^,$/) && BE.has(verb);
   if (says(link, /^on$/)) return says(first, /^the$/);
   const isInvitation = verb === 'join' && !tokens.some((token) => is(token, 'DATE'));
   return says(link, /^at$/)

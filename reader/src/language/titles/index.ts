@@ -19,11 +19,19 @@ const isFuture = (clause: Clause): boolean =>
   requestsIn(clause).length === 0;
 const isTelling = (title: Title | null): title is Title => title !== null && title.kind !== 'vague';
 
+/** The clause with the date, or the one that a lone date leads into. In an undated sentence, the one about the future. */
+function indexOfMain(clauses: Clause[]): number {
+  const dated = clauses.findIndex(hasDate);
+  if (dated < 0) return Math.max(0, clauses.findIndex(isFuture));
+  const isLoneDate = dated === 0 && clauses[0]?.tokens.every((token) => is(token, 'DATE', 'ADP', 'PUNCT'));
+  return isLoneDate && clauses[1]?.link === ',' ? 1 : dated;
+}
+
 /** What a sentence of prose says is happening. The clause with the date is asked first, then its neighbours. */
 export const titleOfSentence = remembered((sentence: Sentence): Title | null => {
   if (isName(sentence)) return titleOfLine(sentence);
   const { clauses } = sentence;
-  const dated = [clauses.findIndex(hasDate), clauses.findIndex(isFuture)].find((index) => index >= 0) ?? 0;
+  const dated = indexOfMain(clauses);
   // A clause that only asks for things or sets a condition, beside the dated one, names no event.
   const titles = clauses.map((clause, index) =>
     index !== dated && (clause.link === 'if' || requestsIn(clause).length > 0) ? null : titleOfClause(clause),

@@ -19,7 +19,7 @@ const STANDS_FOR_EVENT =
 const SAYS_NOTHING =
   nouns(`date time timing programme program fun one class deadline door gate coach bus link next final
   first last new big special main actual whole exact second third following detail thing reminder arrangement start
-  showtime curtain pick-up pickup drop-off cut-off kick-off departure arrival return call period year`);
+  showtime curtain pick-up pickup drop-off cut-off kick-off departure arrival return call period year let`);
 
 const isLeadingFiller = (token: Token): boolean =>
   (is(token, 'PUNCT', 'CCONJ') && token.text !== '"') ||

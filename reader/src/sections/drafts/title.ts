@@ -20,7 +20,10 @@ export function titleFor(
   const title = prose
     ? titleOfProse(said, owed, {
         topic: titleOfHeading(prose.topic ?? '', notice.letterhead) ?? undefined,
-        section: headings[0] && !notice.isTitle(headings[0]) ? ofHeading(headings[0]) : undefined,
+        section:
+          headings[0] && (notice.hasSubject || !notice.isTitle(headings[0]))
+            ? ofHeading(headings[0])
+            : undefined,
         above,
         before: (prose.before ?? []).map(parse),
       })

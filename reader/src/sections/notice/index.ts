@@ -1,6 +1,7 @@
 import type { Band } from '@newsletter/shared';
 import {
   isGenericHeading,
+  isSalutation,
   mend,
   namesWeek,
   opensWithTimestamp,
@@ -23,6 +24,8 @@ export interface Notice {
   title: string;
   /** Whether a heading is the one that gave the title. */
   isTitle: (heading: string) => boolean;
+  /** The title stands under a greeting, and so says what the letter is about. */
+  hasSubject: boolean;
   setting: Setting;
   /** The class that it is addressed to; empty for the whole school. */
   audience: Band[];
@@ -77,6 +80,9 @@ export function describeNotice(blocks: Block[], today: Day, locale: string): Not
   return {
     title,
     isTitle: (heading) => title !== '' && mend(heading).endsWith(title),
+    hasSubject:
+      title !== '' &&
+      opening.some(({ text }, index) => text.endsWith(title) && isSalutation(opening[index - 1]?.text ?? '')),
     setting: {
       ...setting,
       week: opening
