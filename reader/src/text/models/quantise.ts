@@ -1,5 +1,5 @@
-/** Two thirds of the recogniser's time goes on wide 1x1 convolutions, which run twice as fast on 8-bit integers. */
-import { intAttribute, intsAttribute, type Attribute, type Graph, type Node, type Weights } from './graph.ts';
+/** Two thirds of the recogniser's time goes on wide 1x1 convolutions, which run nearly twice as fast on integers. */
+import { intAttribute, intsAttribute, type Attribute, type Graph, type Node } from './graph.ts';
 
 /** On a narrower layer, converting the values costs more than it saves. */
 const FEWEST_WEIGHTS = 16_000;
@@ -13,38 +13,40 @@ function largestOf(weights: Float32Array): number {
   return largest;
 }
 
-/** A kernel as whole numbers by input channel, with the scale of each filter and what the rounding left out. */
-function rounded({ dims: [filters = 0, channels = 0], values }: Weights) {
-  const whole = new Int8Array(values.length);
-  const scales = new Float32Array(filters);
-  const remainders = new Float32Array(values.length);
+/** Stores a kernel as whole numbers, by input channel, and a scale for each filter. What rounding loses stays in `kernel`. */
+function storeRounded(graph: Graph, kernel: Float32Array, filters: number): [string, string] {
+  const channels = kernel.length / filters;
+  const [whole, scales] = [new Int8Array(kernel.length), new Float32Array(filters)];
   for (let filter = 0; filter < filters; filter++) {
-    const weights = values.subarray(filter * channels, (filter + 1) * channels);
+    const weights = kernel.subarray(filter * channels, (filter + 1) * channels);
     const scale = largestOf(weights) / LARGEST_WEIGHT;
     scales[filter] = scale;
     for (let channel = 0; channel < channels; channel++) {
       const steps = Math.round(weights[channel]! / scale);
       whole[channel * filters + filter] = steps;
-      remainders[channel * filters + filter] = weights[channel]! - steps * scale;
+      weights[channel]! -= steps * scale;
     }
   }
-  return {
-    whole: { dims: [channels, filters], values: whole },
-    scales: { dims: [filters], values: scales },
-    remainders: { dims: [channels, filters], values: remainders },
-  };
+  return [
+    graph.store({ dims: [channels, filters], values: whole }),
+    graph.store({ dims: [filters], values: scales }),
+  ];
 }
 
 /** `activation` is the convolution's hard swish, which also runs with the channels last. */
 function toIntegerProduct(graph: Graph, convolution: Node, activation: [Node, Node]): void {
-  const [input, kernel, biases] = convolution.inputs as [string, string, string];
-  const { whole, scales, remainders } = rounded(graph.weights(kernel)!);
+  const [input, kernelName, biases] = convolution.inputs as [string, string, string];
+  const { dims, values: kernel } = graph.weights(kernelName)!;
+  const [rounded, remainder] = [storeRounded(graph, kernel, dims[0]!), storeRounded(graph, kernel, dims[0]!)];
   const nodes: Node[] = [];
   const add = (op: string, inputs: string[], attributes: Attribute[] = [], domain?: string): string => {
     const output = `${convolution.outputs[0]}-${nodes.length}`;
     nodes.push({ op, inputs, attributes, domain, outputs: [output] });
     return output;
   };
+  const multiply = (values: string, weights: string[], bias: string): string =>
+    add('DynamicQuantizeMatMul', [values, ...weights, '', bias], [], 'com.microsoft');
+
   const channelsLast = add('Transpose', [input], [intsAttribute('perm', [0, 2, 3, 1])]);
   // Rounding shifts a filter's whole output, which matters far more than its noise. The bias takes that shift back.
   const means = add(
@@ -52,9 +54,7 @@ function toIntegerProduct(graph: Graph, convolution: Node, activation: [Node, No
     [channelsLast],
     [intsAttribute('axes', [0, 1, 2]), intAttribute('keepdims', 0)],
   );
-  const bias = add('Add', [add('MatMul', [means, graph.store(remainders)]), biases]);
-  const operands = [channelsLast, graph.store(whole), graph.store(scales), '', bias];
-  const product = add('DynamicQuantizeMatMul', operands, [], 'com.microsoft');
+  const product = multiply(channelsLast, rounded, multiply(means, remainder, biases));
   const [gate, gated] = activation;
   const activated = add('Mul', [product, add(gate.op, [product], gate.attributes)]);
   add('Transpose', [activated], [intsAttribute('perm', [0, 3, 1, 2])]);

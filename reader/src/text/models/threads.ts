@@ -24,9 +24,9 @@ interface Thread {
   loaded: Set<NetworkName>;
 }
 
-/** Each thread holds its own copy of a network that it runs, and the detector has a fifth of the work. */
+/** Each thread holds its own copy of a network that it runs. The main thread has work enough for a fourth core. */
 const MOST_THREADS = {
-  recogniser: Math.min(4, availableParallelism()),
+  recogniser: Math.min(3, availableParallelism()),
   detector: 1,
 };
 const JOBS_IN_HAND = 3;

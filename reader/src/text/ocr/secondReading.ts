@@ -13,6 +13,8 @@ const POSSIBLE_MARK = 0.02;
 const SHORT_LINE = 4;
 const CONTEXT = 0.6;
 const WIDEST_LETTER = 0.65;
+/** In ems. The recogniser's memory grows with it. */
+const LONGEST_SPAN = 20;
 
 /** One lost comma runs two things to bring together. */
 function mayLackMark({ characters }: Spelling): boolean {
@@ -36,14 +38,16 @@ function hasInkBefore({ characters }: Spelling, from: number, { columns }: Ink, 
 function spansToCheck(strip: Strip, ink: Ink, characters: Character[]): Span[] {
   const score = meanScore(characters);
   if (score < DOUBTFUL.hopeless && strip.width > SHORT_LINE * strip.emWidth) return [];
-  if (score < DOUBTFUL.line) return [{ from: 0, to: strip.width }];
+  if (!characters.length) return [{ from: 0, to: strip.width }];
   const spans: Span[] = [];
   splitAtSpaces(characters, ink, strip.emWidth).forEach((word, index, words) => {
     const [before, after, last] = [words[index - 1], words[index + 1], spans.at(-1)];
     const from = before ? (before.to + word.from) / 2 : 0;
     const to = after ? (word.to + after.from) / 2 : strip.width;
-    if (!mayBeMisread(word) && !hasInkBefore(word, from, ink, strip.emWidth)) return;
-    if (last && from - last.to < 2 * CONTEXT * strip.emWidth) last.to = to;
+    if (score >= DOUBTFUL.line && !mayBeMisread(word) && !hasInkBefore(word, from, ink, strip.emWidth))
+      return;
+    const ems = (pixels: number): number => pixels / strip.emWidth;
+    if (last && ems(from - last.to) < 2 * CONTEXT && ems(to - last.from) < LONGEST_SPAN) last.to = to;
     else spans.push({ from, to });
   });
   return spans;

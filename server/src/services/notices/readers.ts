@@ -7,6 +7,8 @@ import { type WorkerEntry, workerEntry } from '../../lib/workerEntry.ts';
 import { SERVER_LIMITS } from '../../limits.ts';
 
 const ADMITTING_PROCESSES = 2;
+/** Otherwise glibc gives each thread a heap, and each heap keeps the largest pictures that it ever held. */
+const ONE_HEAP = { MALLOC_ARENA_MAX: '1' };
 
 export interface ReadResult {
   reading: Reading;
@@ -47,9 +49,9 @@ export function startReaders(
       workerTerminateTimeout: 200,
       forkOpts: {
         serialization: 'advanced',
-        execArgv: entry.execArgv,
+        execArgv: [...entry.execArgv, '--max-semi-space-size=4'],
         // They open strangers' files, so they get none of the server's passwords.
-        env: { ...process.env, MONGODB_URI: undefined, SMTP_URL: undefined },
+        env: { ...ONE_HEAP, ...process.env, MONGODB_URI: undefined, SMTP_URL: undefined },
       },
     });
   // Two pools, so that an upload's checks never wait behind a reading.
