@@ -33,7 +33,7 @@ function valueToPart(value: Value): Part {
   const { field, use, label } = value;
   return {
     role: ROLES[use] ?? 'note',
-    text: field.text,
+    text: field.content === 'who' ? field.said.text : field.text,
     passage: field.passage,
     ...(label && { label: label.text.replaceAll('\n', ' ') }),
     ...(isGuessedDay(value) && { guessed: true }),
