@@ -22,7 +22,7 @@ const QUICK: Resolution = { height: 32, emsHigh: 1.25, pixelsPerEm: 37 };
 
 async function readQuickly(source: Source, line: TextLine) {
   const strip = cutStrip(source, line, QUICK);
-  return { line, strip, characters: await recognise(strip) };
+  return { line, strip, first: await recognise(strip) };
 }
 
 async function readLine(source: Source, found: TextLine): Promise<ReadLine> {
@@ -30,11 +30,7 @@ async function readLine(source: Source, found: TextLine): Promise<ReadLine> {
   const standsOnEnd = Math.abs(Math.cos(angleOf(fitted))) < 0.5;
   const ways = standsOnEnd ? [fitted, reversed(fitted)] : [fitted];
   const readings = await Promise.all(ways.map((way) => readQuickly(source, way)));
-  const {
-    line,
-    strip,
-    characters: first,
-  } = readings.reduce((a, b) => (merit(b.characters) > merit(a.characters) ? b : a));
+  const { line, strip, first } = readings.reduce((a, b) => (merit(b.first) > merit(a.first) ? b : a));
   const ink = inkOf(strip);
   const characters = await readAgain(source, strip, ink, first);
   return { line, blur: blurOf(strip), words: wordsIn(strip, ink, characters), score: meanScore(characters) };

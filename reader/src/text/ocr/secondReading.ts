@@ -6,11 +6,10 @@ import { isWord, splitAtSpaces, wordPartsOf, type Spelling } from './spellings.t
 import { recutStrip, type Resolution, type Source, type Span, type Strip } from './strip.ts';
 
 const FINE: Resolution = { height: 48, emsHigh: 1.45, pixelsPerEm: 43 };
-/** The scores under which these are read again; under the last, a long line is not print at all. */
-const DOUBTFUL = { line: 0.8, letter: 0.45, mark: 0.6, hopeless: 0.55 };
+/** The scores under which these are read again. */
+const DOUBTFUL = { line: 0.8, letter: 0.45, mark: 0.6 };
 const POSSIBLE_MARK = 0.02;
-/** In ems: a line too short to judge, the print on either side that helps to read a word, and a letter's reach. */
-const SHORT_LINE = 4;
+/** In ems: the print on either side that helps to read a word, and how far a letter reaches from its middle. */
 const CONTEXT = 0.6;
 const WIDEST_LETTER = 0.65;
 /** In ems. The recogniser's memory grows with it. */
@@ -36,17 +35,15 @@ function hasInkBefore({ characters }: Spelling, from: number, { columns }: Ink, 
 
 /** Each begins and ends in the middle of a space. */
 function spansToCheck(strip: Strip, ink: Ink, characters: Character[]): Span[] {
-  const score = meanScore(characters);
-  if (score < DOUBTFUL.hopeless && strip.width > SHORT_LINE * strip.emWidth) return [];
   if (!characters.length) return [{ from: 0, to: strip.width }];
+  const isClear = meanScore(characters) >= DOUBTFUL.line;
+  const ems = (pixels: number): number => pixels / strip.emWidth;
   const spans: Span[] = [];
   splitAtSpaces(characters, ink, strip.emWidth).forEach((word, index, words) => {
     const [before, after, last] = [words[index - 1], words[index + 1], spans.at(-1)];
     const from = before ? (before.to + word.from) / 2 : 0;
     const to = after ? (word.to + after.from) / 2 : strip.width;
-    if (score >= DOUBTFUL.line && !mayBeMisread(word) && !hasInkBefore(word, from, ink, strip.emWidth))
-      return;
-    const ems = (pixels: number): number => pixels / strip.emWidth;
+    if (isClear && !mayBeMisread(word) && !hasInkBefore(word, from, ink, strip.emWidth)) return;
     if (last && ems(from - last.to) < 2 * CONTEXT && ems(to - last.from) < LONGEST_SPAN) last.to = to;
     else spans.push({ from, to });
   });
