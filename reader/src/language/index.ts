@@ -21,6 +21,7 @@ export { standingOf } from './standing/index.ts';
 export { startTimesIn, tellsOfStart } from './starts.ts';
 export { settledBy, type ClockTime, type TimeMention } from './times.ts';
 export { gistOfSentence, titleOfAnnouncement, titleOfDeadline, titleOfSentence } from './titles/index.ts';
+export { namesClosure } from './titles/closures.ts';
 export { isName } from './titles/lines.ts';
 export { capitalise, firstPhraseOf, isWholeName, joinTitles, type Title } from './titles/title.ts';
 export {

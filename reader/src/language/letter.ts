@@ -30,6 +30,8 @@ export const isSalutation = (text: string): boolean => text.length < 90 && SALUT
 export const isSignOff = (text: string): boolean => SIGN_OFF.test(text);
 /** Part of a slip that the parent fills in. */
 export const isFormLine = (text: string): boolean => FORM.test(text);
+/** "☐ I can help", where OCR may take the "I" for a digit. */
+export const isReplyChoice = (text: string): boolean => /^[☐□] ?[I1l] [a-z]/.test(text);
 export const isContactLine = (text: string): boolean => CONTACT.test(text);
 export const schoolNamesIn = (text: string): string[] => text.match(SCHOOL_NAME) ?? [];
 /** "From: ..." and "Subject: ...", which head a memo or a printed e-mail. */

@@ -75,6 +75,7 @@ describe('audiences', () => {
     ['P1–P3', '1', '2', '3'],
     ['first and second graders', '1', '2'],
     ['3rd & 4th Class', '3', '4'],
+    ['Nursery (under 2s)', 'infant'],
     ['3/4B', '3', '4'],
     ['Classes III to V', '3', '4', '5'],
     ['Toddlers (2-3)', 'infant'],

@@ -44,6 +44,7 @@ describe('things asked for', () => {
     ['Sign the slip and send it back with the money.', 'slip', 'money'],
     ['We are asking each family for a plate.', 'plate'],
     ['Bring a box to carry your plants.', 'box'],
+    ['Please wear red.', 'red'],
     ['Full uniform please.', 'full uniform'],
     ['They will come home with a bean plant.'],
     ['Should you have any queries, call us.'],

@@ -1,4 +1,4 @@
-import { isExact, parse, recognise, splitSentences, standingOf } from '../language/index.ts';
+import { isExact, isReplyChoice, parse, recognise, splitSentences, standingOf } from '../language/index.ts';
 import { splitBefore } from '../layout/collections.ts';
 import type { Block, Passage, Table } from '../layout/types.ts';
 import type { Notice } from './notice/index.ts';
@@ -99,7 +99,11 @@ export function statementsOf(blocks: Block[], notice: Notice): Statement[] {
     const caption = stretch.filter(({ label, text }) => label && text === '').slice(-1);
     closeStretch();
     const rows = tableStatements(table, [...caption.map(({ passage }) => passage), ...inherited()]);
-    keep(rows.filter((row) => !isProseCell(row)).flatMap(withDeadlinesApart));
+    keep(
+      rows
+        .filter((row) => !isProseCell(row) && !row.parts.some(({ text }) => isReplyChoice(text)))
+        .flatMap(withDeadlinesApart),
+    );
     readProse(
       rows
         .filter(isProseCell)

@@ -52,7 +52,9 @@ export function findAudiences(text: string): AudienceMention[] {
     const between = JOINS_AS_RANGE.test(gap)
       ? countFrom(Math.max(...open.levels), Math.min(...next.levels))
       : [];
-    open.levels = [...open.levels, ...between, ...next.levels];
+    // In "Nursery (under 2s)", the ages outrank the name.
+    open.levels =
+      open.loose && gap.includes('(') ? next.levels : [...open.levels, ...between, ...next.levels];
     open.end = next.end + Number(gap.includes('(') && text[next.end] === ')');
     open.loose = false;
   }

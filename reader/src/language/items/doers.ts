@@ -30,17 +30,18 @@ export function isNegated(clause: Clause, verb: number): boolean {
 }
 
 /** Whether the family does the verb: they are the last people named before it, or its subject, or it is a command. */
-export function isFamilyDoing({ tokens, subject, verb: finite }: Clause, verb: number): boolean {
+export function isFamilyDoing({ tokens, subject, verb: finite, continues }: Clause, verb: number): boolean {
   const head = headOf(subject);
   const isVisitor = says(head, /^s?he$/) && says(tokens[verb], /ing$/);
   if (isVisitor || says(tokens[verb - 1], /^(?:we|i)$/)) return false;
   if (subject.length === 0 || tokens.slice(Math.max(finite, 0), verb).some(isFamily)) return true;
   if (isSchool(head)) return false;
+  const predicates = [tokens.slice(finite), continues?.tokens.slice(continues.verb) ?? []];
   return (
     isFamily(head) ||
     isFamily(subject[0]) ||
     (isFamily(subject.at(-1)) && subject.some(({ word }) => word === 'and')) ||
-    (says(head, /s$|^bag$/) && IS_OBLIGED.test(wordsOf(tokens.slice(finite)))) ||
+    (says(head, /s$|^bag$/) && predicates.some((predicate) => IS_OBLIGED.test(wordsOf(predicate)))) ||
     /^your \w+ is to\b/.test(wordsOf(tokens)) ||
     ADVISES.test(wordsOf(tokens.slice(0, verb)))
   );

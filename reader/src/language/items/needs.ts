@@ -19,7 +19,7 @@ const IS_NEEDED = after(
   HEDGES,
   /required|needed|wanted|necessary|essential|compulsory|mandatory|non-negotiable|vital|a must|at the ready/,
   /recommended|advis(?:ed|able)|requested|\w+ to (?:wear|bring)|(?:\w+ ){1,2}needs?$/,
-  /due(?! to)|payable|outstanding/,
+  /due(?! to (?!m[rsi]|your|the office))|payable|outstanding/,
 );
 const IS_WELCOME = after(
   HEDGES,

@@ -35,7 +35,7 @@ const isNothing = (head: Token | undefined): boolean =>
   INTANGIBLE.has(head.word) ||
   TIME_NOUNS.has(head.word) ||
   is(head, 'NUM') ||
-  (!isNoun(head) && says(head, /(?:ed|ly)$|^due$/)) ||
+  (!isNoun(head) && says(head, /\w\w(?:ed|ly)$|^due$/)) ||
   says(head, /'s$/);
 
 /** A checklist label: no article, and no capital that is only there because a line began. */

@@ -9,7 +9,7 @@ const SETS_LIMIT = anyOf(
 const HOUR_OF_LIMIT =
   /(?: the)?(?: (?:end of (?:the )?(?:school )?day|morning of|noon|[\d.:]+ ?[ap]\.?m\.?),?(?: on)?)? $/i;
 const NAMES_DEADLINE = anyOf(
-  /\b(?:due(?! to)|deadline|cut-off|closing date|payable|last day to|(?:need|drop) (?:it|them|this|these))\b/,
+  /\b(?:due(?! to (?!m[rsi]|your|the office))|deadline|cut-off|closing date|payable|last day to|(?:need|drop) (?:it|them|this|these))\b/,
   /\b(?:payment|booking|order|registration|application|sign-up|link|entrie)s?\b.{0,30}\bcloses?\b/,
   /\b(?:to be paid|(?:be|please) (?:return|submit|hand|turn)(?:ed|ted)?)\b/,
 );

@@ -82,7 +82,9 @@ function hasEmptySubject(clause: Clause): boolean {
   if (subject.length === 0 || isDay || is(head, 'PRON', 'DET')) return true;
   const isLesson =
     says(head, /^(?:class(?:es)?|school)$/) &&
-    (says(action, TURNING_POINT) || (is(action, 'AUX') && is(phrase.at(-2), 'NOUN', 'PROPN')));
+    (says(action, TURNING_POINT) ||
+      says(action, /^held$/) ||
+      (is(action, 'AUX') && is(phrase.at(-2), 'NOUN', 'PROPN')));
   // "Children in Need is on Friday": the verb is singular, so the subject is a name.
   const isOwnName =
     subject.filter(isCapitalised).length > 1 &&

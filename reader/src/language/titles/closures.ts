@@ -78,3 +78,6 @@ export function closureIn(sentence: Sentence): Title | null {
   }
   return null;
 }
+
+export const namesClosure = ({ text }: Title): boolean =>
+  /^(?:\w+ (?:clos|reopen)|No school|Back to school)/.test(text);

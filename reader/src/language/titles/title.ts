@@ -19,7 +19,7 @@ const STANDS_FOR_EVENT =
 const SAYS_NOTHING =
   nouns(`date time timing programme program fun one class deadline door gate coach bus link next final
   first last new big special main actual whole exact second third following detail thing reminder arrangement start
-  showtime curtain pick-up pickup drop-off cut-off kick-off departure arrival return call period year let`);
+  showtime curtain pick-up pickup drop-off cut-off kick-off departure arrival return call period year let follow`);
 
 const isLeadingFiller = (token: Token): boolean =>
   (is(token, 'PUNCT', 'CCONJ') && token.text !== '"') ||
@@ -102,7 +102,7 @@ export function titleFrom(tokens: readonly Token[], kind: Title['kind'], lead = 
   const isGeneric = (token: Token): boolean =>
     STANDS_FOR_EVENT.has(token.word) ||
     SAYS_NOTHING.has(token.word) ||
-    is(token, 'DET', 'PRON', 'ADP', 'NUM', 'PUNCT', 'WHO') ||
+    is(token, 'DET', 'PRON', 'ADP', 'PART', 'NUM', 'PUNCT', 'WHO') ||
     isPerson(token);
   const isOwnName =
     (kept.length > 2 || STANDS_FOR_EVENT.has(kept[1]?.word ?? '')) && kept.filter(isCapitalised).length > 1;

@@ -35,7 +35,7 @@ function itemsInCell({ part, read, isFirst }: Said, notice: Notice): string[] {
 /** A note may end in a bare list: "Mon 21st: trip. Packed lunch + coat". */
 function itemsInProse({ part, read }: Said): string[] {
   const asked = itemsAskedIn(read);
-  const isJotting = part.role === 'note' && !part.label && /^[^.!?•|]*[,+&][^.!?•|]*$/.test(read.text);
+  const isJotting = part.role === 'note' && !part.label && read.text.includes(' + ');
   return asked.length === 0 && isJotting ? itemsIfBareList(read) : asked;
 }
 

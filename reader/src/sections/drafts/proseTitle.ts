@@ -13,6 +13,7 @@ import {
   joinTitles,
   keywordsOf,
   looksAhead,
+  namesClosure,
   setsLimit,
   standingOf,
   titleOfAnnouncement,
@@ -109,7 +110,7 @@ function titleInContext(own: Title, echo: string, { topic, section, before }: Su
   const isPlainlyOwn =
     own.kind === 'name' &&
     (hasCapitals(own) || own.text.includes(':') || (isWholeName(own) && !leansOnContext(own)));
-  if (isPlainlyOwn || (!topic && !leansOnContext(own))) return own;
+  if (isPlainlyOwn || (!topic && namesClosure(own)) || (!topic && !leansOnContext(own))) return own;
   const isEnough = topic && (isWholeName(topic) || (hasCapitals(topic) && !own.text.includes(' ')));
   if (isEnough && own.kind !== 'name') return topic;
   if (topic?.kind === 'name' && !overlap(topic.text, own.text))

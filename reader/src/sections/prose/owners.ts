@@ -50,8 +50,9 @@ function describes({ line }: Remark, opener: Remark | undefined, remarks: Remark
 }
 
 /** In a list of dated news, a bullet with no date is other news, and not a note on its neighbour. */
-const isOtherBullet = ({ line }: Remark, openers: Remark[]): boolean =>
+const isOtherBullet = ({ line, read }: Remark, openers: Remark[]): boolean =>
   line.isListItem &&
+  !speaksOfChildren(read) &&
   !line.label &&
   openers.filter((opener) => opener.line.isListItem && !opener.isDeadline).length > 1;
 
