@@ -29,7 +29,7 @@ const MOST_THREADS = {
   recogniser: Math.min(3, availableParallelism()),
   detector: 1,
 };
-const JOBS_IN_HAND = 3;
+const JOBS_IN_HAND = 8;
 
 const threads: Thread[] = [];
 const queue: Waiting[] = [];

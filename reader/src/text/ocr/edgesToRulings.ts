@@ -1,4 +1,4 @@
-import { enclose, type Box } from '../../geometry.ts';
+import { enclose, heightOf, type Box } from '../../geometry.ts';
 import { coverageOf } from '../../pages/coverage.ts';
 import { STRIP, type Edge, type EdgePoint } from '../../pages/edges.ts';
 import { grown, transposed, type Point } from '../../pages/points.ts';
@@ -101,7 +101,8 @@ function withoutFolds(strokes: Stroke[], text: Box, view: FlatView): Stroke[] {
 export function edgesToRulings(edges: Edge[], text: Box[], em: number, view: FlatView): Ruling[] {
   const inText = {
     horizontal: coverageOf(
-      text.map((box) => grown(box, STRIP, 1)),
+      // In a tight row, the ruling runs through the room that a word's box keeps for descenders.
+      text.map((box) => ({ ...grown(box, STRIP, 0), bottom: box.bottom - 0.1 * heightOf(box) })),
       view,
     ),
     vertical: coverageOf(

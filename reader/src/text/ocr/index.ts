@@ -7,6 +7,7 @@ import { clamp, median, quantile } from '../../pages/statistics.ts';
 import { straighten, unchanged, type FlatView } from '../../pages/straighten/index.ts';
 import { stretchesOf } from '../../pages/textLine.ts';
 import { warped } from '../../pages/warp.ts';
+import { withoutUnderlines } from '../rulings.ts';
 import type { SheetText } from '../sheetText.ts';
 import type { Ruling, Word } from '../types.ts';
 import { breakAtPrint, splitAtRulings } from './crossings.ts';
@@ -79,7 +80,7 @@ async function readFlat(photo: Raster, view: FlatView, smallEm: number, known: B
     words: [...words, ...marksAmong(blots, words, firstRulings, em)].filter(
       ({ box }) => !isKnown(middleOf(box)),
     ),
-    rulings: rulingsAround([...words.map(({ box }) => box), ...known], em),
+    rulings: withoutUnderlines(rulingsAround([...words.map(({ box }) => box), ...known], em), words),
     problem: problemWith(read),
   };
 }

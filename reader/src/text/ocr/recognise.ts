@@ -46,7 +46,7 @@ function rangeOf(greys: Uint8Array): Pick<Job, 'middle' | 'reach'> {
 }
 
 /** Takes the likeliest class at each step, and collapses repeats (CTC decoding). */
-export function decode(likelihoods: Float32Array): Character[] {
+function decode(likelihoods: Float32Array): Character[] {
   const characters: Character[] = [];
   let [previous, space, sign] = ['', 0, NO_SIGN];
   for (let step = 0; step * ALPHABET.length < likelihoods.length; step++) {

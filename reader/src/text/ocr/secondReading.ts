@@ -11,7 +11,8 @@ const DOUBTFUL = { line: 0.8, letter: 0.45, mark: 0.6 };
 const POSSIBLE_MARK = 0.02;
 /** In ems: the print on either side that helps to read a word, and how far a letter reaches from its middle. */
 const CONTEXT = 0.6;
-const WIDEST_LETTER = 0.65;
+const REACH = { usual: 0.52, wide: 0.68 };
+const WIDE = /[\p{Lu}mw@&%—]/u;
 /** In ems. The recogniser's memory grows with it. */
 const LONGEST_SPAN = 20;
 
@@ -28,9 +29,12 @@ const mayBeMisread = (word: Spelling): boolean =>
   mayLackMark(word) ||
   !wordPartsOf(word).every(isWord);
 
-function hasInkBefore({ characters }: Spelling, from: number, { columns }: Ink, emWidth: number): boolean {
-  const before = columns.subarray(from, Math.max(from, characters[0]!.x - WIDEST_LETTER * emWidth));
-  return before.some((amount) => amount > INKED);
+function hasUnreadInk({ characters }: Spelling, { from, to }: Span, ink: Ink, emWidth: number): boolean {
+  const isFar = (column: number): boolean =>
+    characters.every(
+      ({ text, x }) => Math.abs(x - column) > (WIDE.test(text) ? REACH.wide : REACH.usual) * emWidth,
+    );
+  return ink.columns.subarray(from, to).some((amount, index) => amount > INKED && isFar(from + index));
 }
 
 /** Each begins and ends in the middle of a space. */
@@ -43,7 +47,7 @@ function spansToCheck(strip: Strip, ink: Ink, characters: Character[]): Span[] {
     const [before, after, last] = [words[index - 1], words[index + 1], spans.at(-1)];
     const from = before ? (before.to + word.from) / 2 : 0;
     const to = after ? (word.to + after.from) / 2 : strip.width;
-    if (isClear && !mayBeMisread(word) && !hasInkBefore(word, from, ink, strip.emWidth)) return;
+    if (isClear && !mayBeMisread(word) && !hasUnreadInk(word, { from, to }, ink, strip.emWidth)) return;
     if (last && ems(from - last.to) < 2 * CONTEXT && ems(to - last.from) < LONGEST_SPAN) last.to = to;
     else spans.push({ from, to });
   });
