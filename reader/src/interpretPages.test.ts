@@ -1,15 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { interpretPages } from './interpretPages.ts';
-import { typeset } from './test/typeset.ts';
+import { datesOf, read, summaryOf } from './test/readings.ts';
 
-const read = (text, locale = 'en-GB') => interpretPages([typeset(text)], { today: '2026-10-05', locale });
-const datesOf = (text, locale) =>
-  read(text, locale).sections.map(({ date, endDate }) => (endDate ? `${date}..${endDate}` : date));
-const summaryOf = (text, locale) =>
-  read(text, locale).sections.map(({ date, time, title, items, targets }) =>
-    [date, time, title, ...items, ...targets].filter(Boolean).join(' | '),
-  );
 const doubtOf = (text, locale) => read(text, locale).sections[0].doubts[0];
 
 describe('dates, read on Monday 5 October 2026', () => {
@@ -35,6 +27,10 @@ describe('dates, read on Monday 5 October 2026', () => {
       '2026-10-15',
       '2026-10-22',
     ],
+    ['Book fair: March 8-12, 2028', 'en-US', '2028-03-08..2028-03-12'],
+    ['Photos: March 8 and 9, 2028', 'en-US', '2028-03-08', '2028-03-09'],
+    ['The fair will not be on 12 October but on 19 October.', 'en-GB', '2026-10-19'],
+    ['Week of October 12\n- Spelling test Friday!\n- Happy Monday!', 'en-US', '2026-10-16'],
     ['Winter break 21 December - 4 January', 'en-GB', '2026-12-21..2027-01-04'],
   ]) {
     it(`reads "${text}"`, () => assert.deepEqual(datesOf(text, locale), expected));
@@ -95,6 +91,21 @@ describe('doubts', () => {
 });
 
 describe('prose', () => {
+  it('keeps a bracket with the date before it', () => {
+    assert.deepEqual(summaryOf('Screenings will be October 12 (K-1) and October 13 (grade 2).'), [
+      '2026-10-12 | Screenings | kindergarten | grade-1',
+      '2026-10-13 | Screenings | grade-2',
+    ]);
+  });
+
+  it('keeps a name that opens with a verb', () => {
+    const text = 'Stay and Play runs on 8 October.\nMeet the Teacher evening is on 9 October.';
+    assert.deepEqual(summaryOf(text), [
+      '2026-10-08 | Stay and Play',
+      '2026-10-09 | Meet the Teacher evening',
+    ]);
+  });
+
   it('gathers an event from several paragraphs, and gives its deadline an entry', () => {
     const letter = `2 October 2026
       Dear Year 4 Parents,

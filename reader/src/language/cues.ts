@@ -35,6 +35,7 @@ export const isRequest = cue(/^(?!.* (?:Day|Week)$)(?:.*[.!] )?(?:please )?(?:br
 export const tellsReaderToBring = cue(/\b(?:please|bring|wear|send)\b/i);
 
 export const mayHoldDate = cue(/\d|days?\b|tomorrow/i);
+export const leadsIntoDate = cue(/(?:[-–—,&(]|\b(?:on|by|from|to|until|and|or|is|due|the))$/i);
 export const isDateToCome = cue(/^(?:dates? )?\W*(?:tb[acd]|to be \w+)\W*$/i);
 export const spansTime = cue(/(?:[-–~]|to|till?) ?\w/);
 /** "Week 3", "Week of October 11-15". */

@@ -3,9 +3,11 @@ import type { DateMention } from './dates/types.ts';
 import { isPast } from './grammar/clauses.ts';
 import { is, isNoun, says } from './grammar/phrases.ts';
 import type { Sentence } from './grammar/sentences.ts';
+import { recognise } from './recognise.ts';
 import { textAfter } from './spans.ts';
 import { standingOf } from './standing/index.ts';
 import { titleOfSentence } from './titles/index.ts';
+import { isName } from './titles/lines.ts';
 
 const HABIT =
   /\b(?:as (?:usual|normal|always)|(?:every|each) (?:day|week|morning|afternoon|month)|usually|always|weekly|normally|regular)\b/i;
@@ -25,6 +27,13 @@ export function isHabit({ text, dates, clauses }: Sentence): boolean {
 }
 
 export const isExact = ({ points }: DateMention): boolean => points.some(({ day }) => day !== undefined);
+
+/** "Spelling test Friday!", but not "Happy Friday!". */
+const isNameThenDay = (date: DateMention, sentence: Sentence): boolean =>
+  isName(sentence) &&
+  sentence.dates.length === 1 &&
+  sentence.tokens.some((token) => isNoun(token) && token.word !== 'happy') &&
+  !/\w/.test(textAfter(sentence.text, date));
 
 /** "In May", "this week" and "on Mondays" place nothing on a calendar, where "this Friday" does. */
 function fixesDay(date: DateMention, sentence: Sentence): boolean {
@@ -55,6 +64,7 @@ function fixesDay(date: DateMention, sentence: Sentence): boolean {
     (index === 0 ||
       AHEAD.test(sentence.text) ||
       sentence.times.length > 0 ||
+      isNameThenDay(date, sentence) ||
       (index === 1 && says(sentence.tokens[0], /^on$/) && !sentence.clauses.some(isPast)))
   );
 }
@@ -82,4 +92,11 @@ export function isBrokenOff({ text, dates, times, audiences, tokens }: Sentence,
   const digit = date.end + match[0].length;
   const sums = tokens.filter((token) => is(token, 'MONEY'));
   return ![...dates, ...times, ...audiences, ...sums].some(({ start, end }) => start <= digit && digit < end);
+}
+
+/** "12 May – Disco", where "12 May is the disco" is a sentence. */
+export function opensWithDay(line: string): boolean {
+  const { text, dates } = recognise(line);
+  const [date] = dates;
+  return date?.start === 0 && isExact(date) && /^ ?[-–—:] ?\S|^ \p{Lu}/u.test(textAfter(text, date));
 }

@@ -24,7 +24,7 @@ const HEADING_FILLER =
   director's desk message office school class classroom home parent all everyone autumn fall winter spring summer weekly monthly don't forget
   family new one bit paperwork admin housekeeping re subject room holiday these guide attachment overview plan planner list sometime soon p.s ps nb n.b help wanted needed request big`);
 const NAMES_NEWSLETTER =
-  /\b(?:news|newsletter|bulletin|updates?|chronicle|gazette|round-?up|p[aā]nui|happenings|reminders|(?:note|message|word|letter) (?:from|for)|odds and ends|bits and)\b/i;
+  /\b(?:news|newsletter|bulletin|updates?|chronicle|gazette|round-?up|p[aā]nui|happenings|reminders|(?:note|message|word|letter) (?:from|for)|odds and ends|bits and|(?:weekly|monthly)$)\b/i;
 
 export const isSalutation = (text: string): boolean => text.length < 90 && SALUTATION.test(text);
 export const isSignOff = (text: string): boolean => SIGN_OFF.test(text);
@@ -57,6 +57,10 @@ export const isGenericHeading = (text: string): boolean =>
   (text.toLowerCase().match(/\p{L}[\p{L}'.]*/gu) ?? []).every((word) =>
     HEADING_FILLER.has(word.replace(/\.$/, '')),
   );
+
+/** "Important dates" and "Coming up", where "Date" only labels a column. */
+export const headsDiary = (text: string): boolean =>
+  isGenericHeading(text) && /\b(?:dates|events|calendar|diary|(?:up)?coming|ahead|reminders)\b/i.test(text);
 
 /** The line is the school's name and little else. */
 export const isSchoolName = (text: string): boolean =>

@@ -19,7 +19,12 @@ const TRAILING_JOINTS = /(?<![\s,;(])(?:[\s,;(]|\b(?:and|but|so)\b){1,8}$/;
 
 /** Where the words about one date give way to those about the next; nowhere in a plain list of dates. */
 function cutBetween({ tokens, clauses }: Sentence, first: DateMention, second: DateMention): number[] {
-  const between = tokens.filter(({ start }) => start >= first.end && start < second.start);
+  // A bracket that closes before the second date is about the first.
+  const bracket = tokens.findLast(
+    ({ text, start }) => text === ')' && start > first.end && start < second.start,
+  );
+  const between = tokens.filter(({ start }) => start >= (bracket?.end ?? first.end) && start < second.start);
+  if (bracket) return [between.find((token) => says(token, JOINT))?.start ?? bracket.end];
   if (
     between.every((token) => is(token, 'PUNCT', 'CCONJ')) &&
     !clauses.some((clause) => clause.subject[0]?.start === second.start)

@@ -27,8 +27,9 @@ function read(printed: string, isDateCell: boolean): Recognised {
   const fullDates = findFullDates(left);
   left = blankOut(left, fullDates);
   const times = findTimes(left);
+  left = blankOut(left, times);
   const repeats = findRepeats(left);
-  left = blankOut(left, [...times, ...repeats]);
+  left = blankOut(left, repeats);
   const points = [...fullDates, ...findDateParts(left)].sort(byPosition);
   const chained = chainPoints(points, line, isDateCell).map((mention) => widenToWeek(mention, line));
   const dates = boundRepeats(repeats, chained, line);

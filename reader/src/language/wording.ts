@@ -59,6 +59,6 @@ export const REASONS = {
   lostDash: 'There seem to be two days here, with no dash or comma to be seen between them.',
   brokenDate: 'Part of this date could not be read.',
   guessed: 'This was taken from a neighbouring row, so it may not apply.',
-
+  inBreak: (title: string): string => `This is weekly, but the notice also has “${title}” on this day.`,
   noTitle: 'It is not clear what happens on this day.',
 };

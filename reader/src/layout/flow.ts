@@ -6,20 +6,19 @@ import { type Extent, extentOfColumns, extentOfTable } from './extents.ts';
 import { mainGutter } from './gutters.ts';
 import { linesOf, runsByLine, type Strip, stripsOf } from './lines.ts';
 import { linesToProse } from './prose.ts';
-import type { RuledTable } from './ruled/index.ts';
 import type { Sheet } from './sheet.ts';
 import { edgeBetweenTexts } from './textColumns.ts';
-import type { Block } from './types.ts';
+import type { Block, LaidOut } from './types.ts';
 
-type Item = TextRun | RuledTable;
+export type Item = TextRun | LaidOut;
 
-const isRun = (item: Item): item is TextRun => 'words' in item;
+export const isRun = (item: Item): item is TextRun => 'words' in item;
 const itemsOf = (strips: Strip<Item>[]): Item[] => strips.flatMap(({ items }) => items);
 
 function singleColumn(items: Item[], sheet: Sheet): Block[] {
   return splitBefore(items, (item, previous) => !isRun(item) || !isRun(previous)).flatMap((group) => {
     const first = group[0]!;
-    return isRun(first) ? linesToProse(linesOf(group.filter(isRun)), sheet) : [first.table];
+    return isRun(first) ? linesToProse(linesOf(group.filter(isRun)), sheet) : first.blocks;
   });
 }
 

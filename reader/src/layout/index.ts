@@ -1,5 +1,6 @@
 import type { PageText, TextRun } from '../text/types.ts';
 import { splitAtTabStops, withSpacesClosed } from './aligned/columns.ts';
+import { withBoxesLaidOut } from './boxes.ts';
 import { flow } from './flow.ts';
 import { withHeadings } from './headings.ts';
 import { joinContinuations } from './joins.ts';
@@ -24,7 +25,7 @@ function layOutPage(page: PageText, margin: TextRun[]): Block[] {
     kind: 'margin',
     passage: passageOf([line], page.number),
   }));
-  return [...flow([...tables, ...runs], sheet), ...margins];
+  return [...flow(withBoxesLaidOut([...tables, ...runs], sheet), sheet), ...margins];
 }
 
 /** Finds a notice's structure from where its words and rulings lie; it knows no language. */

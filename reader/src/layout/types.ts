@@ -7,6 +7,8 @@ export interface Passage {
   lines: Word[][];
   page: number;
   box: Box;
+  /** The printed box that it is the first line of. */
+  frame?: Box;
 }
 
 export interface Heading {
@@ -63,3 +65,9 @@ export interface Table {
 
 /** A notice is its blocks in reading order, joined across columns and pages. */
 export type Block = Heading | Paragraph | List | Table | Margin;
+
+/** A part of the page whose structure is settled: a ruled table, or a row of boxes. */
+export interface LaidOut {
+  blocks: Block[];
+  box: Box;
+}

@@ -1,3 +1,4 @@
+import { centreX, centreY, contains } from '../geometry.ts';
 import { isExact, isReplyChoice, parse, recognise, splitSentences, standingOf } from '../language/index.ts';
 import { splitBefore } from '../layout/collections.ts';
 import type { Block, Passage, Table } from '../layout/types.ts';
@@ -54,6 +55,12 @@ const under = (heading: Line, above: Line[]): Line[] => [
   ),
 ];
 
+/** A box's heading may go on over the plain text below, unless it names a class: what follows is not theirs alone. */
+function endsBefore({ passage: { frame, page }, read, text }: Line, next: Passage, notice: Notice): boolean {
+  const isOutside = frame && (next.page !== page || !contains(frame, centreX(next.box), centreY(next.box)));
+  return Boolean(isOutside && !notice.isTitle(text) && (next.frame ?? read.audiences.length > 0));
+}
+
 /** A short item of a packing list can pass for a heading. */
 function continuesList(line: Line, stretch: Line[]): boolean {
   const lead = stretch.findLast(({ label }) => label);
@@ -83,8 +90,15 @@ export function statementsOf(blocks: Block[], notice: Notice): Statement[] {
     stretch = [];
   }
 
+  function leaveBoxesFor(next: Passage): void {
+    const ended = headings.findIndex((heading) => endsBefore(heading, next, notice));
+    if (ended >= 0 || next.frame) closeStretch();
+    headings = headings.slice(ended + 1);
+  }
+
   function readProse(prose: Block[]): void {
     for (const line of withDatesPlaced(linesOf(prose, notice.datelines))) {
+      leaveBoxesFor(line.passage);
       const isText = line.kind === 'text' || continuesList(line, stretch);
       const isDatedHeading = isText && line.isProminent && !line.label && line.read.dates.length > 0;
       if (!isText || isDatedHeading) {
@@ -96,6 +110,7 @@ export function statementsOf(blocks: Block[], notice: Notice): Statement[] {
   }
 
   function readTable(table: Table): void {
+    leaveBoxesFor(table.cells[0]!.passage);
     const caption = stretch.filter(({ label, text }) => label && text === '').slice(-1);
     closeStretch();
     const rows = tableStatements(table, [...caption.map(({ passage }) => passage), ...inherited()]);

@@ -16,6 +16,7 @@ import type { Block, Passage } from '../layout/types.ts';
 import type { PageText, Word } from '../text/types.ts';
 import type { Draft } from './drafts/draft.ts';
 import type { Notice } from './notice/index.ts';
+import { diaryLinesIn } from './prose/lines.ts';
 import { clip, sourceOf } from './source.ts';
 import { onOrAfter, toIsoOrNull, type Day } from './when/days.ts';
 import { occurrencesOf } from './when/occurrences.ts';
@@ -71,5 +72,9 @@ export function unusedLinesOf(
     });
   return blocks
     .filter(({ kind }) => kind !== 'margin')
-    .flatMap((block) => passagesOf(block).flatMap((passage) => linesIn(passage, block)));
+    .flatMap((block) =>
+      passagesOf(block)
+        .flatMap(diaryLinesIn)
+        .flatMap((passage) => linesIn(passage, block)),
+    );
 }

@@ -70,7 +70,7 @@ function shareMonths(points: PlacedPoint[], text: string): DatePoint[] {
       weekday,
       day,
       month: ((donor.month + shift + 11) % 12) + 1,
-      year: shift === 0 ? donor.year : undefined,
+      year: year ?? (shift === 0 ? donor.year : undefined),
     };
   });
 }

@@ -1,6 +1,6 @@
 import { numberOf, ORDINAL_ENDING } from '../numbers.ts';
 import { pattern, type Recogniser } from '../spans.ts';
-import { DAY, NUMBERED_THING, WEEKDAY } from './names.ts';
+import { DAY, NUMBERED_THING, WEEKDAY, YEAR, yearOf } from './names.ts';
 import type { Candidate } from './types.ts';
 
 const WEEKDAY_BEFORE = new RegExp(String.raw`${WEEKDAY}[\s,(]*$`, 'i');
@@ -11,17 +11,18 @@ const STANDS_ALONE =
 
 /** "the 24th", "Friday 30th", "Fri 30", and any other number that a date beside it could adopt. */
 export const dayAlone: Recogniser<Candidate> = {
-  pattern: pattern`(?<article>\bthe\s+)?(?<![a-z]{2}|(?<!\d[a-z])[a-z]-|\d[:.])(?<day>${DAY})(?![a-z])`,
-  read: ({ article, day = '' }, { before, after }) => {
+  pattern: pattern`(?<article>\bthe\s+)?(?<![a-z]{2}|(?<!\d[a-z])[a-z]-|\d[:.])(?<day>${DAY})(?![a-z])(?:,\s?(?<year>${YEAR}))?`,
+  read: ({ article, day = '', year }, { before, after }) => {
     if (NUMBERED_THING.test(before)) return null;
     const isOrdinal = new RegExp(ORDINAL_ENDING, 'i').test(day);
     const standsAlone = STANDS_ALONE.test(after);
     const besideWeekday =
       (WEEKDAY_BEFORE.test(before) && (isOrdinal || standsAlone)) || WEEKDAY_AFTER.test(after);
-    if (besideWeekday) return { day: numberOf(day) };
-    if (!standsAlone) return null;
+    const point = { day: numberOf(day), year: yearOf(year) };
+    if (besideWeekday) return point;
+    if (!standsAlone && !year) return null;
     const isNamed =
       isOrdinal && (Boolean(article) || /\b(on|by|until)\s$/i.test(before)) && !/^\s+[A-Z][a-z]/.test(after);
-    return { day: numberOf(day), tentative: !isNamed };
+    return { ...point, tentative: !isNamed };
   },
 };

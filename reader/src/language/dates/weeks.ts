@@ -1,7 +1,7 @@
 import { CARDINAL_WORD, numberOf } from '../numbers.ts';
 import { byPosition, findAll, pattern, textBefore, type Recogniser } from '../spans.ts';
 import { WEEKDAY, WEEKDAY_NAMES, weekdayOf } from './names.ts';
-import type { DateMention } from './types.ts';
+import type { DateMention, DatePoint } from './types.ts';
 
 const WEEK_LEAD =
   /(?:\bthe\s)?\b(?:w\/?[cb]\.?|w\.[cb]\.?|(?:week|wk)\s(?:commencing|beginning|starting|of|comm\.?|beg\.?|(ending)))[\s:]*$/i;
@@ -12,6 +12,12 @@ const LENGTH = new RegExp(
 );
 const OPENS = /\b(?:from|start(?:s|ing)?|begin(?:s|ning)?|commenc(?:es?|ing))(?:\s\w+)?(?:\son)?\W*$/i;
 const CLOSES = /\b(?:until|till|through|thru|to|end(?:s|ing)?|finish(?:es|ing)?)(?:\son)?\W*$/i;
+const EXCEPTS =
+  /\b(?:except(?:ing)?|excl(?:uding|\.)?|apart\sfrom|other\sthan|not|skipping|no(?:\s\w+){1,2})(?:\s(?:on|for|in|during|over|the|half[-\s]term))*\W*$/i;
+
+/** "except 12 May", "(no lesson on 12 May)": a weekly repeat leaves that date out. */
+export const isExcepted = (date: DateMention, text: string): boolean =>
+  date.form !== 'weekly' && EXCEPTS.test(textBefore(text, date));
 
 /** "every Tuesday", "Mondays and Wednesdays", "every other Friday". */
 const repeat: Recogniser<Pick<DateMention, 'form' | 'points' | 'weekdays' | 'interval'>> = {
@@ -47,11 +53,25 @@ export function widenToWeek(mention: DateMention, text: string): DateMention {
   return isWeek ? { ...mention, start, form: mention.form === 'days' ? 'week' : mention.form } : mention;
 }
 
+/** It keeps its words out of titles, and dates nothing. */
+const spent = (bound: DateMention): DateMention => ({ ...bound, form: 'days', points: [] });
+
+const isWholeMonth = (date: DateMention, text: string): boolean =>
+  date.form === 'days' &&
+  date.points.length === 1 &&
+  date.points[0]?.month !== undefined &&
+  /days?\s(?:in|during|throughout|of)\s$/i.test(textBefore(text, date));
+
+const endsOfMonth = ({ points: [month] }: DateMention): DatePoint[] => [
+  { ...month, day: 1 },
+  { ...month, relative: { unit: 'place-in-month', count: -1 } },
+];
+
 /** Gives each weekly repeat the dates that bound it: "every Tuesday from 9 February to 2 March". */
 export function boundRepeats(repeats: DateMention[], dates: DateMention[], text: string): DateMention[] {
   let left = dates;
   const bounded = repeats.flatMap((weekly) => {
-    const dated = left.filter(({ points }) => points[0]?.day !== undefined);
+    const dated = left.filter((date) => date.points[0]?.day !== undefined && !isExcepted(date, text));
     const range = dated.find(({ form }) => form === 'range');
     const first = dated.find((date) => OPENS.test(textBefore(text, date)) && date.points.length === 1);
     const last = dated.find((date) => CLOSES.test(textBefore(text, date)));
@@ -65,16 +85,20 @@ export function boundRepeats(repeats: DateMention[], dates: DateMention[], text:
           : last
             ? [last]
             : [];
+    const month = dated.length === 0 ? left.find((date) => isWholeMonth(date, text)) : undefined;
+    if (month) {
+      left = left.filter((date) => date !== month);
+      return [{ ...weekly, points: endsOfMonth(month) }, spent(month)];
+    }
     // Beside a list or a lone first date, the weekday only describes them.
     if (bounds.length === 0) return dated.length > 0 ? [] : [weekly];
     left = left.filter((date) => !bounds.includes(date));
     const points = bounds.flatMap((bound) => bound.points);
     const fromNow =
       bounds[0] === last && points.length === 1 ? [{ relative: { unit: 'day', count: 0 } as const }] : [];
-    const spent = bounds.map((bound) => ({ ...bound, form: 'days' as const, points: [] }));
     return [
       { ...weekly, points: [...fromNow, ...points], weeks: length ? numberOf(length) : undefined },
-      ...spent,
+      ...bounds.map(spent),
     ];
   });
   return [...left, ...bounded].sort(byPosition);

@@ -14,6 +14,7 @@ const COLLECTIVES = words('class family team group baby choir');
 const PARTICLES = words('in up off out along back as');
 const SCHEDULING =
   /^(?:start|begin|end|finish|close|open|re-?open|resume|run|return|meet|leave|depart|continue|fall|kick|need|go)(?:e?s)?$/;
+const FOLLOWS_NAME = /^(?:is|will|runs|starts|begins|takes|returns)$/;
 
 /** An open-class word and its neighbours. */
 interface Place {
@@ -113,6 +114,15 @@ const RULES: [Tag, (place: Place) => boolean][] = [
     ({ token, isInList, next, afterNext }) =>
       token.tag === 'VERB' && isInList && is(next, 'NOUN') && (!afterNext || is(afterNext, 'PUNCT', 'CCONJ')),
   ],
+  // "Swim lessons take place"
+  [
+    'NOUN',
+    ({ token, previous, next, afterNext }) =>
+      token.tag === 'VERB' &&
+      !previous &&
+      is(next, 'NOUN') &&
+      (is(afterNext, 'AUX') || /^(?:take|start|begin|run|resume|end)s?$/.test(afterNext?.word ?? '')),
+  ],
   // "Picture retakes are", "Water play starts"
   [
     'NOUN',
@@ -191,7 +201,8 @@ function continuesList(tokens: readonly Token[], index: number): boolean {
 
 function lengthOfOpeningName(tokens: readonly Token[]): number {
   const end = tokens.findIndex((token) => !isCapitalised(token) && !is(token, 'DET', 'ADP', 'PART', 'CCONJ'));
-  const isSubject = /^(?:is|will)$/.test(tokens[end]?.word ?? '') && is(tokens[end - 1], ...OPEN_CLASS);
+  const verb = end + Number(is(tokens[end], 'NOUN') && tokens.slice(1, end).some(isCapitalised));
+  const isSubject = FOLLOWS_NAME.test(tokens[verb]?.word ?? '') && is(tokens[end - 1], ...OPEN_CLASS);
   return end > 1 && isSubject && !/^(?:remember|note)$/.test(tokens[0]?.word ?? '') ? end : 0;
 }
 

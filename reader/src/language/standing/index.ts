@@ -1,4 +1,5 @@
 import type { DateMention } from '../dates/types.ts';
+import { isExcepted } from '../dates/weeks.ts';
 import { isPast, type Clause } from '../grammar/clauses.ts';
 import type { Sentence } from '../grammar/sentences.ts';
 import { remembered } from '../remembered.ts';
@@ -28,7 +29,7 @@ const THANKS = /^(?:a (?:big|huge) )?(?:thank|well done|congrat)/i;
 const clauseAt = ({ clauses }: Sentence, date: DateMention): Clause | undefined =>
   clauses.find(({ tokens }) => tokens.some(({ start }) => start === date.start));
 
-/** Nothing is planned for it: it is in reserve, in the background, or only recalled. */
+/** Nothing is planned for it: it is in reserve, in the background, only recalled, or left out of a repeat. */
 function isAside(date: DateMention, sentence: Sentence): boolean {
   const { text, dates, clauses } = sentence;
   const [before, clause] = [textBefore(text, date), clauseAt(sentence, date)];
@@ -40,7 +41,8 @@ function isAside(date: DateMention, sentence: Sentence): boolean {
     date.start > startOfFallback(text) ||
     BACKGROUND.test(before) ||
     /^'s\b/.test(textAfter(text, date)) ||
-    isRecalled
+    isRecalled ||
+    (dates.some(({ form }) => form === 'weekly') && isExcepted(date, text))
   );
 }
 

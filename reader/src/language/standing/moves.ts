@@ -17,7 +17,7 @@ const LEADS_TO_OLD = anyOf(
   /\b(?:originally|previously|formerly|instead of|rather than|in place of|(?:old|original|previous) date)\b[^,;.()]{0,32}$/,
   /\b(?:was|were|had been) (?:\w+ )?(?:scheduled|planned|booked|set|going|meant|supposed|to)\b[^,;.()]{0,32}$/,
   /\b(?:cancell?ed on|(?:cannot|can't|no longer) (?:make|do|come)|no longer be)\b[^,;.()]{0,32}$/,
-  /\b(?:not|was)(?: on)?:? $/,
+  /\b(?:not|was)(?: on)?:? $|(?:\bnot|n't) (?:now )?be (?:held )?on $/,
 );
 
 /** "Was on 3 May" tells of a move only beside another date, or as a note by itself. */

@@ -14,6 +14,8 @@ export const writeWeek = (firstDay: string): string => `week of ${firstDay}`;
 
 export const writeWeekly = (weekday: string, days: string): string => `every ${weekday} from ${days}`;
 
+export const writeEnds = (period: string): [string, string] => [`${period} starts`, `${period} ends`];
+
 /** What is left of a cell without its dates and times names no event: "Week 3", "evening", a misread letter. */
 export const saysNothingMore = (rest: string): boolean =>
   !/\p{L}{3}|\p{Lu}{2}/u.test(

@@ -2,7 +2,7 @@ import { headOf, is, isFamily, says, takeUntil, wordsOf } from '../grammar/phras
 import type { Sentence } from '../grammar/sentences.ts';
 import type { Token } from '../grammar/tokens.ts';
 import { anyOf } from '../spans.ts';
-import { capitalise, joinTitles, titleFrom, type Title } from './title.ts';
+import { capitalise, firstPhraseOf, joinTitles, titleFrom, type Title } from './title.ts';
 
 const schoolThen = ({ source }: RegExp): RegExp =>
   new RegExp(
@@ -81,3 +81,7 @@ export function closureIn(sentence: Sentence): Title | null {
 
 export const namesClosure = ({ text }: Title): boolean =>
   /^(?:\w+ (?:clos|reopen)|No school|Back to school)/.test(text);
+
+/** The "practice" of "No practice this week". */
+export const thingCalledOffIn = (title: Title): string | undefined =>
+  /^No (.+)/i.exec(firstPhraseOf(title).text)?.[1]?.replace(/ (?:during|over|this|next|due) .*/, '');

@@ -57,7 +57,7 @@ export function titleOfCell(read: Sentence): Title | null {
 /** "Swimming dates" and "Costume due" head a column of dates, and say what falls on them. */
 export function eventInLabel(label: string): Title | undefined {
   const [name] = /^.+(?= (?:dates?|days?)$)|^.+ (?:due|deadline)$/i.exec(label) ?? [];
-  return name && !isGenericHeading(name) && !/^(?:due|start|end|date due)$/i.test(name)
+  return name && !isGenericHeading(name) && !/^(?:due|start|end|first|last|date due)$/i.test(name)
     ? { text: capitalise(name), kind: 'name' }
     : undefined;
 }

@@ -95,6 +95,7 @@ export function titleFrom(tokens: readonly Token[], kind: Title['kind'], lead = 
   );
   const text = print(kept)
     .replace(/\s*\(\s*\)|\s*\([^)]*$/g, '')
+    .replace(/^([^()]*)\)/, '$1')
     .replace(/^([^"]*)"([^"]*)$/, '$1$2');
   const isLoneVerb =
     kind === 'activity' && !kept.some((token) => is(token, 'NOUN', 'PROPN', 'ADJ') || says(token, /ing$/));

@@ -48,7 +48,7 @@ export function breaksCleanly({ pieces }: GridLine, place: number, across: GridL
   return pieces.length > 0 && [start, end].every((edge) => across.some(({ at }) => Math.abs(at - edge) < em));
 }
 
-function meet(a: Ruling, b: Ruling, slack: number): boolean {
+export function meet(a: Ruling, b: Ruling, slack: number): boolean {
   if (a.direction === b.direction) {
     return Math.abs(a.at - b.at) < slack / 2 && a.from < b.to + slack && b.from < a.to + slack;
   }

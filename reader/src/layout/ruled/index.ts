@@ -1,9 +1,9 @@
-import { type Box, centreX, heightOf, widthOf } from '../../geometry.ts';
+import { centreX, heightOf, widthOf } from '../../geometry.ts';
 import type { TextRun } from '../../text/types.ts';
 import { neighbours, unique } from '../collections.ts';
 import { runsByLine } from '../lines.ts';
 import type { Sheet } from '../sheet.ts';
-import type { Table } from '../types.ts';
+import type { LaidOut } from '../types.ts';
 import { gridToCells } from './cells.ts';
 import { frameOf, type Grid, rulingsToGrids, trackAt } from './grids.ts';
 import {
@@ -15,11 +15,6 @@ import {
   withUnruledColumns,
   withUnruledRows,
 } from './repairs.ts';
-
-export interface RuledTable {
-  table: Table;
-  box: Box;
-}
 
 const hasRowsAndColumns = ({ verticals, horizontals }: Grid): boolean =>
   verticals.length > 2 && horizontals.length > 2;
@@ -34,9 +29,9 @@ function rulesItsRows(grid: Grid, runs: TextRun[]): boolean {
 }
 
 /** The tables whose rows and columns are both printed, and the text that lies outside them. */
-export function ruledTables(runs: TextRun[], { page, rulings, em }: Sheet): [RuledTable[], TextRun[]] {
+export function ruledTables(runs: TextRun[], { page, rulings, em }: Sheet): [LaidOut[], TextRun[]] {
   const area = (grid: Grid): number => widthOf(frameOf(grid)) * heightOf(frameOf(grid));
-  const tables: RuledTable[] = [];
+  const tables: LaidOut[] = [];
   let free = runs;
   const networks = rulingsToGrids(rulings, em).flatMap((grid) => splitAtChannels(grid, runs, em));
   for (const network of networks.sort((a, b) => area(b) - area(a))) {
@@ -48,7 +43,7 @@ export function ruledTables(runs: TextRun[], { page, rulings, em }: Sheet): [Rul
     const inside = new Set(runsInside(grid, free));
     const cells = gridToCells(grid, [...inside], page, em);
     const size = { rowCount: grid.horizontals.length - 1, columnCount: grid.verticals.length - 1 };
-    tables.push({ table: { kind: 'table', ...size, cells }, box: frameOf(grid) });
+    tables.push({ blocks: [{ kind: 'table', ...size, cells }], box: frameOf(grid) });
     free = free.filter((run) => !inside.has(run));
   }
   return [tables, free];

@@ -2,6 +2,7 @@ import {
   eventDatesIn,
   isBrokenOff,
   isExact,
+  isExcepted,
   REASONS,
   recognise,
   recogniseWhen,
@@ -14,7 +15,7 @@ import { textOf } from '../../layout/passage.ts';
 import { doubtAboutPrint, doubtBetween } from '../doubts.ts';
 import type { Part, Statement } from '../statement.ts';
 import type { Day } from '../when/days.ts';
-import { occurrencesOf, type Occurrence } from '../when/occurrences.ts';
+import { covers, occurrencesOf, type Occurrence } from '../when/occurrences.ts';
 import type { Setting } from '../when/resolve.ts';
 import { settingUnder, weekOf } from '../when/setting.ts';
 import type { Said } from './said.ts';
@@ -78,6 +79,13 @@ function printedDates(said: Said[], { inherited, prose }: Statement): Printed[] 
     .slice(0, 1);
 }
 
+function withoutExceptions(occurrences: Occurrence[], said: Said[], setting: Setting): Occurrence[] {
+  const excepted = said
+    .flatMap(({ read }) => read.dates.filter((date) => isExact(date) && isExcepted(date, read.text)))
+    .flatMap((date) => occurrencesOf(date, setting));
+  return occurrences.filter(({ day, isRepeat }) => !(isRepeat && excepted.some((days) => covers(days, day))));
+}
+
 /** Places a statement on the calendar. A weekday, a day and a month printed in separate cells complete one another. */
 export function datingOf(said: Said[], statement: Statement, outer: Setting): Dating {
   const printed = printedDates(said, statement);
@@ -125,5 +133,8 @@ export function datingOf(said: Said[], statement: Statement, outer: Setting): Da
       return former ?? (isCancelled && part.role === 'note' && statement.prose ? dates[0] : undefined);
     })
     .find(Boolean);
-  return { occurrences, movedFrom: (former && occurrencesOf(former, setting)[0]?.day) ?? null };
+  return {
+    occurrences: withoutExceptions(occurrences, said, setting),
+    movedFrom: (former && occurrencesOf(former, setting)[0]?.day) ?? null,
+  };
 }

@@ -10,6 +10,8 @@ export interface Draft {
   kind: 'event' | 'deadline' | 'addition';
   day: Day | null;
   lastDay: Day | null;
+  /** It is one week of a repeat. */
+  isRepeat: boolean;
   time: string | null;
   title: Title;
   details: string[];

@@ -10,6 +10,7 @@ import { doubtBetween, slight } from '../doubts.ts';
 import type { Notice } from '../notice/index.ts';
 import type { Statement } from '../statement.ts';
 import type { Day } from '../when/days.ts';
+import type { Occurrence } from '../when/occurrences.ts';
 import { targetsOf } from './audience.ts';
 import { datingOf } from './dates.ts';
 import { detailsOf } from './details.ts';
@@ -27,7 +28,7 @@ interface Status {
   isCancelled: boolean;
 }
 
-const UNDATED = { day: null, lastDay: null, doubts: [doubtBetween('no-date', REASONS.noDate)] };
+const UNDATED: Occurrence = { day: null, lastDay: null, doubts: [doubtBetween('no-date', REASONS.noDate)] };
 
 /** In prose only the dated sentence speaks for the event; in a row, every cell does. */
 function statusOf(said: Said[], isProse: boolean): Status {
@@ -87,6 +88,7 @@ export function draftsOf(statement: Statement, notice: Notice, previous: Day | u
       kind: isAddition ? 'addition' : isDeadline ? 'deadline' : 'event',
       day: occurrence.day,
       lastDay: occurrence.lastDay,
+      isRepeat: occurrence.isRepeat ?? false,
       time: group.time ?? timing.time,
       timeDoubts: (group.time ? group : timing).timeDoubts,
       title,
@@ -94,7 +96,6 @@ export function draftsOf(statement: Statement, notice: Notice, previous: Day | u
       items: [...group.items, ...items],
       targets: group.targets,
       doubts: [...occurrence.doubts, ...doubts],
-
       daily: isWantedDaily,
       movedFrom,
       cancelled: isCancelled,

@@ -21,7 +21,7 @@ const isShort = ({ text }: Title): boolean => text.split(' ').length <= SHORT_CE
 function under(caption: Title | undefined, cell: Title): Title {
   const words = keywordsOf(cell.text);
   const repeats = !caption || [...keywordsOf(caption.text)].some((word) => words.has(word));
-  return (!repeats && joinTitles(caption, cell)) || cell;
+  return (!repeats && joinTitles(caption, { ...cell, isProper: true })) || cell;
 }
 
 /** A row is named by its event cell. Where that says little, or there is none, the caption and the other cells help. */

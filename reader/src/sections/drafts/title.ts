@@ -16,7 +16,9 @@ export function titleFor(
   const ofHeading = (text = ''): Title | undefined =>
     [titleOfHeading(text, notice.letterhead)].find(saysWhat);
   const headings = inherited.map(textOf);
-  const above = [...headings, notice.title].map(ofHeading).find(Boolean);
+  // A title that no longer stands over a named row heads another part of the notice.
+  const isNamedRow = !prose && headings.length > 0 && said.some(({ part }) => part.role === 'what');
+  const above = [...headings, isNamedRow ? '' : notice.title].map(ofHeading).find(Boolean);
   const title = prose
     ? titleOfProse(said, owed, {
         topic: titleOfHeading(prose.topic ?? '', notice.letterhead) ?? undefined,

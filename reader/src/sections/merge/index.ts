@@ -1,6 +1,7 @@
 import { isProse, type Draft } from '../drafts/draft.ts';
 import type { Notice } from '../notice/index.ts';
 import { withAdditions } from './additions.ts';
+import { withBreaksInRepeats } from './breaks.ts';
 import { ALL, likeness } from './likeness.ts';
 import { mergeRepeats } from './repeats.ts';
 
@@ -14,7 +15,7 @@ const isReplaced = (event: Draft, all: Draft[]): boolean =>
 
 /** One draft for each event, with all that the notice says of it anywhere. */
 export function mergeDrafts(drafts: Draft[], notice: Notice): Draft[] {
-  const events = mergeRepeats(drafts.filter(({ kind }) => kind !== 'addition'));
+  const events = mergeRepeats(withBreaksInRepeats(drafts.filter(({ kind }) => kind !== 'addition')));
   const additions = drafts.filter(({ kind }) => kind === 'addition');
   return withAdditions(events, additions, notice).filter((event, _, all) => !isReplaced(event, all));
 }

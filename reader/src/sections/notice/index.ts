@@ -52,14 +52,15 @@ export function describeNotice(blocks: Block[], today: Day, locale: string): Not
   const points = lines.flatMap(({ dates }) => dates.flatMap((date) => date.points));
   const scanned: Setting = { now: today, hasOwnDate: false, order: orderOf(points, today, locale) };
   const dateline = findDateline(lines, scanned);
+  const span = lines
+    .filter((line) => line.isOpening || line.block.kind === 'heading')
+    .map(({ text }) => schoolYearIn(text))
+    .find(Boolean);
   const setting: Setting = {
     ...scanned,
-    now: dateline?.day ?? yearByWeekdays(points, scanned),
+    now: dateline?.day ?? yearByWeekdays(points, { ...scanned, span }),
     hasOwnDate: dateline !== undefined,
-    span: lines
-      .filter((line) => line.isOpening || line.block.kind === 'heading')
-      .map(({ text }) => schoolYearIn(text))
-      .find(Boolean),
+    span,
   };
   const weekIn = ({ dates }: Printed): Day | undefined =>
     dates.map((date) => weekOf(date, setting)).find(Boolean);
@@ -68,7 +69,9 @@ export function describeNotice(blocks: Block[], today: Day, locale: string): Not
     .flatMap(({ text }) => schoolNamesIn(text))
     .join(' ')
     .toLowerCase();
-  const periods = opening.filter((line) => weekIn(line) && namesOnlyPeriod(line));
+  // "This week" heads a section, and names no week of its own.
+  const naming = opening.filter(({ dates }) => !dates.every(isThisWeek));
+  const periods = naming.filter((line) => weekIn(line) && namesOnlyPeriod(line));
   const stamps = lines.filter(
     ({ text, dates: [date], block }) =>
       block.kind !== 'table' &&
@@ -83,14 +86,8 @@ export function describeNotice(blocks: Block[], today: Day, locale: string): Not
     hasSubject:
       title !== '' &&
       opening.some(({ text }, index) => text.endsWith(title) && isSalutation(opening[index - 1]?.text ?? '')),
-    setting: {
-      ...setting,
-      week: opening
-        .filter(({ dates }) => !dates.every(isThisWeek))
-        .map(weekIn)
-        .find(Boolean),
-    },
-    audience: findAudience(lines, opening, letterhead),
+    setting: { ...setting, week: naming.map(weekIn).find(Boolean) },
+    audience: findAudience(lines, opening, letterhead, title),
     letterhead,
     datelines: new Set(
       [...(dateline ? [dateline.line] : []), ...periods, ...stamps].map(({ passage }) => passage),

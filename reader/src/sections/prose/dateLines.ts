@@ -4,6 +4,7 @@ import {
   isExact,
   isGenericHeading,
   isName,
+  opensWithDay,
   parse,
   splitBareDay,
   standingOf,
@@ -60,16 +61,14 @@ function asPoster(lines: Line[]): Line[] | undefined {
   ];
 }
 
-/** "Fees" over a paragraph with dates of its own is a heading, and not a label of the event before. */
-function asHeadingOfNews(line: Line, next: Line | undefined): Line {
+/** "Fees" over a paragraph with dates of its own is a heading, and not a label of the event before. So is "Dates" over a diary. */
+function asHeadingOfNews(line: Line, index: number, lines: Line[]): Line {
   const { label, ...unlabelled } = line;
+  const [next, afterNext] = lines.slice(index + 1, index + 3);
+  if (!label || line.text !== '' || !next || next.label) return line;
   const headsNews =
-    label?.introduces === 'note' &&
-    line.isProminent &&
-    line.text === '' &&
-    next &&
-    !next.label &&
-    isDated(next);
+    (label.introduces === 'note' && line.isProminent && isDated(next)) ||
+    (label.introduces === 'when' && opensWithDay(next.text) && opensWithDay(afterNext?.text ?? ''));
   return headsNews ? { ...unlabelled, kind: 'heading', text: label.text, read: parse(label.text) } : line;
 }
 
@@ -127,7 +126,7 @@ function dateLinesBelow([first, ...rest]: Line[], day: Part): void {
 export function withDatesPlaced(printed: Line[]): Line[] {
   const poster = asPoster(printed);
   if (poster) return poster;
-  const lines = placeBareDays(printed.map((line, index) => asHeadingOfNews(line, printed[index + 1])));
+  const lines = placeBareDays(printed.map(asHeadingOfNews));
   lines.forEach((line, index) => {
     if (line.kind !== 'date') return;
     if (!datesWhatFollows(lines, index)) return void Object.assign(line, AS_DATE);

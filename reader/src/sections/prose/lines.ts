@@ -6,7 +6,9 @@ import {
   isRequest,
   isSalutation,
   isSignOff,
+  leadsIntoDate,
   mend,
+  opensWithDay,
   parse,
   readLabel,
   withoutMarker,
@@ -14,8 +16,11 @@ import {
   type Label,
   type Sentence,
 } from '../../language/index.ts';
-import { passagesOf, textOf } from '../../layout/passage.ts';
+import { splitBefore } from '../../layout/collections.ts';
+import { lineText } from '../../layout/lines.ts';
+import { passageOf, passagesOf, runsOf, textOf } from '../../layout/passage.ts';
 import type { Block, Passage } from '../../layout/types.ts';
+import type { TextRun } from '../../text/types.ts';
 import type { Part } from '../statement.ts';
 
 /** A heading, a paragraph or a list item, and the job that it does in the notice. */
@@ -76,12 +81,22 @@ function lineOf(passage: Passage, block: Block): Line {
   };
 }
 
+/** In a diary that is set close, each line that opens with its day is an entry of its own. */
+export function diaryLinesIn(passage: Passage): Passage[] {
+  const lines = runsOf(passage);
+  const isEntry = ({ words }: TextRun): boolean => opensWithDay(lineText(words));
+  if (lines.length < 2 || !isEntry(lines[0]!)) return [passage];
+  const entries = splitBefore(lines, (line, above) => isEntry(line) && !leadsIntoDate(lineText(above.words)));
+  return entries.length > 1 ? entries.map((entry) => passageOf(entry, passage.page)) : [passage];
+}
+
 /** Neighbouring blocks of prose as lines, without the ones to skip and those of a form. */
 export const linesOf = (blocks: Block[], skipped: ReadonlySet<Passage>): Line[] =>
   blocks
     .flatMap((block) =>
       passagesOf(block)
         .filter((passage) => !skipped.has(passage))
+        .flatMap(diaryLinesIn)
         .map((passage) => lineOf(passage, block)),
     )
     .filter(({ text, label }) => (label ?? /[\p{L}\d]/u.test(text)) && !isFormLine(text));

@@ -9,6 +9,7 @@ import {
   titleOfHeading,
   titleOfSentence,
 } from '../../language/index.ts';
+import { listsBirthdays } from '../../language/tables/index.ts';
 import { textOf } from '../../layout/passage.ts';
 import type { Passage } from '../../layout/types.ts';
 import type { Notice } from '../notice/index.ts';
@@ -118,5 +119,11 @@ export function proseStatements(
     dated.set(opener, { parts: line.day ? [line.day, ...parts] : parts, inherited, prose });
   }
   const strays = remarks.filter((remark) => !owners.get(remark)?.length && !isOfRoutine(remark, remarks));
-  return [...dated.values(), ...strayStatements(strays, inherited, heading)];
+  const events = openers.filter(
+    (opener) => !(listsBirthdays(heading ?? '') && opener.read.clauses.every(({ verb }) => verb < 0)),
+  );
+  return [
+    ...events.flatMap((opener) => dated.get(opener) ?? []),
+    ...strayStatements(strays, inherited, heading),
+  ];
 }

@@ -1,5 +1,5 @@
 /** How the dates in neighbouring cells bear on one another. */
-import { recognise, recogniseWhen, textAt } from '../../language/index.ts';
+import { type DatePoint, recognise, recogniseWhen, textAt } from '../../language/index.ts';
 import { linksDates, writeDate, writeWeek } from '../../language/tables/index.ts';
 import { splitBefore } from '../../layout/collections.ts';
 import { type Field, fieldOf, linesIn, mergeFields } from './fields.ts';
@@ -17,6 +17,13 @@ export function isDayAfter({ point: later }: Field, { point: earlier }: Field): 
   const isMonday = later.weekday === 1 && earlier.weekday === 5;
   const step = later.day - earlier.day;
   return step === 1 || (isMonday && step === 3) || (later.day === 1 && earlier.day >= 28);
+}
+
+/** Near enough to tell a week from a term, with no year to go by; 0 unless both have a day. */
+export function roughDaysBetween(first: DatePoint | undefined, last: DatePoint | undefined): number {
+  if (!first?.day || !last?.day) return 0;
+  const months = first.month && last.month ? (last.month - first.month + 12) % 12 : 0;
+  return 30 * months + last.day - first.day;
 }
 
 /** Two dates each have a day, a month or a weekday; the halves of one date share none, and a range's are linked. */

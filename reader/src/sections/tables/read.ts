@@ -10,7 +10,6 @@ import { rowsToEntries } from './entries/index.ts';
 import { type Field, filledIn, isDate, isFilled, type Matrix, tableToMatrix } from './fields.ts';
 import { splitIntoPanels } from './panels/split.ts';
 import { upright } from './panels/upright.ts';
-
 import { isOfFigures, isProseRow, isSchedule } from './schedule.ts';
 
 interface TableReading {

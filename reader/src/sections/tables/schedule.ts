@@ -1,12 +1,14 @@
+import { headsDiary } from '../../language/index.ts';
 import { headsAMemo, isAmount, isPrice } from '../../language/tables/index.ts';
 import { shareOf } from '../../layout/collections.ts';
 import { type Column, hasUse } from './columns/column.ts';
 import { grainOf } from './dates.ts';
-import { type Field, filledIn, isDate, namesADay, wordCount } from './fields.ts';
+import { type Field, filledIn, isDate, type Matrix, namesADay, transpose, wordCount } from './fields.ts';
 import type { Panel } from './panels/upright.ts';
 
 const LONGEST_EVENT = 20;
 const LONGEST_CELL = 30;
+const HEADS_ANY_LIST: Field['topic'][] = [undefined, 'what', 'remark'];
 
 /** Notes and announcements that are set in a row of the table, but are not part of it. */
 export function isProseRow(row: Field[]): boolean {
@@ -17,6 +19,24 @@ export function isProseRow(row: Field[]): boolean {
     return spansTable && (isSentence || wordCount(text) > LONGEST_CELL);
   };
   return !row.some(isDate) && filledIn(row).some(isProse);
+}
+
+/** A diary under its own heading has nothing to do with the list beside it, however well their lines agree. */
+export function isDiaryBesideList(matrix: Matrix): boolean {
+  const isEntry = (field: Field): boolean => namesADay(field) && /\p{L}{3}/u.test(field.said.rest);
+  const columns = transpose(matrix).map(filledIn);
+  return matrix.some((row) => {
+    const index = row.findIndex(({ text }) => headsDiary(text));
+    const column = columns[index] ?? [];
+    const entries = column.slice(column.indexOf(row[index]!) + 1).slice(0, 2);
+    const others = columns.filter((other) => other !== column);
+    return (
+      entries.filter(isEntry).length === 2 &&
+      filledIn(row).length > 1 &&
+      row.every((field, at) => at === index || HEADS_ANY_LIST.includes(field.topic)) &&
+      others.every((other) => shareOf(other, ({ content }) => content === 'text') > 0.7)
+    );
+  });
 }
 
 /** Unlabelled columns are cards only when a day heads each. Under months, or above their dates, they are prose. */

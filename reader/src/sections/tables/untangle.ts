@@ -6,8 +6,10 @@ import { boxAround, emOf, endsSentence } from '../../layout/lines.ts';
 import { runsOf, textOf, wordsOf } from '../../layout/passage.ts';
 import { linesToProse } from '../../layout/prose.ts';
 import type { Block, Cell, Passage, Table } from '../../layout/types.ts';
+import { tableToMatrix } from './fields.ts';
 import { withFootnotes } from './footnotes.ts';
 import { readTable } from './read.ts';
+import { isDiaryBesideList } from './schedule.ts';
 import { withYearListed } from './calendars/yearGrid.ts';
 
 /** Cells that follow one another down a column, as the paragraphs and lists that they hold. */
@@ -49,12 +51,12 @@ function rowToProse(row: Cell[]): Block[] {
   return [row.length > 2 ? { kind: 'list', items: [passage], bullets: [] } : { kind: 'paragraph', passage }];
 }
 
-function tableToProse({ cells }: Table): Block[] {
+function tableToProse({ cells }: Table, readsDown: boolean): Block[] {
   const rows = groupBy(
     cells.filter(({ passage }) => passage.lines.length > 0),
     ({ row }) => row,
   );
-  if (readsAcross(rows)) return rows.flatMap(rowToProse);
+  if (!readsDown && readsAcross(rows)) return rows.flatMap(rowToProse);
   const spans = (row: Cell[]): boolean => row.some(({ columnSpan }) => columnSpan > 1);
   return splitBefore(rows, (row, above) => spans(row) || spans(above)).flatMap((stretch) =>
     groupBy(
@@ -68,7 +70,9 @@ function tableToProse({ cells }: Table): Block[] {
 export function untangleTables(blocks: Block[]): Block[] {
   const untangled = withYearListed(blocks).flatMap((block, index, all) => {
     if (block.kind !== 'table') return block;
-    return readTable(block, []).isProse ? tableToProse(block) : withFootnotes(block, all.slice(index + 1));
+    const areLists = isDiaryBesideList(tableToMatrix(block));
+    const isProse = areLists || readTable(block, []).isProse;
+    return isProse ? tableToProse(block, areLists) : withFootnotes(block, all.slice(index + 1));
   });
   return withHeadings(untangled);
 }

@@ -7,7 +7,12 @@ import { resolvePoint, type Resolved, type Setting } from './resolve.ts';
 /** One calendar entry's worth of days. */
 export interface Occurrence extends Resolved {
   lastDay: Day | null;
+  /** It is one week of a repeat, and so was not printed itself. */
+  isRepeat?: boolean;
 }
+
+export const covers = ({ day, lastDay }: Pick<Occurrence, 'day' | 'lastDay'>, other: Day | null): boolean =>
+  day !== null && other !== null && day <= other && other <= (lastDay ?? day);
 
 const LONGEST_RANGE = 300;
 const FRIDAY = 5;
@@ -75,6 +80,7 @@ function repeatsOf(mention: DateMention, setting: Setting): Occurrence[] {
       day,
       lastDay: null,
       isConfirmed: true,
+      isRepeat: true,
       doubts: bounds.doubts.map((doubt) => ({ ...doubt, fixes: [] })),
     }));
 }

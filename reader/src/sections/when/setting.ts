@@ -45,7 +45,7 @@ export function yearByWeekdays(points: readonly DatePoint[], setting: Setting): 
         weekdayOf(inLikelyYear({ ...point, weekday: undefined }, { ...setting, now }) ?? NaN) ===
         point.weekday,
     ).length;
-  const shifted = [setting.now - YEAR_DAYS, setting.now + YEAR_DAYS].find(
+  const shifted = [setting.now, setting.now - YEAR_DAYS, setting.now + YEAR_DAYS].find(
     (now) => agreeing(now) >= Math.max(3, 0.75 * testable.length),
   );
   return shifted ?? setting.now;

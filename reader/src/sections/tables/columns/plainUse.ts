@@ -16,6 +16,7 @@ const USE_BY_TOPIC: Partial<Record<Topic, Use>> = {
   cost: 'note',
   note: 'note',
 };
+const DATE_TOPICS: (Topic | undefined)[] = ['date', 'start', 'end'];
 
 /** "3", "2nd" or "9.30", which could be a day, a class, a week or a time. */
 const isFigure = ({ point, text }: Field): boolean => !/\p{L}{3}|\d\/\d/u.test(text) && !point?.year;
@@ -38,7 +39,7 @@ export function plainUse(column: Column): Use {
     return labelled;
   if (!topic && shareOf(body, (field) => field.content === 'text' && isDatedEvent(field)) > 0.3)
     return 'open';
-  if (holds('date') || (topic === 'date' && mentions('dates'))) return 'date';
+  if (holds('date') || (DATE_TOPICS.includes(topic) && mentions('dates'))) return 'date';
 
   if (holds('time') || (topic === 'start' && mentions('times'))) return topic === 'end' ? 'note' : 'time';
   if (mostly(column, ({ text }) => isDuration(text))) return 'note';

@@ -1,8 +1,7 @@
 import { recognise, recogniseWhen, textAt } from '../../../language/index.ts';
 import { dayMovedTo, writeMove, writeWeekly } from '../../../language/tables/index.ts';
-
 import { type Entry, type Value, valuesFor } from './entry.ts';
-import { datesStackedIn, grainOf } from '../dates.ts';
+import { datesStackedIn, grainOf, roughDaysBetween } from '../dates.ts';
 import { type Field, isScanned, wordCount } from '../fields.ts';
 
 const LONGEST_NAME = 4;
@@ -17,7 +16,9 @@ function replacing(
   doubt = several.find(({ field }) => field.doubt)?.field.doubt,
 ): Entry {
   const first = several[0]!;
-  const joined = { ...first, field: { ...first.field, text, doubt } };
+  const passages = several.map(({ field }) => field.passage);
+  const passage = { ...first.field.passage, lines: passages.flatMap(({ lines }) => lines) };
+  const joined = { ...first, field: { ...first.field, text, passage, doubt } };
   return {
     ...entry,
     values: entry.values.flatMap((value) =>
@@ -40,13 +41,7 @@ function withRange(entry: Entry): Entry {
 function spansWeeks({ field }: Value): boolean {
   const [date] = recogniseWhen(field.text).dates;
   const [first, last] = date?.form === 'range' ? date.points : [];
-  if (!first?.day || !last?.day) return false;
-  return (
-    30 * Math.abs((last.month ?? first.month ?? 0) - (first.month ?? last.month ?? 0)) +
-      last.day -
-      first.day >
-    6
-  );
+  return roughDaysBetween(first, last) > 6;
 }
 
 /** A weekday beside a range of several weeks is a weekly event, if it has a time. */

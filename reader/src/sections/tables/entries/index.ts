@@ -9,6 +9,7 @@ import { type Entry, type Value, valuesFor } from './entry.ts';
 import { perEvent } from './events.ts';
 import { rowToEntries } from './lanes.ts';
 import { mergeSpanning } from './spanning.ts';
+import { withTermsAsEnds } from './terms.ts';
 
 /** A date under a header such as "Forms due", or a cell with its own date, is another entry for the same classes. */
 function withOtherEvents(entry: Entry): Entry[] {
@@ -61,5 +62,6 @@ export function rowsToEntries(body: Matrix, columns: Column[], titles: Field[]):
   });
   return withRestartsDoubted(mergeSpanning(entries))
     .flatMap(withOtherEvents)
-    .flatMap((entry) => perEvent(entry, columns));
+    .flatMap((entry) => perEvent(entry, columns))
+    .flatMap(withTermsAsEnds);
 }

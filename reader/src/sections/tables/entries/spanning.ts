@@ -1,6 +1,5 @@
 import type { Use } from '../columns/column.ts';
 import { grainOf, isDayAfter } from '../dates.ts';
-import {} from '../fields.ts';
 import { type Entry, type Value, valuesFor } from './entry.ts';
 
 const newTo = (entry: Entry, values: Value[]): Value[] =>
