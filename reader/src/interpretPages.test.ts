@@ -31,6 +31,10 @@ describe('dates, read on Monday 5 October 2026', () => {
     ['Photos: March 8 and 9, 2028', 'en-US', '2028-03-08', '2028-03-09'],
     ['The fair will not be on 12 October but on 19 October.', 'en-GB', '2026-10-19'],
     ['Week of October 12\n- Spelling test Friday!\n- Happy Monday!', 'en-US', '2026-10-16'],
+    ['Thanksgiving break: November 25-27', 'en-US', '2026-11-25..2026-11-27'],
+    ['Class photo Monday 12.10.', 'en-US', '2026-10-12'],
+    ['Conference\nDay: Wednesday\nDate: October 21', 'en-US', '2026-10-21'],
+    ['Lessons run daily for two weeks from 12 October to 23 October.', 'en-GB', '2026-10-12..2026-10-23'],
     ['Winter break 21 December - 4 January', 'en-GB', '2026-12-21..2027-01-04'],
   ]) {
     it(`reads "${text}"`, () => assert.deepEqual(datesOf(text, locale), expected));

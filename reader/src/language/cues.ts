@@ -17,9 +17,13 @@ export const isDefinite = cue(/^The (?!school|nursery|cent|last|first)[a-z]+ (?:
 export const speaksOfChildren = ({ clauses }: Sentence): boolean =>
   clauses.some(({ subject }) => isFamily(headOf(subject)));
 export const speaksOfThatDay = cue(/\b(?:on|for) th(?:at|e) day\b(?! of)|\bthat (?:day|morning)\b/i);
-export const speaksOfEachDay = cue(/\b(?:both|each)(?: of th\w+)? (?:day|morning|night|evening|date)/i);
+export const speaksOfEachDay = cue(
+  /\b(?:both|each)(?: of th\w+| \w+(?<!school))? (?:day|morning|night|evening|date)/i,
+);
 export const speaksOfDate = cue(/\b(?:date|day)\b/i);
-export const givesNewDate = cue(/\b(?:instead|now|new date|re-?(?:book|schedul|arrang)\w*|moved)\b/i);
+export const givesNewDate = cue(
+  /\b(?:instead|now|(?:new|correct) date|re-?(?:book|schedul|arrang)\w*|moved)\b/i,
+);
 
 export const limitsAudience = cue(
   /\bonly\b|^for\b|\b(?:open|closed|offered) to\b|\b(?:is|are) for\b|\b(?:to|will) (?:attend|take part|be taking part)\b/i,
@@ -35,6 +39,7 @@ export const isRequest = cue(/^(?!.* (?:Day|Week)$)(?:.*[.!] )?(?:please )?(?:br
 export const tellsReaderToBring = cue(/\b(?:please|bring|wear|send)\b/i);
 
 export const mayHoldDate = cue(/\d|days?\b|tomorrow/i);
+export const recursMonthly = cue(/(?:\d(?:st|nd|rd|th)|day) of (?:each|every) month\b/i);
 export const leadsIntoDate = cue(/(?:[-–—,&(]|\b(?:on|by|from|to|until|and|or|is|due|the))$/i);
 export const isDateToCome = cue(/^(?:dates? )?\W*(?:tb[acd]|to be \w+)\W*$/i);
 export const spansTime = cue(/(?:[-–~]|to|till?) ?\w/);

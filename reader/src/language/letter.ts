@@ -81,7 +81,7 @@ export const classTaughtIn = (text: string): string =>
 /** The year of "2028 Term Dates" or "School Calendar 2028". */
 export const yearOfCalendar = (text: string): number | undefined =>
   Number(
-    /^(?=.*(?:term dates|(?:school|academic) calendar)\b)(?:(20\d\d) \D+|\D+ (20\d\d))$/i
+    /^(?=.*(?:term dates|closures|(?:school|academic|holiday) (?:calendar|schedule))\b)(?:(20\d\d) \D+|\D+ (20\d\d))$/i
       .exec(text)
       ?.slice(1)
       .join(''),

@@ -34,9 +34,10 @@ function cutBetween({ tokens, clauses }: Sentence, first: DateMention, second: D
   const joint =
     joints.find(({ word }) => word === ';') ??
     between.find((token) => clauses.some((clause) => clause.tokens[0] === token)) ??
-    joints.find((token) => says(token, /^(?:and|or)$/)) ??
+    [between.at(-1), ...joints].find((token) => says(token, /^(?:and|or)$/)) ??
     joints.at(-1);
-  return [joint?.start ?? first.end];
+  const ownTime = between.slice(0, 2).find((token) => is(token, 'TIME'));
+  return [joint?.start ?? ownTime?.end ?? first.end];
 }
 
 /** "Talks run from 3pm, and booking closes on Monday": the hour is the event's, and only the date is the deadline's. */

@@ -9,7 +9,7 @@ const NEWS = anyOf(
   /\b(?:coming|approaching|(?:almost|nearly) here|on (?:their|its) way|is back|there is|time (?:for|to)|is our|our turn)\b/,
 );
 const PLEASANTRY =
-  /\b(?:thank|congrat|well done|hope|hello|welcome back|happy new|apolog|sorry|believe|greetings)/i;
+  /\b(?:thank(?!sgiving)|congrat|well done|hope|hello|welcome back|happy new|apolog|sorry|believe|greetings)/i;
 
 /** It greets, thanks or looks back. */
 export const isChat = ({ text, clauses }: Sentence): boolean =>

@@ -7,6 +7,7 @@ import {
   isHabit,
   mayHoldDate,
   parse,
+  recursMonthly,
   splitSentences,
   standingOf,
   type Sentence,
@@ -34,6 +35,7 @@ function dayIn(read: Sentence, block: Block, { setting }: Notice): Day | null | 
   const weekdays = first?.weekdays ?? first?.points.flatMap(({ weekday }) => weekday ?? []) ?? [];
   if (isHabit(read) && read.rest !== '' && weekdays.length > 0)
     return Math.min(...weekdays.map((weekday) => onOrAfter(setting.now + 1, weekday)));
+  if (recursMonthly(read.text) && !read.dates.some(isExact)) return null;
   const mention = read.dates.find(isExact) ?? (block.kind === 'table' ? undefined : eventDatesIn(read)[0]);
   return (
     mention &&
@@ -59,7 +61,8 @@ export function unusedLinesOf(
   const passages = drafts
     .flatMap(({ statements }) => statements)
     .flatMap(({ parts, inherited }) => [...parts.map(({ passage }) => passage), ...inherited]);
-  const used = new Set([...new Set([...passages, ...notice.datelines])].flatMap(wordsOf));
+  const datelines = [...notice.datelines].filter((passage) => passage !== notice.postdated);
+  const used = new Set([...new Set([...passages, ...datelines])].flatMap(wordsOf));
   const days = new Set(drafts.flatMap(({ day }) => day ?? []));
   const linesIn = (passage: Passage, block: Block): UnusedLine[] =>
     unreadSentences(passage, used).flatMap((read) => {

@@ -53,7 +53,12 @@ export const dottedOrDashed: Recogniser<Candidate> = {
     const point = monthFirst(Number(first), Number(second));
     if (WEEKDAY_AFTER.test(after))
       return point && { ...point, reversible: mark === '-' || Number(first) > 12 };
-    if (mark !== '-') return null;
+    // Nothing at school starts at 18.01.
+    const isOddMinute = second?.length === 2 && Number(second) % 5 > 0 && Number(second) <= 12;
+    if (mark !== '-')
+      return point && isOddMinute && WEEKDAY_BEFORE.test(before)
+        ? { day: Number(first), month: Number(second) }
+        : null;
     const pairsUp =
       /^\s(to|through|thru|until|-|–)\s\d\d?-\d/.test(after) ||
       /\d-\d\d?\s(to|through|thru|until|-|–)\s$/.test(before);

@@ -40,7 +40,9 @@ const course: typeof repeat = {
 
 export function findRepeats(text: string): DateMention[] {
   const named = findAll(text, [repeat]);
-  return named.length > 0 || !text.includes(' weeks') ? named : findAll(text, [course]);
+  return named.length > 0 || !text.includes(' weeks') || /\b(?:daily|e(?:very|ach) ?day)\b/i.test(text)
+    ? named
+    : findAll(text, [course]);
 }
 
 /** "w/c 12th October", "the week of March 5" and "next week" mean five days. */

@@ -15,7 +15,8 @@ const HINTS = [
   /^check (?:that )?(?=.* is (?:at|in) (?:school|the))/,
   /\b(?:in (?:exchange|return) for|(?<!sale .{0,30})for(?= an? (?:\w+ )?(?:donation|contribution)))\b/,
 ];
-const ASKS_FOR_NOTHING = /\b(?:in|on) (?:your|the) (?:diar|calendar)|\b(?:provided|supplied) by\b|^thank/;
+const ASKS_FOR_NOTHING =
+  /\b(?:in|on) (?:your|the) (?:diar|calendar)|\b(?:provided|supplied) by\b|^thank(?!sgiving)/;
 
 function isOnlySupposed(clause: Clause): boolean {
   const isOffer =

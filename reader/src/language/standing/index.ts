@@ -24,7 +24,7 @@ const BACKGROUND = anyOf(
   /\b(?:since|(?<!(?:not|n't) be \w+ )after|ahead of|as (?:of|at)|born(?: on)?(?: or \w+)?(?: between)?):? $/,
   /\b(?:dated|printed|issued|updated|revised|reviewed|review date|valid until|letter of):? $/,
 );
-const THANKS = /^(?:a (?:big|huge) )?(?:thank|well done|congrat)/i;
+const THANKS = /^(?:a (?:big|huge) )?(?:thank(?!sgiving)|well done|congrat)/i;
 
 const clauseAt = ({ clauses }: Sentence, date: DateMention): Clause | undefined =>
   clauses.find(({ tokens }) => tokens.some(({ start }) => start === date.start));

@@ -37,7 +37,7 @@ export const addsToEvent = (text: string): boolean =>
     text.split(' ').length <= 3);
 
 export const namesAMenu = (title: string): boolean =>
-  /\bmenus?\b|\b(?:lunch|meal|dinner)s? (?:plan|calendar|choices)\b/i.test(title);
+  /(?<!(?:homework|learning) )\bmenus?\b|\b(?:lunch|meal|dinner)s? (?:plan|calendar|choices)\b/i.test(title);
 
 export const listsBirthdays = (title: string): boolean =>
   /^(?:\S+ )?birthdays(?: (?!and|&)\S+){0,2}$/i.test(title);

@@ -18,14 +18,14 @@ const STANDS_FOR_EVENT =
 /** These say no more, and do not even make a name with a word in front. */
 const SAYS_NOTHING =
   nouns(`date time timing programme program fun one class deadline door gate coach bus link next final
-  first last new big special main actual whole exact second third following detail thing reminder arrangement start
+  first last new big special main actual whole exact correct second third following detail thing reminder arrangement start
   showtime curtain pick-up pickup drop-off cut-off kick-off departure arrival return call period year let follow`);
 
 const isLeadingFiller = (token: Token): boolean =>
   (is(token, 'PUNCT', 'CCONJ') && token.text !== '"') ||
   says(
     token,
-    /^(?:the|an?|our|their|your|its|his|her|this|year's|term's|on|at|from|for|is|by|also|lastly|finally)$/,
+    /^(?:'?s|the|an?|our|their|your|its|his|her|this|year's|term's|on|at|from|for|is|by|also|lastly|finally)$/,
   );
 const isTrailingFiller = (token: Token): boolean =>
   (is(token, 'PUNCT', 'CCONJ', 'DET', 'AUX') && !says(token, /^[")']$/)) ||

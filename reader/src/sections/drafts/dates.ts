@@ -36,6 +36,8 @@ interface Dating {
 const isWeekdayAlone = ({ mention }: Printed): boolean =>
   !isExact(mention) && mention.points.some(({ weekday, relative }) => weekday !== undefined || relative);
 
+const isRelative = ({ mention }: Printed): boolean => mention.points.some(({ relative }) => relative);
+
 function printedIn({ part, read }: Said, isProse: boolean): Printed[] {
   const cell =
     part.role === 'when' && read.dates.length === 0 && read.times.length === 0
@@ -107,7 +109,13 @@ export function datingOf(said: Said[], statement: Statement, outer: Setting): Da
         : weekdays.length > 0 && weekdays[0]?.mention.form === 'days'),
   );
   const days = exact.filter((each) => !weeks.includes(each));
-  const setting: Setting = { ...headed, week: (weeks[0] && weekOf(weeks[0].mention, headed)) ?? headed.week };
+  const setting: Setting = {
+    ...headed,
+    week: (weeks[0] && weekOf(weeks[0].mention, headed)) ?? headed.week,
+    // "On Friday" in a dated letter is the coming one, but a table's "Friday" may be any or every one.
+    hasOwnDate:
+      headed.hasOwnDate && (statement.prose !== undefined || days.length > 0 || weekdays.some(isRelative)),
+  };
   const chosen =
     days.length > 0 ? days : weekdays.length > 0 ? weekdays : weeks.length > 0 ? weeks : printed.slice(0, 1);
   const withWeekday = (points: DatePoint[]): DatePoint[] => {

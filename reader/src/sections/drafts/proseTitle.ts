@@ -151,6 +151,10 @@ function titleFromContext(
   return own ?? explained.find((title): title is Title => title?.kind === 'name');
 }
 
+/** "14 January | 6–8 pm | Gym": what follows the hour is likelier the place than the event. */
+const givesWhenAndWhere = ({ text, dates: [date], times: [time] }: Sentence): boolean =>
+  date?.start === 0 && time !== undefined && !/\p{L}{3}/u.test(text.slice(date.end, time.start));
+
 /** From the dated sentence where it names something, or else from its heading and the sentences around it. */
 export function titleOfProse(said: Said[], owed: string[], around: Surroundings): Title | undefined {
   const { topic, above, before } = around;
@@ -169,7 +173,10 @@ export function titleOfProse(said: Said[], owed: string[], around: Surroundings)
   const own = titleOfSentence(read);
   const isLine = isName(read) && !setsLimit(read.text) && (before.length === 0 || own?.text.includes(' '));
   const isSentenceUnderHeading = topic && /[.!]$/.test(read.text);
-  if (own?.kind === 'name' && isLine && !isSentenceUnderHeading) return own;
+  if (own?.kind === 'name' && isLine && !isSentenceUnderHeading)
+    return topic && (isWholeName(topic) || hasCapitals(topic)) && givesWhenAndWhere(read)
+      ? under(topic, { ...own, isProper: true })
+      : own;
   if (owed.length > 0 && !isLine) return titleOfOwed(owed, around);
   const echo = [read, ...later, topic ?? above].map((each) => each?.text).join(' ');
   // "The visit" is the one that the heading names.

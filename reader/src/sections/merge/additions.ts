@@ -1,4 +1,4 @@
-import { isGenericHeading, tellsReaderToBring } from '../../language/index.ts';
+import { isGenericHeading, speaksOfEachDay, tellsReaderToBring } from '../../language/index.ts';
 import { unique } from '../../layout/collections.ts';
 import { textOf } from '../../layout/passage.ts';
 import { isProse, type Draft } from '../drafts/draft.ts';
@@ -27,7 +27,8 @@ function eventsFor(addition: Draft, events: Draft[], notice: Notice): Draft[] {
   const heading = prose ? (prose.topic ?? '') : inherited.slice(0, 1).map(textOf).join();
   const isList = parts.some(({ role }) => role === 'bring' || role === 'when');
   // Under "Field trips", a request below the table is for every row.
-  const namesRows = addition.time === null && /[^s]s$/.test(heading) && !isGenericHeading(heading);
+  const isPlural = /[^s]s$/.test(heading) && !isGenericHeading(heading);
+  const namesRows = addition.time === null && (isPlural || speaksOfEachDay(words));
   const guesses = [
     namedIn(words, SOME),
     namedIn(heading, SOME),

@@ -1,10 +1,12 @@
 import {
   introducesIssueDate,
+  isExact,
   isGenericHeading,
   isMailHeader,
   isReference,
   isSalutation,
   isSignOff,
+  schoolNamesIn,
   textBefore,
   type DateMention,
 } from '../../language/index.ts';
@@ -61,11 +63,24 @@ const standsApart = ({ line, date }: Candidate): boolean =>
   /^(?:$| ?[|·•~/])/.test(line.text.slice(date.end));
 const hasYear = ({ date }: Candidate): boolean => date.points[0]?.year !== undefined;
 
+const namesDatedEvent = (line: Printed | undefined): boolean =>
+  line !== undefined &&
+  !line.isBody &&
+  line.dates.some(isExact) &&
+  ![isGenericHeading, isReference].some((isFurniture) => isFurniture(line.rest)) &&
+  schoolNamesIn(line.text).length === 0;
+
+/** "Picnic – 6 September" looks like a masthead, but a masthead has no more of its kind beside it. */
+const isInDiary = ({ line, index }: Candidate, lines: Printed[]): boolean =>
+  namesDatedEvent(line) &&
+  (line.block.kind === 'list' || [lines[index - 1], lines[index + 1]].some(namesDatedEvent));
+
 /** A recent date needs only to stand where datelines do. */
 function isRecentDateline(candidate: Candidate, frame: Frame, today: Day): boolean {
   const { line, index, day } = candidate;
   // The one date on a poster is its event's, even when that is today.
   if (frame.greeting < 0 && frame.datedLines === 1 && day >= today) return false;
+  if (day >= today && !hasYear(candidate) && !isLabelled(candidate) && namesDatedEvent(line)) return false;
   const isAlone = hasYear(candidate) && line.rest === '';
   const headsPage =
     line.isOpening && (standsApart(candidate) || hasYear(candidate) || isGenericHeading(line.rest));
@@ -87,6 +102,7 @@ export function findDateline(lines: Printed[], setting: Setting): { line: Printe
   const [frame, today] = [frameOf(lines), setting.now];
   return lines
     .flatMap((line, index) => candidatesIn(line, index, frame, setting))
+    .filter((candidate) => isLabelled(candidate) || !isInDiary(candidate, lines))
     .find((candidate) =>
       candidate.day <= today + 1 && candidate.day >= today - LONGEST_DELAY
         ? isRecentDateline(candidate, frame, today)

@@ -33,6 +33,8 @@ export interface Notice {
   letterhead: string;
   /** Lines that give the notice's own date or week, and no event. */
   datelines: Set<Passage>;
+  /** A dateline that is later than the scan, and so may be an event's after all. */
+  postdated?: Passage;
   hasItemsInBrackets: boolean;
 }
 
@@ -92,6 +94,7 @@ export function describeNotice(blocks: Block[], today: Day, locale: string): Not
     datelines: new Set(
       [...(dateline ? [dateline.line] : []), ...periods, ...stamps].map(({ passage }) => passage),
     ),
+    postdated: dateline && dateline.day > today ? dateline.line.passage : undefined,
     hasItemsInBrackets: lines.some(({ text }) => putsItemsInBrackets(text)),
   };
 }

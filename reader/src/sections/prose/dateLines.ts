@@ -72,6 +72,15 @@ function asHeadingOfNews(line: Line, index: number, lines: Line[]): Line {
   return headsNews ? { ...unlabelled, kind: 'heading', text: label.text, read: parse(label.text) } : line;
 }
 
+/** A diary's first line can pass for a heading, whose class and name would then cover the rest. */
+const asDiaryLine = (line: Line, index: number, lines: Line[]): Line =>
+  line.isProminent &&
+  line.kind === 'text' &&
+  opensWithDay(line.text) &&
+  opensWithDay(lines[index + 1]?.text ?? '')
+    ? { ...line, isProminent: false, level: PLAIN_LEVEL }
+    : line;
+
 /** Under a month's name, "19th - Skate Night" is dated. */
 function placeBareDays(lines: Line[]): Line[] {
   const month = lines.findIndex(
@@ -126,7 +135,7 @@ function dateLinesBelow([first, ...rest]: Line[], day: Part): void {
 export function withDatesPlaced(printed: Line[]): Line[] {
   const poster = asPoster(printed);
   if (poster) return poster;
-  const lines = placeBareDays(printed.map(asHeadingOfNews));
+  const lines = placeBareDays(printed.map(asHeadingOfNews).map(asDiaryLine));
   lines.forEach((line, index) => {
     if (line.kind !== 'date') return;
     if (!datesWhatFollows(lines, index)) return void Object.assign(line, AS_DATE);

@@ -8,6 +8,7 @@ import {
   standingOf,
   titleOfSentence,
 } from '../../language/index.ts';
+import type { Day } from '../when/days.ts';
 import { occurrencesOf } from '../when/occurrences.ts';
 import type { Setting } from '../when/resolve.ts';
 import type { Remark } from './remarks.ts';
@@ -25,6 +26,13 @@ function repeatsDate({ read, line, part }: Remark, openers: Remark[], weekdaysAb
 
 const weekdaysIn = ({ read }: Remark): (number | undefined)[] =>
   read.dates.flatMap(({ points }) => points.map(({ weekday }) => weekday));
+
+/** "Day: Wednesday" is half of the "Date: 10 February" beside it. */
+const isHalfOfDate = ({ part, read }: Remark, neighbours: (Remark | undefined)[]): boolean =>
+  part.role === 'when' &&
+  !read.dates.some(isExact) &&
+  read.rest === '' &&
+  neighbours.some((other) => other?.part.role === 'when' && other.read.dates.some(isExact));
 
 /** "The fair was to be on the 5th. It is now on the 12th." is one piece of news: this finds its second half. */
 function answerTo({ read, line }: Remark, later: Remark[]): Remark | undefined {
@@ -44,10 +52,12 @@ function answerTo({ read, line }: Remark, later: Remark[]): Remark | undefined {
 
 /** Marks what is over. Where everything is, the notice is an old one, and only the tense can tell. */
 function markHistory(openers: Remark[], setting: Setting): void {
+  let previous: Day | undefined;
   const isOver = ({ read }: Remark): boolean => {
     const days = eventDatesIn(read).flatMap((date) =>
-      occurrencesOf(date, { ...setting, looksBack: standingOf(read).isPast }),
+      occurrencesOf(date, { ...setting, previous, looksBack: standingOf(read).isPast }),
     );
+    previous = days.at(-1)?.day ?? previous;
     return days.length > 0 && days.every(({ day, lastDay }) => (lastDay ?? day ?? Infinity) < setting.now);
   };
   const over = openers.filter(isOver);
@@ -57,6 +67,9 @@ function markHistory(openers: Remark[], setting: Setting): void {
 
 /** Settles, in place, which remarks open a statement. `weekdaysAbove` are those of the dates under earlier headings. */
 export function settleOpeners(remarks: Remark[], setting: Setting, weekdaysAbove: Set<number>): void {
+  remarks.forEach((remark, index) => {
+    if (isHalfOfDate(remark, [remarks[index - 1], remarks[index + 1]])) remark.opens = false;
+  });
   const dated = remarks.filter(({ opens }) => opens);
   markHistory(dated, setting);
   dated.forEach((remark, index) => {

@@ -130,9 +130,9 @@ function withoutMonth(point: DatePoint & { day: number }, setting: Setting): Res
   const { now, previous, looksBack } = setting;
   const { year, month } = partsOf(setting.week ?? now);
   const nearby = [-1, 0, 1, 2].flatMap((shift) => dayIfReal(year, month + shift, point.day));
-  const inWeek = nearby.find(
-    (day) => setting.week !== undefined && day >= setting.week && day < setting.week + 7,
-  );
+  const { week = NaN, month: headed } = setting;
+  const isOtherMonth = headed && [week, week + 6].every((day) => partsOf(day).month !== headed.month);
+  const inWeek = isOtherMonth ? undefined : nearby.find((day) => day >= week && day < week + 7);
   if (inWeek !== undefined) return checked(inWeek, point.weekday);
   if (setting.month) return withMonth({ ...point, ...setting.month }, setting);
   if (looksBack) return { day: nearby.findLast((day) => day <= now) ?? null, doubts: [] };

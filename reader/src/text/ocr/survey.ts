@@ -17,6 +17,8 @@ const PROBE_EMS = 6;
 const MOST_PROBES = 8;
 /** A lead of this many clearly read characters settles which way is up. */
 const DECISIVE = 8;
+/** In ems. Less may be only scraps of lines that run the other way. */
+const ENOUGH_PRINT = 100;
 
 async function legibility(photo: Raster, line: TextLine): Promise<number> {
   const characters = await recognise(cutStrip({ photo, toPhoto: (point) => point }, line, PROBE));
@@ -40,11 +42,16 @@ async function isUpsideDown(photo: Raster, lines: TextLine[]): Promise<boolean> 
 const glance = (picture: Raster): Promise<Survey> =>
   detectLines(picture, scaleToArea(picture, SURVEY_PIXELS));
 
+/** The length, in ems, of the lines that run across the picture. */
+const levelPrintIn = ({ lines, angle }: Survey): number =>
+  Math.abs(angle) < Math.PI / 4 ? sum(lines.map((line) => lengthOf(line) / line.em)) : 0;
+
 /** The detector misses much of a page that lies on its side, so such a page is turned and looked at again. */
 async function findPrint(photo: Raster): Promise<Survey> {
   const asTaken = await glance(photo);
-  if (asTaken.lines.length && Math.abs(asTaken.angle) < Math.PI / 4) return asTaken;
+  if (levelPrintIn(asTaken) > ENOUGH_PRINT) return asTaken;
   const turned = await glance(await toRaster(toSharp(photo).rotate(90), 1));
+  if (levelPrintIn(asTaken) > levelPrintIn(turned)) return asTaken;
   const lines = turned.lines.map((line) => mappedLine(line, ({ x, y }) => ({ x: y, y: photo.height - x })));
   return { lines, angle: turned.angle - Math.PI / 2 };
 }
