@@ -21,6 +21,7 @@ export const speaksOfEachDay = cue(
   /\b(?:both|each)(?: of th\w+| \w+(?<!school))? (?:day|morning|night|evening|date)/i,
 );
 export const speaksOfDate = cue(/\b(?:date|day)\b/i);
+export const givesEnd = cue(/\b(?:until|till|through|thru)\b/i);
 export const givesNewDate = cue(
   /\b(?:instead|now|(?:new|correct) date|re-?(?:book|schedul|arrang)\w*|moved)\b/i,
 );

@@ -1,46 +1,16 @@
 import { centreX, centreY, contains } from '../geometry.ts';
-import { isExact, isReplyChoice, parse, recognise, splitSentences, standingOf } from '../language/index.ts';
+import { isExact, isReplyChoice, recognise } from '../language/index.ts';
 import { splitBefore } from '../layout/collections.ts';
 import type { Block, Passage, Table } from '../layout/types.ts';
 import type { Notice } from './notice/index.ts';
 import { withDatesPlaced } from './prose/dateLines.ts';
 import { linesOf, type Line } from './prose/lines.ts';
 import { proseStatements } from './prose/statements.ts';
-import type { Part, Statement } from './statement.ts';
-import { tableStatements } from './tables/index.ts';
+import type { Statement } from './statement.ts';
+import { tableStatements, withDatedRemarksApart } from './tables/index.ts';
 
 /** A table's cells that are only prose come as lone notes. */
 const isProseCell = ({ parts }: Statement): boolean => parts.length === 1 && parts[0]?.role === 'note';
-
-function isDatedDeadline(text: string): boolean {
-  const standing = /\d/.test(text) && standingOf(parse(text));
-  return standing && standing.isDeadline && standing.dates.some(isExact);
-}
-
-/** A dated row's remark such as "Slips due 26 February" is an entry of its own. */
-function withDeadlinesApart(row: Statement): Statement[] {
-  if (!row.parts.some(({ role }) => role === 'when')) return [row];
-  const dueIn = ({ role, text }: Part): string[] =>
-    role === 'when' || role === 'who'
-      ? []
-      : splitSentences(text)
-          .slice(Number(role === 'what'))
-          .filter(isDatedDeadline);
-  const who = row.parts.filter(({ role }) => role === 'who');
-  const prose = { topic: row.parts.find(({ role }) => role === 'what')?.text };
-  const deadlines = row.parts.flatMap((part) =>
-    dueIn(part).map((text): Statement => ({
-      ...row,
-      parts: [{ ...part, role: 'what', text }, ...who],
-      prose,
-    })),
-  );
-  const parts = row.parts.map((part) => ({
-    ...part,
-    text: dueIn(part).reduce((left, due) => left.replace(due, ''), part.text),
-  }));
-  return [{ ...row, parts }, ...deadlines];
-}
 
 const weekdaysIn = ({ parts }: Statement): number[] =>
   parts
@@ -117,7 +87,7 @@ export function statementsOf(blocks: Block[], notice: Notice): Statement[] {
     keep(
       rows
         .filter((row) => !isProseCell(row) && !row.parts.some(({ text }) => isReplyChoice(text)))
-        .flatMap(withDeadlinesApart),
+        .flatMap(withDatedRemarksApart),
     );
     readProse(
       rows

@@ -12,6 +12,7 @@ import {
   standingOf,
   type Sentence,
 } from '../language/index.ts';
+import { groupBy, unique } from '../layout/collections.ts';
 import { passagesOf, textOf, wordsOf } from '../layout/passage.ts';
 import type { Block, Passage } from '../layout/types.ts';
 import type { PageText, Word } from '../text/types.ts';
@@ -19,8 +20,9 @@ import type { Draft } from './drafts/draft.ts';
 import type { Notice } from './notice/index.ts';
 import { diaryLinesIn } from './prose/lines.ts';
 import { clip, sourceOf } from './source.ts';
+import type { Part } from './statement.ts';
 import { onOrAfter, toIsoOrNull, type Day } from './when/days.ts';
-import { occurrencesOf } from './when/occurrences.ts';
+import { covers, occurrencesOf } from './when/occurrences.ts';
 
 function unreadSentences(passage: Passage, used: Set<Word>): Sentence[] {
   const unread = wordsOf(passage).filter((word) => !used.has(word));
@@ -51,6 +53,23 @@ function wordingOf(read: Sentence, passage: Passage, block: Block): string {
   return block.cells.flatMap((cell) => (cell.row === row && textOf(cell.passage)) || []).join(' · ');
 }
 
+/** A row is dated by its date cell, which leaves out a further day in another: "Concert, repeated 28 May". */
+function furtherDaysIn(drafts: Draft[], { setting }: Notice): { part: Part; day: Day }[] {
+  const isKnown = (day: Day): boolean =>
+    drafts.some((draft) => covers(draft, day) || draft.movedFrom === day);
+  const rows = unique(drafts.flatMap(({ statements }) => statements)).filter(({ prose }) => !prose);
+  return rows
+    .flatMap(({ parts }) => parts.filter(({ role, text }) => role !== 'when' && /\d/.test(text)))
+    .flatMap((part) => {
+      const read = parse(part.text);
+      const day = standingOf(read)
+        .dates.filter((date) => isExact(date) && read.rest !== '')
+        .flatMap((date) => occurrencesOf(date, setting)[0]?.day ?? [])
+        .find((other) => other >= setting.now && !isKnown(other));
+      return day === undefined ? [] : { part, day };
+    });
+}
+
 /** The sentences and cells that hold a date but went into no entry, so that nothing is dropped unseen. */
 export function unusedLinesOf(
   blocks: Block[],
@@ -64,20 +83,26 @@ export function unusedLinesOf(
   const datelines = [...notice.datelines].filter((passage) => passage !== notice.postdated);
   const used = new Set([...new Set([...passages, ...datelines])].flatMap(wordsOf));
   const days = new Set(drafts.flatMap(({ day }) => day ?? []));
+  const lineOf = (text: string, day: Day | null, passage: Passage): UnusedLine => ({
+    text: clip(text, LIMITS.titleLength),
+    date: toIsoOrNull(day),
+    source: sourceOf([passage], pages),
+  });
   const linesIn = (passage: Passage, block: Block): UnusedLine[] =>
     unreadSentences(passage, used).flatMap((read) => {
       const day = dayIn(read, block, notice);
       const onlyRepeats =
         days.has(day ?? NaN) && (read.rest === '' || isFormLine(read.text) || isForeignSentence(read.text));
       if (day === undefined || onlyRepeats) return [];
-      const text = clip(wordingOf(read, passage, block), LIMITS.titleLength);
-      return [{ text, date: toIsoOrNull(day), source: sourceOf([passage], pages) }];
+      return lineOf(wordingOf(read, passage, block), day, passage);
     });
-  return blocks
+  const unread = blocks
     .filter(({ kind }) => kind !== 'margin')
     .flatMap((block) =>
       passagesOf(block)
         .flatMap(diaryLinesIn)
         .flatMap((passage) => linesIn(passage, block)),
     );
+  const further = groupBy(furtherDaysIn(drafts, notice), ({ part }) => part.passage).map(([first]) => first!);
+  return [...unread, ...further.map(({ part, day }) => lineOf(textOf(part.passage), day, part.passage))];
 }

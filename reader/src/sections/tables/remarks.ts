@@ -1,0 +1,47 @@
+import {
+  givesEnd,
+  givesNewDate,
+  isExact,
+  parse,
+  splitSentences,
+  standingOf,
+  titleOfSentence,
+} from '../../language/index.ts';
+import { dayMovedTo } from '../../language/tables/index.ts';
+import type { Part, Role, Statement } from '../statement.ts';
+
+function isOtherNews(text: string, role: Role): boolean {
+  if (!/\d/.test(text)) return false;
+  const read = parse(text);
+  const { dates, isDeadline, former } = standingOf(read);
+  const redatesRow =
+    former !== undefined || givesNewDate(text) || givesEnd(text) || dayMovedTo(text) !== undefined;
+  const namesEvent =
+    role === 'note' && !redatesRow && dates[0]?.start !== 0 && titleOfSentence(read)?.kind === 'name';
+  return dates.some(isExact) && (isDeadline || namesEvent);
+}
+
+/** A dated row's remark such as "Slips due 26 February" or "Rehearsal on 3 March" is an entry of its own. */
+export function withDatedRemarksApart(row: Statement): Statement[] {
+  if (!row.parts.some(({ role }) => role === 'when')) return [row];
+  const newsIn = ({ role, text }: Part): string[] =>
+    role === 'when' || role === 'who'
+      ? []
+      : splitSentences(text)
+          .slice(Number(role === 'what'))
+          .filter((sentence) => isOtherNews(sentence, role));
+  const who = row.parts.filter(({ role }) => role === 'who');
+  const prose = { topic: row.parts.find(({ role }) => role === 'what')?.text };
+  const others = row.parts.flatMap((part) =>
+    newsIn(part).map((text): Statement => ({
+      ...row,
+      parts: [{ ...part, role: 'what', text }, ...who],
+      prose,
+    })),
+  );
+  const parts = row.parts.map((part) => ({
+    ...part,
+    text: newsIn(part).reduce((left, news) => left.replace(news, ''), part.text),
+  }));
+  return [{ ...row, parts }, ...others];
+}
