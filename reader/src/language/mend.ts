@@ -68,6 +68,8 @@ const SPACES: Repair[] = [
     ' ',
   ],
   [/(?<=[a-z]s')(?=\p{L}{3})/gu, ' '],
+  // "PEon"
+  [/(?<=\b[A-Z]{2,4})(?=(?:on|is|at|in|and|for)\b)/g, ' '],
   [/(?<=[a-z])-(?=(?:bring|wear|please) [a-z£$€\d])/g, ' - '],
 ];
 

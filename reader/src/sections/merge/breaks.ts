@@ -22,7 +22,7 @@ export function withBreaksInRepeats(drafts: Draft[]): Draft[] {
   return drafts.flatMap((draft) => {
     const met = breaks.filter((off) => draft.isRepeat && covers(off, draft.day) && appliesTo(off, draft));
     if (met.some((off) => callsOff(off, draft))) return [];
-    const doubts = met.map(({ title }) => doubtBetween('unconfirmed', REASONS.inBreak(title.text)));
+    const doubts = met.map(({ title }) => doubtBetween('ambiguous-date', REASONS.inBreak(title.text)));
     return { ...draft, doubts: [...draft.doubts, ...doubts] };
   });
 }

@@ -18,7 +18,7 @@ const LATE_LINES = 3;
 const couldBeTitle = ({ text, rest, isBody, dates, block }: Printed): boolean =>
   !text.endsWith(':') &&
   (rest !== '' || !dates.every(isExact)) &&
-  (block.kind === 'heading' || !/[a-z]{3}[.!] |[a-z][.!]$/.test(text)) &&
+  (block.kind === 'heading' || !/[a-z]{3}[.!] |[a-z\d][.!]$/.test(text)) &&
   ![isContactLine, isSalutation, isReference].some((isFurniture) => isFurniture(text)) &&
   !isBody;
 
