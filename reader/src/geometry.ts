@@ -29,3 +29,5 @@ export function enclose(boxes: readonly Box[]): Box {
 
 export const contains = (box: Box, x: number, y: number): boolean =>
   x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;
+
+export const isCentredIn = (box: Box, frame: Box): boolean => contains(frame, centreX(box), centreY(box));

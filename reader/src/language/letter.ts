@@ -60,7 +60,7 @@ export const isGenericHeading = (text: string): boolean =>
 
 /** "Important dates" and "Coming up", where "Date" only labels a column. */
 export const headsDiary = (text: string): boolean =>
-  isGenericHeading(text) && /\b(?:dates|events|calendar|diary|(?:up)?coming|ahead|reminders)\b/i.test(text);
+  /\b(?:dates|events|calendar|diary|(?:up)?coming|ahead|reminders)\b/i.test(text) && isGenericHeading(text);
 
 /** The line is the school's name and little else. */
 export const isSchoolName = (text: string): boolean =>

@@ -1,5 +1,5 @@
 /** Class newsletters set each topic in a box of its own, whose lines have nothing to do with those beside them. */
-import { type Box, centreX, centreY, contains } from '../geometry.ts';
+import { type Box, centreX, centreY, isCentredIn } from '../geometry.ts';
 import type { Ruling } from '../text/types.ts';
 import { best, connectedGroups, median, shareOf } from './collections.ts';
 import { flow, isRun, type Item } from './flow.ts';
@@ -17,8 +17,6 @@ interface Boxed {
   box: Box;
   items: Item[];
 }
-
-const isInside = ({ box }: { box: Box }, frame: Box): boolean => contains(frame, centreX(box), centreY(box));
 
 function wholeSides({ rulings, em }: Sheet): Ruling[] {
   const pieces = rulings.filter((ruling) => !isHorizontal(ruling));
@@ -73,10 +71,12 @@ function isHeaded({ box, items }: Boxed, sheet: Sheet): boolean {
 /** The innermost frames that hold text, but not a border round the page. */
 function boxesAround(items: Item[], sheet: Sheet): Boxed[] {
   return framesOn(sheet)
-    .map((box) => ({ box, items: items.filter((item) => isInside(item, box)) }))
+    .map((box) => ({ box, items: items.filter((item) => isCentredIn(item.box, box)) }))
     .filter((boxed) => boxed.items.length > 0 && boxed.items.length < 0.9 * items.length)
     .sort((a, b) => a.items.length - b.items.length)
-    .filter(({ box }, index, all) => !all.slice(0, index).some((inner) => isInside(inner.items[0]!, box)));
+    .filter(
+      ({ box }, index, all) => !all.slice(0, index).some((inner) => isCentredIn(inner.items[0]!.box, box)),
+    );
 }
 
 function blocksIn({ box, items }: Boxed, sheet: Sheet): Block[] {

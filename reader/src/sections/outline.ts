@@ -1,4 +1,4 @@
-import { centreX, centreY, contains } from '../geometry.ts';
+import { isCentredIn } from '../geometry.ts';
 import { isExact, isReplyChoice, recognise } from '../language/index.ts';
 import { splitBefore } from '../layout/collections.ts';
 import type { Block, Passage, Table } from '../layout/types.ts';
@@ -27,7 +27,7 @@ const under = (heading: Line, above: Line[]): Line[] => [
 
 /** A box's heading may go on over the plain text below, unless it names a class: what follows is not theirs alone. */
 function endsBefore({ passage: { frame, page }, read, text }: Line, next: Passage, notice: Notice): boolean {
-  const isOutside = frame && (next.page !== page || !contains(frame, centreX(next.box), centreY(next.box)));
+  const isOutside = frame && (next.page !== page || !isCentredIn(next.box, frame));
   return Boolean(isOutside && !notice.isTitle(text) && (next.frame ?? read.audiences.length > 0));
 }
 

@@ -1,4 +1,4 @@
-import { type Box, centreX, centreY, contains } from '../../geometry.ts';
+import { type Box, centreX, centreY, isCentredIn } from '../../geometry.ts';
 import type { TextRun } from '../../text/types.ts';
 import { columnEdges } from '../aligned/columns.ts';
 import { groupBy, median, neighbours, shareOf, splitBefore, unique } from '../collections.ts';
@@ -17,7 +17,7 @@ import { coverage, crosses, frameOf, type Grid, type GridLine, trackAt } from '.
 
 export const runsInside = (grid: Grid, runs: readonly TextRun[]): TextRun[] => {
   const frame = frameOf(grid);
-  return runs.filter(({ box }) => contains(frame, centreX(box), centreY(box)));
+  return runs.filter(({ box }) => isCentredIn(box, frame));
 };
 
 /** Drops the outer rows or columns that `isMargin` picks, working inwards from both ends. */

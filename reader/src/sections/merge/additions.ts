@@ -3,14 +3,12 @@ import { unique } from '../../layout/collections.ts';
 import { textOf } from '../../layout/passage.ts';
 import { isProse, type Draft } from '../drafts/draft.ts';
 import type { Notice } from '../notice/index.ts';
-import { shareNamed, SOME } from './likeness.ts';
+import { reachSameChild, shareNamed, SOME } from './likeness.ts';
 
 const A_LITTLE = 0.3;
 
-const isOpenTo = (event: Draft, { targets }: Draft): boolean =>
-  event.kind === 'event' &&
-  !event.cancelled &&
-  (!targets?.length || !event.targets?.length || event.targets.some((band) => targets.includes(band)));
+const isOpenTo = (event: Draft, addition: Draft): boolean =>
+  event.kind === 'event' && !event.cancelled && reachSameChild(event, addition);
 
 /** The events that an undated request is about: those it names, or else the ones that its heading or the whole notice is about. */
 function eventsFor(addition: Draft, events: Draft[], notice: Notice): Draft[] {

@@ -3,10 +3,7 @@ import { changesTheDay } from '../../language/tables/index.ts';
 import { doubtBetween } from '../doubts.ts';
 import type { Draft } from '../drafts/draft.ts';
 import { covers } from '../when/occurrences.ts';
-import { shareNamed, SOME } from './likeness.ts';
-
-const appliesTo = ({ targets }: Draft, week: Draft): boolean =>
-  !targets?.length || !week.targets?.length || week.targets.some((band) => targets.includes(band));
+import { reachSameChild, shareNamed, SOME } from './likeness.ts';
 
 function callsOff({ title, cancelled }: Draft, week: Draft): boolean {
   const name = cancelled ? title.text : thingCalledOffIn(title);
@@ -20,7 +17,8 @@ const mayInterrupt = ({ title, cancelled }: Draft): boolean =>
 export function withBreaksInRepeats(drafts: Draft[]): Draft[] {
   const breaks = drafts.filter((draft) => !draft.isRepeat && mayInterrupt(draft));
   return drafts.flatMap((draft) => {
-    const met = breaks.filter((off) => draft.isRepeat && covers(off, draft.day) && appliesTo(off, draft));
+    if (!draft.isRepeat) return draft;
+    const met = breaks.filter((off) => covers(off, draft.day) && reachSameChild(off, draft));
     if (met.some((off) => callsOff(off, draft))) return [];
     const doubts = met.map(({ title }) => doubtBetween('ambiguous-date', REASONS.inBreak(title.text)));
     return { ...draft, doubts: [...draft.doubts, ...doubts] };

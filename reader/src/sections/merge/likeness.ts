@@ -14,6 +14,10 @@ export function shareNamed(name: string, text: string): number {
 export const likeness = ({ title: a }: Draft, { title: b }: Draft): number =>
   a.text === b.text ? 1 : Math.max(shareNamed(a.text, b.text), shareNamed(b.text, a.text));
 
+/** One of them is for everyone, or they have a class in common. */
+export const reachSameChild = ({ targets: a }: Draft, { targets: b }: Draft): boolean =>
+  !a?.length || !b?.length || a.some((band) => b.includes(band));
+
 const shareAudience = ({ targets: a }: Draft, { targets: b }: Draft): boolean =>
   !a?.length || !b?.length || (a.every((band) => b.includes(band)) && b.every((band) => a.includes(band)));
 

@@ -119,9 +119,9 @@ export function proseStatements(
     dated.set(opener, { parts: line.day ? [line.day, ...parts] : parts, inherited, prose });
   }
   const strays = remarks.filter((remark) => !owners.get(remark)?.length && !isOfRoutine(remark, remarks));
-  const events = openers.filter(
-    (opener) => !(listsBirthdays(heading ?? '') && opener.read.clauses.every(({ verb }) => verb < 0)),
-  );
+  const events = listsBirthdays(heading ?? '')
+    ? openers.filter(({ read }) => read.clauses.some(({ verb }) => verb >= 0))
+    : openers;
   return [
     ...events.flatMap((opener) => dated.get(opener) ?? []),
     ...strayStatements(strays, inherited, heading),

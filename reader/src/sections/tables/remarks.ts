@@ -14,11 +14,12 @@ function isOtherNews(text: string, role: Role): boolean {
   if (!/\d/.test(text)) return false;
   const read = parse(text);
   const { dates, isDeadline, former } = standingOf(read);
+  if (!dates.some(isExact)) return false;
   const redatesRow =
     former !== undefined || givesNewDate(text) || givesEnd(text) || dayMovedTo(text) !== undefined;
   const namesEvent =
     role === 'note' && !redatesRow && dates[0]?.start !== 0 && titleOfSentence(read)?.kind === 'name';
-  return dates.some(isExact) && (isDeadline || namesEvent);
+  return isDeadline || namesEvent;
 }
 
 /** A dated row's remark such as "Slips due 26 February" or "Rehearsal on 3 March" is an entry of its own. */
@@ -32,16 +33,17 @@ export function withDatedRemarksApart(row: Statement): Statement[] {
           .filter((sentence) => isOtherNews(sentence, role));
   const who = row.parts.filter(({ role }) => role === 'who');
   const prose = { topic: row.parts.find(({ role }) => role === 'what')?.text };
-  const others = row.parts.flatMap((part) =>
-    newsIn(part).map((text): Statement => ({
+  const told = row.parts.map((part) => ({ part, news: newsIn(part) }));
+  const others = told.flatMap(({ part, news }) =>
+    news.map((text): Statement => ({
       ...row,
       parts: [{ ...part, role: 'what', text }, ...who],
       prose,
     })),
   );
-  const parts = row.parts.map((part) => ({
+  const parts = told.map(({ part, news }) => ({
     ...part,
-    text: newsIn(part).reduce((left, news) => left.replace(news, ''), part.text),
+    text: news.reduce((left, sentence) => left.replace(sentence, ''), part.text),
   }));
   return [{ ...row, parts }, ...others];
 }

@@ -27,7 +27,8 @@ export function isDiaryBesideList(matrix: Matrix): boolean {
   const columns = transpose(matrix).map(filledIn);
   return matrix.some((row) => {
     const index = row.findIndex(({ text }) => headsDiary(text));
-    const column = columns[index] ?? [];
+    const column = columns[index];
+    if (!column) return false;
     const entries = column.slice(column.indexOf(row[index]!) + 1).slice(0, 2);
     const others = columns.filter((other) => other !== column);
     return (
